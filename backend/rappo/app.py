@@ -1,0 +1,61 @@
+"""The application factory: the only place that wires the packages together."""
+
+from flask import Flask, Response
+from flask_cors import CORS
+from werkzeug.middleware.proxy_fix import ProxyFix
+
+from rappo.accounts.routes import blueprint as accounts_blueprint
+from rappo.accounts.sessions import login_manager
+from rappo.core.api import TransactionalFlask, init_api
+from rappo.core.database import init_database
+from rappo.core.error_handlers import init_error_handlers
+from rappo.core.jobs import init_jobs
+from rappo.core.live import init_live_events
+from rappo.core.mail.smtp import init_mail
+from rappo.core.rate_limits import init_rate_limits
+from rappo.core.settings import Settings
+from rappo.employees.routes import blueprint as employees_blueprint
+from rappo.entities.authorization import authorize_request
+from rappo.entities.routes import blueprint as entities_blueprint
+from rappo.onboarding.routes import blueprint as onboarding_blueprint
+from rappo.overview.routes import blueprint as overview_blueprint
+from rappo.timekeeping.routes import blueprint as timekeeping_blueprint
+
+MAX_JSON_BODY_BYTES = 1024 * 1024
+
+BLUEPRINTS = [
+    accounts_blueprint,
+    entities_blueprint,
+    employees_blueprint,
+    timekeeping_blueprint,
+    onboarding_blueprint,
+    overview_blueprint,
+]
+JOB_PACKAGES = ["rappo.core.mail", "rappo.accounts"]
+
+
+def create_app(settings: Settings) -> Flask:
+    app = TransactionalFlask("rappo", static_folder=None)
+    app.extensions["settings"] = settings
+    app.config["MAX_CONTENT_LENGTH"] = MAX_JSON_BODY_BYTES
+    app.wsgi_app = ProxyFix(app.wsgi_app, x_for=settings.proxy_count, x_proto=0)  # type: ignore[method-assign]
+    if settings.cors_origins:
+        CORS(app, origins=settings.cors_origins.split(","), max_age=3600)
+
+    init_database(app, settings.database_url)
+    init_jobs(app, settings, JOB_PACKAGES)
+    init_live_events(app, settings)
+    init_rate_limits(app, settings)
+    init_mail(app)
+    login_manager.init_app(app, add_context_processor=False)
+    init_api(app, BLUEPRINTS)
+    init_error_handlers(app)
+    app.before_request(authorize_request)
+    app.after_request(_add_security_headers)
+    return app
+
+
+def _add_security_headers(response: Response) -> Response:
+    response.headers["Cache-Control"] = "no-store"
+    response.headers["X-Content-Type-Options"] = "nosniff"
+    return response

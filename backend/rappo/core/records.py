@@ -1,0 +1,98 @@
+"""Base classes and lookups that every resource shares."""
+
+from collections.abc import Mapping
+from typing import Any, TypeVar
+from uuid import UUID, uuid4
+
+from sqlalchemy import ForeignKey, Select, func, select
+from sqlalchemy.orm import Mapped, declared_attr, mapped_column
+
+from rappo.core.database import Base, session
+from rappo.core.errors import ConflictError, NotFoundError
+
+
+class Record(Base):
+    __abstract__ = True
+
+    id: Mapped[UUID] = mapped_column(primary_key=True, sort_order=-2)
+
+    def __init__(self, id: UUID | None = None, **values: Any) -> None:
+        super().__init__(id=id or uuid4(), **values)
+
+
+class EntityRecord(Record):
+    __abstract__ = True
+
+    entity_id: Mapped[UUID] = mapped_column(ForeignKey("entity.id"), sort_order=-1)
+
+
+class Versioned:
+    """Optimistic locking: each UPDATE increments `version` and fails if the row has changed."""
+
+    version: Mapped[int] = mapped_column()
+
+    @declared_attr.directive
+    @classmethod
+    def __mapper_args__(cls) -> dict[str, Any]:
+        return {"version_id_col": cls.version}
+
+
+RecordT = TypeVar("RecordT", bound=Record)
+
+
+def insert_record(record: RecordT) -> RecordT:
+    session.add(record)
+    session.flush()
+    return record
+
+
+def find_record(statement: Select[RecordT], record_id: UUID) -> RecordT | None:
+    model = statement.column_descriptions[0]["entity"]
+    return session.scalars(statement.where(model.id == record_id)).one_or_none()
+
+
+def get_record(statement: Select[RecordT], record_id: UUID, *, lock: bool = False) -> RecordT:
+    """Return the row of `statement` with `record_id`. `lock` holds it until the commit."""
+    model = statement.column_descriptions[0]["entity"]
+    if lock:
+        statement = statement.with_for_update(of=model, key_share=True)
+        statement = statement.execution_options(populate_existing=True)
+    record = find_record(statement, record_id)
+    if record is None:
+        raise NotFoundError(f"{model.__tablename__} {record_id} not found")
+    return record
+
+
+def find_created_record(statement: Select[RecordT], record_id: UUID | None) -> RecordT | None:
+    """Return the result of an earlier create request with the same client-generated id."""
+    if record_id is None:
+        return None
+    # A concurrent request with the same id waits here until the first one has committed.
+    acquire_lock(str(record_id))
+    return find_record(statement, record_id)
+
+
+def acquire_lock(key: str) -> None:
+    """Hold an advisory lock on `key` until the transaction ends."""
+    session.execute(select(func.pg_advisory_xact_lock(func.hashtextextended(key, 0))))
+
+
+def check_version(current_version: int, expected_version: int) -> None:
+    if current_version != expected_version:
+        raise ConflictError(
+            "version_conflict",
+            f"version is {current_version}, expected {expected_version}",
+            version=current_version,
+        )
+
+
+def apply_changes(record: Base, values: Mapping[str, Any]) -> dict[str, dict[str, Any]]:
+    """Write `values` to `record`, and return the old and new value of each changed attribute."""
+    changes = {}
+    for name, new_value in values.items():
+        old_value = getattr(record, name)
+        if old_value != new_value:
+            changes[name] = {"old": old_value, "new": new_value}
+            setattr(record, name, new_value)
+    session.flush()
+    return changes

@@ -1,0 +1,21 @@
+"""Rights on an employee's time and absences. Each function takes an employee that `actor` sees."""
+
+from rappo.employees.models import Employee
+from rappo.entities.actor import Actor
+from rappo.entities.permissions import Permission, Role
+
+
+def is_own_record(actor: Actor, employee: Employee) -> bool:
+    return employee.membership_id == actor.membership.id
+
+
+def can_enter_for(actor: Actor, employee: Employee) -> bool:
+    if is_own_record(actor, employee):
+        return actor.has_permission(Permission.TRACK_TIME)
+    return actor.has_permission(Permission.APPROVE_TIME)
+
+
+def can_approve_for(actor: Actor, employee: Employee) -> bool:
+    if is_own_record(actor, employee):
+        return actor.role is Role.ADMIN
+    return actor.has_permission(Permission.APPROVE_TIME)

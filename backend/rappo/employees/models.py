@@ -1,0 +1,117 @@
+from datetime import date
+from decimal import Decimal
+from enum import StrEnum, auto
+from itertools import pairwise
+from uuid import UUID
+
+from sqlalchemy import CheckConstraint, ForeignKey, Index, Integer, Numeric, UniqueConstraint, text
+from sqlalchemy.dialects.postgresql import ARRAY
+from sqlalchemy.orm import Mapped, mapped_column, relationship
+
+from rappo.core.dates import get_today
+from rappo.core.records import EntityRecord, Versioned
+from rappo.entities.models import Membership
+
+
+class HolidayRule(StrEnum):
+    CANTONAL = auto()
+    LEAVE_DAYS = auto()
+
+
+class PayType(StrEnum):
+    MONTHLY = auto()
+    HOURLY = auto()
+
+
+class WorkingTimeTerms:
+    """The columns that a new contract takes from its working-time model."""
+
+    weekly_hours: Mapped[Decimal] = mapped_column(Numeric(4, 2))
+    max_weekly_hours: Mapped[int]
+    # ISO weekdays: 1 is Monday.
+    workdays: Mapped[list[int]] = mapped_column(ARRAY(Integer))
+    vacation_weeks: Mapped[Decimal] = mapped_column(Numeric(4, 2))
+
+
+class WorkingTimeModel(WorkingTimeTerms, Versioned, EntityRecord):
+    __tablename__ = "working_time_model"
+    __table_args__ = (
+        Index(
+            "uq_working_time_model_default",
+            "entity_id",
+            unique=True,
+            postgresql_where=text("is_default"),
+        ),
+    )
+
+    name: Mapped[str]
+    holiday_rule: Mapped[HolidayRule]
+    is_default: Mapped[bool] = mapped_column(default=False)
+
+
+class EmploymentContract(WorkingTimeTerms, EntityRecord):
+    """Applies from `valid_from` until the next contract starts, or through `valid_until`."""
+
+    __tablename__ = "employment_contract"
+    __table_args__ = (
+        UniqueConstraint("employee_id", "valid_from"),
+        CheckConstraint("workload_pct BETWEEN 1 AND 100", name="workload_pct"),
+        CheckConstraint("max_weekly_hours IN (45, 50)", name="max_weekly_hours"),
+        CheckConstraint("valid_until >= valid_from", name="validity"),
+    )
+
+    employee_id: Mapped[UUID] = mapped_column(ForeignKey("employee.id"))
+    working_time_model_id: Mapped[UUID] = mapped_column(ForeignKey("working_time_model.id"))
+    valid_from: Mapped[date]
+    # Set only on a contract with which an employment ends.
+    valid_until: Mapped[date | None]
+    workload_pct: Mapped[int]
+    pay_type: Mapped[PayType]
+
+
+class Employee(Versioned, EntityRecord):
+    __tablename__ = "employee"
+    __table_args__ = (Index(None, "entity_id"),)
+
+    membership_id: Mapped[UUID] = mapped_column(ForeignKey("membership.id"), unique=True)
+    first_name: Mapped[str] = mapped_column(default="")
+    last_name: Mapped[str] = mapped_column(default="")
+
+    membership: Mapped[Membership] = relationship()
+    contracts: Mapped[list[EmploymentContract]] = relationship(
+        order_by=EmploymentContract.valid_from, cascade="all, delete-orphan"
+    )
+
+    @property
+    def name(self) -> str:
+        """The full name, or the local part of the address while an invite has no name."""
+        full_name = f"{self.first_name} {self.last_name}".strip()
+        return full_name or self.membership.email.partition("@")[0]
+
+    @property
+    def start_date(self) -> date:
+        """The first day of the latest employment."""
+        rehire_dates = [
+            contract.valid_from
+            for previous_contract, contract in pairwise(self.contracts)
+            if previous_contract.valid_until
+        ]
+        return max(rehire_dates, default=self.contracts[0].valid_from)
+
+    @property
+    def end_date(self) -> date | None:
+        return self.contracts[-1].valid_until
+
+    @property
+    def current_contract(self) -> EmploymentContract:
+        return self.get_nearest_contract(get_today())
+
+    def get_nearest_contract(self, day: date) -> EmploymentContract:
+        """Return the last contract that started by `day`, or else the first one."""
+        started_contracts = [contract for contract in self.contracts if contract.valid_from <= day]
+        return started_contracts[-1] if started_contracts else self.contracts[0]
+
+    def find_contract(self, day: date) -> EmploymentContract | None:
+        """Return the contract in force on `day`, or None outside the employment."""
+        contract = self.get_nearest_contract(day)
+        return contract if contract.valid_from <= day <= (contract.valid_until or day) else None

@@ -1,0 +1,60 @@
+from uuid import UUID
+
+from sqlalchemy import Select, select
+from sqlalchemy.orm import contains_eager, selectinload
+
+from rappo.core.database import session
+from rappo.core.errors import NotFoundError
+from rappo.employees.models import Employee, WorkingTimeModel
+from rappo.entities.actor import Actor
+from rappo.entities.models import Membership
+from rappo.entities.permissions import Role
+
+EMPLOYEE_SORT_COLUMNS = (Employee.first_name, Employee.last_name, Employee.id)
+
+
+def select_visible_employees(actor: Actor) -> Select[Employee]:
+    statement = (
+        select(Employee)
+        .join(Employee.membership)
+        .options(contains_eager(Employee.membership), selectinload(Employee.contracts))
+        .where(Employee.entity_id == actor.entity_id)
+    )
+    is_own_record = Employee.membership_id == actor.membership.id
+    if actor.role is Role.EMPLOYEE:
+        return statement.where(is_own_record)
+    if actor.role is Role.MANAGER:
+        return statement.where(is_own_record | Membership.location_ids.overlap(actor.location_ids))
+    return statement
+
+
+def select_visible_employee_ids(actor: Actor) -> Select[UUID]:
+    return select_visible_employees(actor).with_only_columns(Employee.id)
+
+
+def get_employee(actor: Actor, employee_id: UUID | None, *, lock: bool = False) -> Employee:
+    """Return a visible employee, or the actor's own record if `employee_id` is None.
+
+    `lock` serializes all writes to the employee's records until the commit.
+    """
+    statement = select_visible_employees(actor).where(
+        Employee.id == employee_id if employee_id else Employee.membership_id == actor.membership.id
+    )
+    if lock:
+        statement = statement.with_for_update(of=Employee, key_share=True)
+    employee = session.scalar(statement)
+    if employee is None:
+        raise NotFoundError(f"employee {employee_id or 'of the caller'} not found")
+    return employee
+
+
+def find_employee_by_membership(membership: Membership) -> Employee | None:
+    return session.scalar(select(Employee).where(Employee.membership_id == membership.id))
+
+
+def get_default_working_time_model(entity_id: UUID) -> WorkingTimeModel:
+    return session.scalars(
+        select(WorkingTimeModel).where(
+            WorkingTimeModel.entity_id == entity_id, WorkingTimeModel.is_default
+        )
+    ).one()

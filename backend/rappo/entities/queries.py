@@ -1,0 +1,66 @@
+from collections.abc import Collection
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, Select, or_, select
+from sqlalchemy.orm import contains_eager, joinedload
+
+from rappo.accounts.models import User
+from rappo.core.database import session
+from rappo.core.dates import get_today
+from rappo.core.errors import NotFoundError
+from rappo.entities.actor import Actor
+from rappo.entities.models import Entity, Location, Membership, MembershipStatus
+from rappo.entities.permissions import Role
+
+
+def build_active_membership_filter() -> ColumnElement[bool]:
+    return (Membership.status == MembershipStatus.ACTIVE) & or_(
+        Membership.access_end_date.is_(None), Membership.access_end_date >= get_today()
+    )
+
+
+def select_user_memberships(user: User) -> Select[Membership]:
+    return select(Membership).where(Membership.user_id == user.id, build_active_membership_filter())
+
+
+def select_user_entities(user: User) -> Select[Entity]:
+    entity_ids = select_user_memberships(user).with_only_columns(Membership.entity_id)
+    return select(Entity).where(Entity.id.in_(entity_ids))
+
+
+def find_actor(user: User, entity_id: UUID) -> Actor | None:
+    membership = session.scalar(
+        select_user_memberships(user)
+        .where(Membership.entity_id == entity_id)
+        .options(joinedload(Membership.entity, innerjoin=True))
+    )
+    return Actor(user, membership) if membership else None
+
+
+def select_visible_members(actor: Actor) -> Select[Membership]:
+    """Select the active members, with whom `actor` may share and to whom it may assign."""
+    return (
+        select(Membership)
+        .join(Membership.user)
+        .options(contains_eager(Membership.user))
+        .where(Membership.entity_id == actor.entity_id, build_active_membership_filter())
+    )
+
+
+def check_members_visible(actor: Actor, user_ids: Collection[UUID]) -> None:
+    members = session.scalars(select_visible_members(actor).where(Membership.user_id.in_(user_ids)))
+    if missing_ids := set(user_ids) - {member.user_id for member in members}:
+        raise NotFoundError(f"member with user_id {missing_ids.pop()} not found")
+
+
+def select_visible_locations(actor: Actor) -> Select[Location]:
+    statement = select(Location).where(Location.entity_id == actor.entity_id)
+    if actor.role in (Role.ADMIN, Role.TRUSTEE):
+        return statement
+    return statement.where(Location.id.in_(actor.location_ids))
+
+
+def check_locations_visible(actor: Actor, location_ids: Collection[UUID]) -> None:
+    statement = select_visible_locations(actor).where(Location.id.in_(location_ids))
+    if missing_ids := set(location_ids) - {location.id for location in session.scalars(statement)}:
+        raise NotFoundError(f"location {missing_ids.pop()} not found")

@@ -1,0 +1,113 @@
+"""Invites as the admin handles them. An invite is a membership with the status `invited`."""
+
+from collections.abc import Sequence
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import select
+
+from rappo.accounts.link_tokens import create_link, revoke_link_tokens
+from rappo.accounts.models import LinkPurpose
+from rappo.accounts.queries import find_user_by_email
+from rappo.audit.services import record_audit_event
+from rappo.core.database import session
+from rappo.core.dates import get_now, get_week_start
+from rappo.core.errors import ConflictError
+from rappo.core.mail.services import enqueue_mail
+from rappo.core.records import find_created_record, get_record, insert_record
+from rappo.core.translations import Language, translate_section
+from rappo.employees.employment import cancel_employment, end_employment_today, start_employment
+from rappo.employees.queries import find_employee_by_membership
+from rappo.entities.actor import Actor
+from rappo.entities.live import publish_change
+from rappo.entities.models import Membership, MembershipStatus
+from rappo.entities.permissions import Role
+from rappo.entities.queries import check_locations_visible
+from rappo.onboarding.queries import select_visible_invites
+from rappo.timekeeping.queries import has_entries_since
+
+
+def create_invite(
+    actor: Actor,
+    *,
+    email: str,
+    role: Role,
+    location_ids: Sequence[UUID] = (),
+    language: Language | None = None,
+    id: UUID | None = None,
+    **employment_terms: Any,
+) -> Membership:
+    """Invite `email`. `employment_terms` are the arguments of `start_employment`."""
+    if created_invite := find_created_record(select_visible_invites(actor), id):
+        return created_invite
+    check_locations_visible(actor, location_ids)
+    membership = _find_former_membership(actor, email) or Membership(
+        id=id, entity_id=actor.entity_id, email=email
+    )
+    membership.role = role
+    membership.status = MembershipStatus.INVITED
+    membership.location_ids = [] if role is Role.TRUSTEE else list(dict.fromkeys(location_ids))
+    membership.access_end_date = None
+    membership.invite_language = language or actor.user.language
+    insert_record(membership)
+    if role is not Role.TRUSTEE:
+        start_employment(membership, **employment_terms)
+    _send_invite_mail(actor, membership)
+    _record_change(actor, membership, "invited")
+    return membership
+
+
+def resend_invite(actor: Actor, invite_id: UUID) -> Membership:
+    membership = _lock_invite(actor, invite_id)
+    _send_invite_mail(actor, membership)
+    _record_change(actor, membership, "invite_resent")
+    return membership
+
+
+def revoke_invite(actor: Actor, invite_id: UUID) -> None:
+    membership = _lock_invite(actor, invite_id)
+    membership.status = MembershipStatus.REMOVED
+    if membership.role is not Role.TRUSTEE and (
+        employee := find_employee_by_membership(membership)
+    ):
+        if has_entries_since(employee, get_week_start(employee.start_date)):
+            end_employment_today(employee)
+        else:
+            cancel_employment(employee)
+    _record_change(actor, membership, "invite_revoked")
+
+
+def _lock_invite(actor: Actor, invite_id: UUID) -> Membership:
+    """Lock the invite and invalidate its links. Accepting takes the locks in the same order."""
+    revoke_link_tokens(LinkPurpose.INVITE, get_record(select_visible_invites(actor), invite_id).id)
+    return get_record(select_visible_invites(actor), invite_id, lock=True)
+
+
+def _find_former_membership(actor: Actor, email: str) -> Membership | None:
+    membership = session.scalar(
+        select(Membership)
+        .where(Membership.entity_id == actor.entity_id, Membership.email == email)
+        .with_for_update(key_share=True)
+    )
+    if membership and membership.effective_status is not MembershipStatus.REMOVED:
+        raise ConflictError("already_member", f"membership {membership.id} has this email")
+    return membership
+
+
+def _send_invite_mail(actor: Actor, membership: Membership) -> None:
+    recipient = find_user_by_email(membership.email)
+    language = recipient.language if recipient else membership.invite_language or Language.DE
+    texts = translate_section(
+        "rappo.onboarding",
+        "invite_mail",
+        language,
+        inviter=actor.user.name,
+        entity=actor.entity.name,
+    )
+    enqueue_mail(membership.email, language, texts, create_link(LinkPurpose.INVITE, membership.id))
+    membership.invited_at = get_now()
+
+
+def _record_change(actor: Actor, membership: Membership, action: str) -> None:
+    record_audit_event(actor, membership, action, email=membership.email, role=membership.role)
+    publish_change(actor.entity_id, "employees")

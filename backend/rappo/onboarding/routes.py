@@ -1,0 +1,92 @@
+from uuid import UUID
+
+from flask import request
+
+from rappo.accounts.rate_limits import get_user_key
+from rappo.accounts.schemas import CredentialsSchema, TokenInputSchema
+from rappo.accounts.sessions import Credentials, find_current_user, get_current_user
+from rappo.core.api import Blueprint, Payload
+from rappo.core.pagination import Page, PageQuerySchema, build_page_schema, fetch_page
+from rappo.core.rate_limits import limiter
+from rappo.core.route_access import allow_anonymous, allow_without_entity
+from rappo.employees.models import WorkingTimeModel
+from rappo.employees.queries import get_default_working_time_model
+from rappo.entities.authorization import get_actor, require_permission
+from rappo.entities.models import Entity, Membership
+from rappo.entities.permissions import Permission
+from rappo.entities.schemas import EntityCreateSchema, EntitySchema
+from rappo.onboarding import entity_creation, invite_acceptance, invites, queries, schemas
+
+blueprint = Blueprint("onboarding", __name__)
+
+
+@blueprint.get("/memberships")
+@allow_without_entity
+@blueprint.response(200, build_page_schema(schemas.MembershipSchema))
+def list_memberships() -> Page[queries.UserMembership]:
+    """List all active memberships of the user, in one page."""
+    return Page(queries.list_user_memberships(get_current_user()))
+
+
+@blueprint.post("/entities")
+@allow_without_entity
+@blueprint.arguments(EntityCreateSchema)
+@blueprint.response(201, EntitySchema)
+def create_entity(payload: Payload) -> Entity:
+    return entity_creation.create_entity(get_current_user(), **payload)
+
+
+@blueprint.get("/invites")
+@require_permission(Permission.MANAGE_ENTITY)
+@blueprint.arguments(PageQuerySchema, location="query")
+@blueprint.response(200, build_page_schema(schemas.InviteSchema))
+def list_invites(query: Payload) -> Page[Membership]:
+    return fetch_page(queries.select_visible_invites(get_actor()), [Membership.email], **query)
+
+
+@blueprint.get("/invite-defaults")
+@require_permission(Permission.MANAGE_ENTITY)
+@blueprint.response(200, schemas.InviteDefaultsSchema)
+def get_invite_defaults() -> WorkingTimeModel:
+    return get_default_working_time_model(get_actor().entity_id)
+
+
+@blueprint.post("/invites")
+@require_permission(Permission.MANAGE_ENTITY)
+@limiter.limit("500 per hour", key_func=get_user_key)
+@blueprint.arguments(schemas.InviteCreateSchema)
+@blueprint.response(201, schemas.InviteSchema)
+def create_invite(payload: Payload) -> Membership:
+    return invites.create_invite(get_actor(), **payload)
+
+
+@blueprint.post("/invites/<uuid:invite_id>/resend")
+@require_permission(Permission.MANAGE_ENTITY)
+@limiter.limit("5 per 15 minutes", key_func=lambda: request.path.lower())
+@blueprint.response(200, schemas.InviteSchema)
+def resend_invite(invite_id: UUID) -> Membership:
+    return invites.resend_invite(get_actor(), invite_id)
+
+
+@blueprint.delete("/invites/<uuid:invite_id>")
+@require_permission(Permission.MANAGE_ENTITY)
+@blueprint.response(204)
+def revoke_invite(invite_id: UUID) -> None:
+    invites.revoke_invite(get_actor(), invite_id)
+
+
+@blueprint.post("/auth/invite-preview")
+@allow_anonymous
+@blueprint.arguments(TokenInputSchema)
+@blueprint.response(200, schemas.InvitePreviewSchema)
+def preview_invite(payload: Payload) -> invite_acceptance.InvitePreview:
+    """Describe an invite without redeeming its token."""
+    return invite_acceptance.preview_invite(find_current_user(), **payload)
+
+
+@blueprint.post("/auth/accept-invite")
+@allow_anonymous
+@blueprint.arguments(schemas.InviteAcceptanceSchema)
+@blueprint.response(200, CredentialsSchema)
+def accept_invite(payload: Payload) -> Credentials:
+    return invite_acceptance.accept_invite(find_current_user(), **payload)

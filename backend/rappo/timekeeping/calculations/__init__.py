@@ -1,0 +1,1 @@
+"""Pure functions, which import neither Flask nor SQLAlchemy."""

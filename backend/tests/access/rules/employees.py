@@ -1,0 +1,6 @@
+from tests.access.table import ALL_ROLES, ExampleRequest, allow_roles
+
+
+@allow_roles(*ALL_ROLES)
+def list_employees(company):
+    return ExampleRequest("/employees")

@@ -1,0 +1,85 @@
+"""Checks every operation of the OpenAPI document against the access table."""
+
+import re
+from importlib import import_module
+from pkgutil import iter_modules
+from uuid import uuid4
+
+import pytest
+
+from tests.access import rules
+from tests.access.table import ALL_ROLES, ANONYMOUS_OPERATIONS, ENTITY_OPERATIONS, USER_OPERATIONS
+from tests.support.accounts import sign_up
+from tests.support.api import ApiClient, get_error
+from tests.support.openapi import get_openapi_document
+
+RECORD_ID_PATTERN = re.compile(r"[0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12}")
+
+for rules_module in iter_modules(rules.__path__, f"{rules.__name__}."):
+    import_module(rules_module.name)
+
+
+@pytest.fixture(scope="module")
+def operations(app):
+    """The method and path template of each operation id."""
+    return {
+        operation["operationId"]: (method.upper(), path)
+        for path, path_item in get_openapi_document(app)["paths"].items()
+        for method, operation in path_item.items()
+        if method != "parameters"
+    }
+
+
+def send_request(client, method, request):
+    body = {} if request.json is None else {"json": request.json}
+    return client.request(method, request.path, **body, **request.options)
+
+
+def test_access_table_covers_every_operation(operations):
+    assert set(operations) == ANONYMOUS_OPERATIONS | USER_OPERATIONS | set(ENTITY_OPERATIONS)
+
+
+def test_every_route_is_an_operation_with_a_unique_id(app, operations):
+    assert len(list(app.url_map.iter_rules())) == len(operations)
+
+
+@pytest.mark.parametrize("operation_id", sorted(USER_OPERATIONS))
+def test_user_operation_rejects_anonymous_caller(anonymous_client, operations, operation_id):
+    method, path_template = operations[operation_id]
+    path = re.sub(r"\{\w+\}", str(uuid4()), path_template)
+
+    assert get_error(anonymous_client.request(method, path)) == (401, "unauthorized")
+
+
+@pytest.mark.parametrize("operation_id", sorted(ENTITY_OPERATIONS))
+def test_entity_operation_rejects_other_callers(app, create_company, operations, operation_id):
+    rule = ENTITY_OPERATIONS[operation_id]
+    company = create_company()
+    request = rule.build_request(company)
+    non_member = sign_up(app)
+    non_member.entity_id = company.entity_id
+    callers = {"anonymous": ApiClient(app), "non_member": non_member}
+    callers |= {role: getattr(company, role) for role in ALL_ROLES if role not in rule.roles}
+    if RECORD_ID_PATTERN.search(f"{request.path} {request.json}"):
+        callers["admin_in_other_entity"] = create_company().admin
+
+    method, _ = operations[operation_id]
+    status_codes = {
+        name: send_request(client, method, request).status_code for name, client in callers.items()
+    }
+
+    assert status_codes == dict.fromkeys(callers, 404) | {"anonymous": 401}
+
+
+@pytest.mark.parametrize(
+    ("operation_id", "role"),
+    [(name, role) for name, rule in sorted(ENTITY_OPERATIONS.items()) for role in rule.roles],
+)
+def test_entity_operation_accepts_allowed_role(company, operations, operation_id, role):
+    client = getattr(company, role)
+    request = ENTITY_OPERATIONS[operation_id].build_request(company)
+
+    method, _ = operations[operation_id]
+    response = send_request(client, method, request)
+
+    assert response.status_code < 300, response.text

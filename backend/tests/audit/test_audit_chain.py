@@ -1,0 +1,62 @@
+from uuid import UUID
+
+import pytest
+from sqlalchemy.exc import InternalError
+
+from rappo.audit.verification import ChainVerification, verify_audit_chain
+from tests.support.api import run_concurrently
+from tests.support.database import execute_sql
+
+
+def verify_chain(company):
+    with company.app.app_context():
+        return verify_audit_chain(UUID(company.entity_id))
+
+
+def execute_without_trigger(company, statement):
+    execute_sql(
+        company.app,
+        f"""ALTER TABLE audit_event DISABLE TRIGGER audit_event_append_only;
+        {statement} AND entity_id = :entity_id;
+        ALTER TABLE audit_event ENABLE TRIGGER audit_event_append_only""",
+        entity_id=company.entity_id,
+    )
+
+
+@pytest.mark.parametrize(
+    "statement",
+    ["UPDATE audit_event SET action = 'x'", "DELETE FROM audit_event", "TRUNCATE audit_event"],
+)
+def test_database_rejects_change_of_audit_events(app, statement):
+    with pytest.raises(InternalError, match="append-only"):
+        execute_sql(app, statement)
+
+
+def test_concurrent_writes_keep_chain_intact(company):
+    run_concurrently([lambda name=name: company.create_location(name) for name in "ABCDE"])
+
+    assert verify_chain(company) == ChainVerification(is_intact=True, valid_event_count=6)
+
+
+def test_rejected_request_writes_no_event(company):
+    company.create_location("A")
+    company.admin.post("/locations", name="A")
+
+    assert verify_chain(company).valid_event_count == 2
+
+
+def test_verification_finds_changed_event(company):
+    company.create_location("A")
+    company.create_location("B")
+
+    execute_without_trigger(company, "UPDATE audit_event SET payload = '{}' WHERE sequence = 2")
+
+    assert verify_chain(company) == ChainVerification(is_intact=False, valid_event_count=1)
+
+
+def test_verification_finds_removed_last_event(company):
+    company.create_location("A")
+
+    execute_without_trigger(company, "DELETE FROM audit_event WHERE sequence = 2")
+
+    assert verify_chain(company) == ChainVerification(is_intact=False, valid_event_count=1)

@@ -1,0 +1,42 @@
+from datetime import UTC, timedelta
+
+import pytest
+
+from rappo.timekeeping.calculations.intervals import Interval, Shift, center_pause
+from rappo.timekeeping.calculations.legal_limits import find_daily_warnings
+from tests.support.timekeeping import parse_local_time
+
+
+def build_shift(day_of_march, start, end, pause_minutes=0):
+    start_time = parse_local_time(f"2027-03-{day_of_march:02} {start}").astimezone(UTC)
+    end_time = parse_local_time(f"2027-03-{day_of_march:02} {end}").astimezone(UTC)
+    interval = Interval(start_time, end_time + timedelta(days=end < start))
+    return Shift(interval.start, interval.end, [center_pause(interval, pause_minutes)])
+
+
+@pytest.mark.parametrize(
+    ("shifts", "expected_codes"),
+    [
+        ([(1, "08:00", "13:30")], []),
+        ([(1, "08:00", "13:31")], ["pause_below_minimum"]),
+        ([(1, "08:00", "15:15", 15)], []),
+        ([(1, "08:00", "15:16", 15)], ["pause_below_minimum"]),
+        ([(1, "08:00", "17:30", 30)], []),
+        ([(1, "08:00", "17:31", 30)], ["pause_below_minimum"]),
+        ([(1, "10:00", "14:00"), (1, "17:00", "22:30")], []),
+        ([(1, "19:00", "23:00"), (2, "10:00", "12:00")], []),
+        ([(1, "19:00", "23:00"), (2, "09:59", "12:00")], ["rest_below_minimum"]),
+        ([(1, "18:00", "23:45"), (2, "00:15", "02:00")], []),
+        (
+            [(1, "18:00", "23:45"), (2, "00:15", "02:00"), (2, "09:00", "12:00")],
+            ["rest_below_minimum"],
+        ),
+        ([(1, "07:00", "11:00"), (1, "18:00", "21:00")], []),
+        ([(1, "07:00", "11:00"), (1, "18:00", "22:00")], ["daily_span_exceeded"]),
+        ([(1, "23:00", "23:00"), (2, "07:00", "11:00")], []),
+    ],
+)
+def test_find_daily_warnings(shifts, expected_codes):
+    warnings = find_daily_warnings([build_shift(*shift) for shift in shifts])
+
+    assert [warning.code for warning in warnings] == expected_codes
