@@ -1,0 +1,30 @@
+"""Loads the demo data once, through the server's services, and prints its logins."""
+
+from sqlalchemy import delete
+
+from rappo.accounts.queries import find_user_by_email
+from rappo.core.database import commit_transaction, session
+from rappo.core.mail.models import OutgoingMail
+from rappo_dev.api import app
+from rappo_dev.demo.companies import LOGINS, create_companies
+from rappo_dev.demo.timekeeping import load_timekeeping
+
+# Each takes the `Demo`. They run in this order.
+FEATURE_LOADERS = [load_timekeeping]
+
+
+def load_demo() -> None:
+    demo = create_companies()
+    for load_feature in FEATURE_LOADERS:
+        load_feature(demo)
+    session.execute(delete(OutgoingMail))
+    commit_transaction()
+
+
+with app.app_context():
+    if find_user_by_email(LOGINS["emails"]["admin"]) is None:
+        load_demo()
+
+print(f"Demo logins, all with the password {LOGINS['password']}")
+for role, email in LOGINS["emails"].items():
+    print(f"  {role:<15}{email}")

@@ -1,0 +1,81 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { FormProvider, useFormState } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { confirmDiscard } from './confirmDiscard';
+import { FormError } from './FormError';
+import { useSubmit } from './useSubmit';
+import { useIsOnline } from '../../stores/connectionStore';
+import { showSuccess } from '../../stores/feedbackStore';
+import { Button } from '../controls/Button';
+import { DetailHeader } from '../layout/DetailHeader';
+import { Screen } from '../layout/Screen';
+
+/**
+ * The screen of a react-hook-form `form`, whose fields are `children`.
+ *
+ * `onSubmit(values)` saves. It throws to show an error (see `useSubmit` for `errorFields`), or
+ * returns false to stay on the screen. After any other result, `onSaved(result)` runs, which by
+ * default goes back. `footer` appears above the submit button.
+ */
+export function FormScreen({
+  form,
+  title,
+  subtitle,
+  headerActions,
+  submitLabel,
+  successMessage,
+  errorFields,
+  isSubmitDisabled = false,
+  canSubmitOffline = false,
+  onSubmit,
+  onSaved,
+  footer,
+  ...screenProps
+}) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const isOnline = useIsOnline();
+  const { isDirty, isSubmitting } = useFormState({ control: form.control });
+  const [saved, setSaved] = useState(null);
+
+  usePreventRemove(isDirty && !saved, async ({ data }) => {
+    if (await confirmDiscard()) navigation.dispatch(data.action);
+  });
+
+  // Leaving in an effect ensures that the discard confirmation is already switched off.
+  const leaveScreen = useEffectEvent(() => (onSaved ? onSaved(saved.result) : navigation.goBack()));
+  useEffect(() => {
+    if (saved) leaveScreen();
+  }, [saved]);
+
+  async function saveValues(values) {
+    const result = await onSubmit(values);
+    if (result === false) return;
+    if (successMessage) showSuccess(successMessage);
+    setSaved({ result });
+  }
+  const submitForm = useSubmit(form, saveValues, errorFields);
+
+  return (
+    <FormProvider {...form}>
+      <Screen
+        header={<DetailHeader isForm title={title} subtitle={subtitle} actions={headerActions} />}
+        footer={
+          <>
+            <FormError onRetry={submitForm} />
+            {footer}
+            <Button
+              label={submitLabel ?? t('common.save')}
+              isLoading={isSubmitting}
+              disabled={isSubmitDisabled || !(isOnline || canSubmitOffline)}
+              onPress={submitForm}
+            />
+          </>
+        }
+        {...screenProps}
+      />
+    </FormProvider>
+  );
+}

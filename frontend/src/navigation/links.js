@@ -1,0 +1,15 @@
+import { create } from 'zustand';
+
+/** The link that waits for the navigator, for a sign-in or for an entity switch. */
+export const useLinkStore = create(() => ({ link: null }));
+
+/** Finds `…/links/<purpose>?…` in a URL or in pasted text. Returns null if there is none. */
+export function parseLink(text) {
+  const match = /\/links\/([\w-]+)\/?\?([^\s<>"#]+)/.exec(text);
+  return match && { purpose: match[1], params: Object.fromEntries(new URLSearchParams(match[2])) };
+}
+
+/** Opens the route of `purpose` with `params`, after switching to `params.entity_id` if given. */
+export function openLink({ purpose, params }) {
+  useLinkStore.setState({ link: { purpose, params } });
+}

@@ -1,0 +1,39 @@
+import * as Linking from 'expo-linking';
+import { useEffect } from 'react';
+
+import { useMembership, useMembershipsQuery } from '../api/memberships';
+import { linkRoutes } from '../features';
+import { openLink, parseLink, useLinkStore } from './links';
+import { openRoute } from './navigationRef';
+import { linkScreens } from '../pages/auth';
+import { setActiveEntity } from '../stores/preferencesStore';
+
+function handleUrl(url) {
+  const link = url && parseLink(url);
+  if (link) openLink(link);
+}
+
+/** Opens the URLs that the operating system delivers, and the links passed to `openLink`. */
+export function useLinkNavigation(isNavigatorReady) {
+  const link = useLinkStore((state) => state.link);
+  const memberships = useMembershipsQuery().data;
+  const activeMembership = useMembership();
+
+  useEffect(() => {
+    Linking.getInitialURL().then(handleUrl);
+    const subscription = Linking.addEventListener('url', (event) => handleUrl(event.url));
+    return () => subscription.remove();
+  }, []);
+
+  useEffect(() => {
+    if (!isNavigatorReady || !link || !Object.hasOwn(linkRoutes, link.purpose)) return;
+    const routeName = linkRoutes[link.purpose];
+    const linkedMembership = memberships?.find((item) => item.entity_id === link.params.entity_id);
+    if (linkedMembership && linkedMembership !== activeMembership) {
+      setActiveEntity(linkedMembership.entity_id);
+    } else if (activeMembership || routeName in linkScreens) {
+      useLinkStore.setState({ link: null });
+      openRoute(routeName, link.params);
+    }
+  }, [isNavigatorReady, link, memberships, activeMembership]);
+}

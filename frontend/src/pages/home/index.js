@@ -1,0 +1,4 @@
+import { HomeScreen } from './HomeScreen';
+import * as translations from './locales';
+
+export const homeFeature = { translations, moduleScreens: { Home: HomeScreen } };

@@ -1,0 +1,4 @@
+/** @returns {Promise<import('../../api/schema').Home>} */
+export function fetchHome(api) {
+  return api.get('/home');
+}

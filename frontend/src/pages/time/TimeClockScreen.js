@@ -1,0 +1,57 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useQueuedShifts } from './clockQueue';
+import { useMembership } from '../../api/memberships';
+import { QueryView, RowGroup, Screen } from '../../components';
+import { ClockCard } from './components/ClockCard';
+import { DayList } from './components/DayList';
+import { PendingShiftRow } from './components/EntryRow';
+import { RejectedShifts } from './components/RejectedShifts';
+import { WeekCard } from './components/WeekCard';
+import { useWeekQuery } from './hooks';
+import { ModuleHeader } from '../../navigation/ModuleHeader';
+import { getIsoWeek, getLocalDay, getToday } from '../../utils/dates';
+
+export function TimeClockScreen() {
+  const { t } = useTranslation();
+  const membership = useMembership();
+  const currentWeek = getIsoWeek(getToday());
+  // Null follows the current week, also when the app stays open past Sunday.
+  const [pastWeek, setPastWeek] = useState(null);
+  const isoWeek = pastWeek ?? currentWeek;
+  const weekQuery = useWeekQuery(membership.employee_id, isoWeek);
+  const pendingShifts = useQueuedShifts().filter(
+    (shift) => shift.entityId === membership.entity_id && !shift.error,
+  );
+  const shiftsOutsideDayList = pendingShifts.filter(
+    (shift) => getIsoWeek(getLocalDay(shift.start)) !== weekQuery.data?.week,
+  );
+  return (
+    <Screen
+      hasOverlap
+      header={<ModuleHeader title={t('menu.TimeClock')} />}
+      offlineMessage={t('clock.offlineBanner')}
+      onRefresh={weekQuery.refetch}
+    >
+      <ClockCard />
+      <RejectedShifts />
+      {shiftsOutsideDayList.length > 0 && (
+        <RowGroup>
+          {shiftsOutsideDayList.map((shift) => (
+            <PendingShiftRow key={shift.id} shift={shift} />
+          ))}
+        </RowGroup>
+      )}
+      <WeekCard
+        isoWeek={isoWeek}
+        week={weekQuery.data}
+        hasPendingShifts={pendingShifts.length > 0}
+        onWeekChange={(week) => setPastWeek(week === currentWeek ? null : week)}
+      />
+      <QueryView query={weekQuery}>
+        {(week) => <DayList week={week} pendingShifts={pendingShifts} />}
+      </QueryView>
+    </Screen>
+  );
+}

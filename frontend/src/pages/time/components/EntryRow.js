@@ -1,0 +1,44 @@
+import { useTranslation } from 'react-i18next';
+
+import { Pill, PillRow, Row, RowValue } from '../../../components';
+import { formatHours } from '../../../utils/hours';
+import { formatPauses, formatTimeRange } from '../entryTexts';
+
+export function PendingShiftRow({ shift }) {
+  const { t } = useTranslation();
+  return (
+    <Row
+      icon="timer-outline"
+      title={formatTimeRange(shift)}
+      subtitle={formatPauses(shift.pauses)}
+      trailing={<Pill tone="warning" label={t('entries.pending')} />}
+    />
+  );
+}
+
+export function EntryRow({ entry, onPress }) {
+  const { t } = useTranslation();
+  const isManual = entry.source === 'manual';
+  return (
+    <Row
+      icon={isManual ? 'pencil-outline' : 'timer-outline'}
+      title={formatTimeRange(entry)}
+      subtitle={formatPauses(entry.pauses)}
+      trailing={
+        entry.end ? (
+          <RowValue value={formatHours(entry.worked_minutes)} />
+        ) : (
+          <Pill tone="success" label={t('entries.running')} />
+        )
+      }
+      onPress={onPress}
+    >
+      {(isManual || entry.is_late) && (
+        <PillRow>
+          {isManual && <Pill label={t('entries.manual', { reason: entry.reason })} />}
+          {entry.is_late && <Pill label={t('entries.late')} />}
+        </PillRow>
+      )}
+    </Row>
+  );
+}

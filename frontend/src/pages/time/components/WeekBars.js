@@ -1,0 +1,58 @@
+import { View } from 'react-native';
+
+import { Text } from '../../../components';
+import { createStyles } from '../../../theme';
+import { formatDay, formatDayTitle } from '../../../utils/dateFormats';
+import { getToday } from '../../../utils/dates';
+import { formatHours } from '../../../utils/hours';
+
+const BAR_HEIGHT = 58;
+const MIN_SCALE_MINUTES = 9 * 60;
+
+export function WeekBars({ days }) {
+  const styles = useStyles();
+  const scaleMinutes = Math.max(MIN_SCALE_MINUTES, ...days.map((day) => day.worked_minutes));
+  return (
+    <View style={styles.chart}>
+      {days.map(({ date, worked_minutes: minutes }) => {
+        const isToday = date === getToday();
+        return (
+          <View
+            key={date}
+            accessible
+            aria-label={`${formatDay(date, 'weekday')}: ${formatHours(minutes)}`}
+            style={styles.column}
+          >
+            <View style={styles.track}>
+              <View
+                style={[
+                  styles.bar,
+                  isToday && styles.todayBar,
+                  { height: (BAR_HEIGHT * minutes) / scaleMinutes },
+                ]}
+              />
+            </View>
+            <Text variant={isToday ? 'pill' : 'small'} tone={isToday ? 'primary' : 'neutral'}>
+              {formatDayTitle(date, 'weekdayShort')}
+            </Text>
+          </View>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = createStyles((palette) => ({
+  chart: { flexDirection: 'row' },
+  column: { flex: 1, alignItems: 'center', gap: 5 },
+  track: {
+    width: 22,
+    height: BAR_HEIGHT,
+    justifyContent: 'flex-end',
+    overflow: 'hidden',
+    borderRadius: 7,
+    backgroundColor: palette.inset,
+  },
+  bar: { borderRadius: 7, backgroundColor: palette.brand },
+  todayBar: { backgroundColor: palette.brandAccent },
+}));

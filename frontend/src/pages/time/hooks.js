@@ -1,0 +1,40 @@
+import * as services from './services';
+import { useEntityMutation, useEntityQuery } from '../../api/hooks';
+import { usePermission } from '../../api/memberships';
+
+export const CLOCK_QUERY_KEY = ['clock'];
+/** The resource kinds on which the figures of a week depend. */
+export const WEEK_RESOURCES = ['time', 'employees'];
+
+export function useClockQuery() {
+  return useEntityQuery({
+    key: CLOCK_QUERY_KEY,
+    resources: ['time'],
+    fetchData: services.fetchClock,
+    enabled: usePermission('track_time'),
+  });
+}
+
+export function useWeekQuery(employeeId, isoWeek) {
+  return useEntityQuery({
+    key: ['week', employeeId, isoWeek],
+    resources: WEEK_RESOURCES,
+    fetchData: (api) => services.fetchWeek(api, employeeId, isoWeek),
+  });
+}
+
+export function useSubmitWeek() {
+  return useEntityMutation(services.submitWeek, ['time']);
+}
+
+export function useCreateTimeEntry() {
+  return useEntityMutation(services.createTimeEntry, ['time']);
+}
+
+export function useUpdateTimeEntry() {
+  return useEntityMutation(services.updateTimeEntry, ['time']);
+}
+
+export function useDeleteTimeEntry() {
+  return useEntityMutation(services.deleteTimeEntry, ['time']);
+}

@@ -1,0 +1,32 @@
+/** @returns {Promise<import('../../api/schema').Clock>} */
+export function fetchClock(api) {
+  return api.get('/clock');
+}
+
+/** @param {import('../../api/schema').ClockEvent} event */
+export function createClockEvent(api, event) {
+  return api.post('/clock/events', event);
+}
+
+/** @returns {Promise<import('../../api/schema').WeekDetail>} */
+export function fetchWeek(api, employeeId, isoWeek) {
+  return api.get(`/weeks/${encodeURIComponent(`${employeeId}_${isoWeek}`)}`);
+}
+
+export function submitWeek(api, weekId) {
+  return api.post(`/weeks/${weekId}/submit`);
+}
+
+/** @param {import('../../api/schema').TimeEntryCreate} entry */
+export function createTimeEntry(api, entry) {
+  return api.post('/time-entries', entry);
+}
+
+/** @param {import('../../api/schema').TimeEntryUpdate} entry */
+export function updateTimeEntry(api, entryId, entry) {
+  return api.put(`/time-entries/${entryId}`, entry);
+}
+
+export function deleteTimeEntry(api, entryId) {
+  return api.delete(`/time-entries/${entryId}`);
+}

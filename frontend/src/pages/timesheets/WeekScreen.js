@@ -1,0 +1,36 @@
+import { useTranslation } from 'react-i18next';
+
+import { DetailHeader, QueryView, Screen } from '../../components';
+import { joinParts } from '../../utils/text';
+import { formatWorkload } from '../employees/formatWorkload';
+import { useLocationNames } from '../entities/hooks';
+import { DayList } from '../time/components/DayList';
+import { WeekCard } from '../time/components/WeekCard';
+import { useWeekQuery } from '../time/hooks';
+import { hasWeekDecisions, WeekDecisions } from './components/WeekDecisions';
+
+export function WeekScreen({ navigation, route }) {
+  const { t } = useTranslation();
+  const weekQuery = useWeekQuery(route.params.employee_id, route.params.week);
+  const week = weekQuery.data;
+  const locationNames = useLocationNames(week?.employee.location_ids ?? []);
+  return (
+    <Screen
+      header={
+        <DetailHeader
+          title={week?.employee.name ?? t('menu.Timesheets')}
+          subtitle={week && joinParts(locationNames, formatWorkload(week))}
+        />
+      }
+      footer={week && hasWeekDecisions(week) && <WeekDecisions week={week} />}
+      onRefresh={weekQuery.refetch}
+    >
+      <WeekCard
+        isoWeek={route.params.week}
+        week={week}
+        onWeekChange={(isoWeek) => navigation.setParams({ week: isoWeek })}
+      />
+      <QueryView query={weekQuery}>{() => <DayList week={week} />}</QueryView>
+    </Screen>
+  );
+}

@@ -1,0 +1,3 @@
+export * from './dimensions';
+export { createStyles, usePalette } from './styles';
+export { TEXT_VARIANTS } from './typography';

@@ -1,0 +1,57 @@
+/** Calendar arithmetic in Swiss time. A day is a `yyyy-MM-dd` string, a time an `HH:mm` string. */
+import {
+  addDays,
+  differenceInMinutes,
+  format,
+  getISOWeek,
+  parseISO,
+  startOfISOWeek,
+  startOfMinute,
+} from 'date-fns';
+import { formatInTimeZone, fromZonedTime } from 'date-fns-tz';
+
+const TIME_ZONE = 'Europe/Zurich';
+const DAY_FORMAT = 'yyyy-MM-dd';
+
+export function getLocalDay(timestamp) {
+  return formatInTimeZone(timestamp, TIME_ZONE, DAY_FORMAT);
+}
+
+export function getLocalTime(timestamp) {
+  return formatInTimeZone(timestamp, TIME_ZONE, 'HH:mm');
+}
+
+export function getToday() {
+  return getLocalDay(new Date());
+}
+
+export function buildTimestamp(day, time) {
+  return fromZonedTime(`${day}T${time}`, TIME_ZONE).toISOString();
+}
+
+export function shiftDay(day, dayCount) {
+  return format(addDays(parseISO(day), dayCount), DAY_FORMAT);
+}
+
+export function getWeekStart(day) {
+  return format(startOfISOWeek(parseISO(day)), DAY_FORMAT);
+}
+
+export function getWeekNumber(day) {
+  return getISOWeek(parseISO(day));
+}
+
+/** Returns the API's name of the week of `day`, such as `2027-W09`. */
+export function getIsoWeek(day) {
+  return format(parseISO(day), "RRRR-'W'II");
+}
+
+/** Returns the Monday of a week such as `2027-W09`. */
+export function parseIsoWeek(isoWeek) {
+  return format(parseISO(isoWeek), DAY_FORMAT);
+}
+
+/** Counts as the server does, with both timestamps truncated to the minute. */
+export function countMinutes(start, end) {
+  return differenceInMinutes(startOfMinute(end), startOfMinute(start));
+}

@@ -1,0 +1,3 @@
+module.exports = function tearDownBackend() {
+  return globalThis.stopTestBackend();
+};

@@ -1,0 +1,36 @@
+/** The phone's network as the tests control it. Requests go to the real server. */
+import { AxiosError, getAdapter } from 'axios';
+
+const listeners = new Set();
+let isConnected = true;
+let interceptRequest = null;
+
+export const netInfoMock = {
+  configure() {},
+  addEventListener(listener) {
+    listeners.add(listener);
+    listener({ isConnected });
+    return () => listeners.delete(listener);
+  },
+};
+
+export function setConnected(newIsConnected) {
+  isConnected = newIsConnected;
+  listeners.forEach((listener) => listener({ isConnected }));
+}
+
+/** Routes each request through `interceptor(config, sendRequest)`, until it is set to null. */
+export function setRequestInterceptor(interceptor) {
+  interceptRequest = interceptor;
+}
+
+export function createNetworkError(config) {
+  return new AxiosError('Network Error', AxiosError.ERR_NETWORK, config);
+}
+
+/** An axios adapter: jest-expo has no working XMLHttpRequest. */
+export async function sendTestRequest(config) {
+  if (!isConnected) throw createNetworkError(config);
+  const sendRequest = () => getAdapter('http')(config);
+  return interceptRequest ? interceptRequest(config, sendRequest) : sendRequest();
+}
