@@ -3,6 +3,8 @@ function buildProject(platform, testDirectories) {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch: testDirectories.map((directory) => `<rootDir>/tests/${directory}/**/*.test.js`),
+    // Only the Node build of axios has the adapter with which tests reach the real server.
+    moduleNameMapper: { '^axios$': require.resolve('axios') },
     setupFiles: ['react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: ['./tests/support/nativeMocks.js', './tests/support/consoleGuard.js'],
   };

@@ -16,8 +16,10 @@ function handleUrl(url) {
 /** Opens the URLs that the operating system delivers, and the links passed to `openLink`. */
 export function useLinkNavigation(isNavigatorReady) {
   const link = useLinkStore((state) => state.link);
-  const memberships = useMembershipsQuery().data;
+  const { data: memberships, isLoading: areMembershipsLoading } = useMembershipsQuery();
   const activeMembership = useMembership();
+  // The first memberships reset the stack, which would close a screen opened before.
+  const canNavigate = isNavigatorReady && !areMembershipsLoading;
 
   useEffect(() => {
     Linking.getInitialURL().then(handleUrl);
@@ -26,7 +28,7 @@ export function useLinkNavigation(isNavigatorReady) {
   }, []);
 
   useEffect(() => {
-    if (!isNavigatorReady || !link || !Object.hasOwn(linkRoutes, link.purpose)) return;
+    if (!canNavigate || !link || !Object.hasOwn(linkRoutes, link.purpose)) return;
     const routeName = linkRoutes[link.purpose];
     const linkedMembership = memberships?.find((item) => item.entity_id === link.params.entity_id);
     if (linkedMembership && linkedMembership !== activeMembership) {
@@ -35,5 +37,5 @@ export function useLinkNavigation(isNavigatorReady) {
       useLinkStore.setState({ link: null });
       openRoute(routeName, link.params);
     }
-  }, [isNavigatorReady, link, memberships, activeMembership]);
+  }, [canNavigate, link, memberships, activeMembership]);
 }

@@ -1,5 +1,21 @@
 import { shiftDay } from '../../src/utils/dates';
-import { createAdmin, createMember, expectLabel, expectNoText, expectText, fill, generateEmail, openModule, openUrl, PASSWORD, press, renderApp, select, setConnected, waitForMailLink } from '../support';
+import {
+  createAdmin,
+  createMember,
+  expectLabel,
+  expectNoText,
+  expectText,
+  fill,
+  generateEmail,
+  openModule,
+  openUrl,
+  PASSWORD,
+  press,
+  renderApp,
+  select,
+  setConnected,
+  waitForMailLink,
+} from '../support';
 import { createEntry, listEntries, submitEntryForm, THIS_MONDAY } from '../support/timeEntries';
 
 it('1. Create an entity', async () => {
@@ -22,8 +38,8 @@ it('1. Create an entity', async () => {
   await expectLabel('Pending approvals: 0');
   await expectLabel('Unread reports: 0');
   await expectText('Not clocked in');
-  await press('Menu');
-  await expectText('Admin · Café Limmat');
+  await press('Switch company: Café Limmat');
+  await expectText('Admin');
 });
 
 it('2. Invite an employee', async () => {
@@ -84,5 +100,7 @@ it('5. Offline clock', async () => {
   await press('Stop');
 
   await expectNoText('Not sent yet');
-  expect(await listEntries(employee)).toEqual([expect.objectContaining({ source: 'clock', end: expect.any(String) })]);
+  expect(await listEntries(employee)).toEqual([
+    expect.objectContaining({ source: 'clock', end: expect.any(String) }),
+  ]);
 });

@@ -12,7 +12,9 @@ it.each([
   ['time', '08:00', '23:30'],
 ])('confirms the picked %s as a string', (mode, value, expectedValue) => {
   const onConfirm = jest.fn();
-  render(<DateTimePicker mode={mode} value={value} onConfirm={onConfirm} />, { wrapper: ThemeProvider });
+  render(<DateTimePicker mode={mode} value={value} onConfirm={onConfirm} />, {
+    wrapper: ThemeProvider,
+  });
 
   fireEvent(screen.getByTestId('picker'), 'valueChange', {}, new Date(2027, 2, 28, 23, 30));
   if (Platform.OS === 'ios') fireEvent.press(screen.getByText('Done'));

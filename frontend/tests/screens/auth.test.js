@@ -1,6 +1,20 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { createAdmin, createTestApi, expectLabel, expectText, fill, openModule, openUrl, PASSWORD, press, pressInDialog, renderApp, setConnected, waitForMailLink } from '../support';
+import {
+  createAdmin,
+  createTestApi,
+  expectLabel,
+  expectText,
+  fill,
+  openModule,
+  openUrl,
+  PASSWORD,
+  press,
+  pressInDialog,
+  renderApp,
+  setConnected,
+  waitForMailLink,
+} from '../support';
 
 async function submitLogin(email, password) {
   await fill('E-mail', email);
@@ -53,7 +67,9 @@ it('resets the password from a link that launches the app', async () => {
   await press('Save');
 
   await expectLabel('Switch company: Muster AG');
-  await expect(createTestApi().post('/auth/login', { email, password: 'another password' })).resolves.toHaveProperty('token');
+  await expect(
+    createTestApi().post('/auth/login', { email, password: 'another password' }),
+  ).resolves.toHaveProperty('token');
 });
 
 it('changes the password', async () => {

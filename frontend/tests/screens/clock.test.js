@@ -4,7 +4,21 @@ import { addHours } from 'date-fns';
 
 import { enqueueClockEvent } from '../../src/pages/time/clockQueue';
 import { buildTimestamp, getLocalTime } from '../../src/utils/dates';
-import { createAdmin, createMember, createNetworkError, expectNoText, expectText, openModule, pick, press, pressInDialog, renderApp, restartApp, setConnected, setRequestInterceptor } from '../support';
+import {
+  createAdmin,
+  createMember,
+  createNetworkError,
+  expectNoText,
+  expectText,
+  openModule,
+  pick,
+  press,
+  pressInDialog,
+  renderApp,
+  restartApp,
+  setConnected,
+  setRequestInterceptor,
+} from '../support';
 import { getWeekPath, LAST_MONDAY, listEntries, THIS_MONDAY } from '../support/timeEntries';
 
 let admin;
@@ -16,7 +30,11 @@ beforeEach(async () => {
 });
 
 function clockInHoursAgo(hourCount) {
-  return employee.api.post('/clock/events', { id: randomUUID(), action: 'start', occurred_at: addHours(new Date(), -hourCount) });
+  return employee.api.post('/clock/events', {
+    id: randomUUID(),
+    action: 'start',
+    occurred_at: addHours(new Date(), -hourCount),
+  });
 }
 
 async function queueShiftInWeekApprovedMeanwhile() {
@@ -97,7 +115,11 @@ it('asks for the real end of an entry that ran for over 16 hours', async () => {
 });
 
 it('offers to remove a manual entry that a clock-in would overlap', async () => {
-  await employee.api.post('/time-entries', { start: new Date(), end: addHours(new Date(), 2), reason: 'Planned' });
+  await employee.api.post('/time-entries', {
+    start: new Date(),
+    end: addHours(new Date(), 2),
+    reason: 'Planned',
+  });
   await renderApp(employee);
   await press('Time');
   await expectText('Manual: Planned');

@@ -1,6 +1,18 @@
 import { screen } from '@testing-library/react-native';
 
-import { createAdmin, expectLabel, expectNoText, expectText, fill, generateEmail, openModule, press, pressInDialog, renderApp, restartApp } from '../support';
+import {
+  createAdmin,
+  expectLabel,
+  expectNoText,
+  expectText,
+  fill,
+  generateEmail,
+  openModule,
+  press,
+  pressInDialog,
+  renderApp,
+  restartApp,
+} from '../support';
 
 it('opens the last chosen entity after a restart', async () => {
   const admin = await createAdmin();
@@ -31,7 +43,11 @@ it('saves over a concurrent change only on the second attempt', async () => {
   await openModule('Settings');
   await press('Company details');
   await fill('Company name', 'Mine AG');
-  await admin.api.put(`/entities/${admin.membership.entity_id}`, { name: 'Theirs AG', canton: 'ZH', version: 1 });
+  await admin.api.put(`/entities/${admin.membership.entity_id}`, {
+    name: 'Theirs AG',
+    canton: 'ZH',
+    version: 1,
+  });
 
   await press('Save');
   await expectText(/Someone else changed this/);
@@ -64,12 +80,15 @@ it('creates a location from the invite form without losing the input', async () 
   await press('New location');
   await fill('Location name', 'Lakeside');
   await press('Add');
+  await expectNoText('Location name');
   await press('Done');
   await press('Send invite');
 
   await expectText('Invite sent');
   const [location] = (await admin.api.get('/locations')).items;
-  expect((await admin.api.get('/invites')).items).toMatchObject([{ email, location_ids: [location.id] }]);
+  expect((await admin.api.get('/invites')).items).toMatchObject([
+    { email, location_ids: [location.id] },
+  ]);
 });
 
 it('withdraws an invite', async () => {

@@ -1,4 +1,14 @@
-import { createAdmin, createMember, expectLabel, expectText, fill, openModule, press, pressInDialog, renderApp } from '../support';
+import {
+  createAdmin,
+  createMember,
+  expectLabel,
+  expectText,
+  fill,
+  openModule,
+  press,
+  pressInDialog,
+  renderApp,
+} from '../support';
 import { createEntry, getWeekPath, LAST_MONDAY, submitEntryForm } from '../support/timeEntries';
 
 let admin;

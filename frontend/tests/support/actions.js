@@ -3,18 +3,50 @@ import { fireEvent, screen, waitFor, within } from '@testing-library/react-nativ
 import { parseISO } from 'date-fns';
 import { Platform } from 'react-native';
 
+const PRESSABLE_ROLES = /^(button|radio|checkbox|tab)$/;
+
+function listVisibleTexts() {
+  return screen
+    .queryAllByText(/./)
+    .flatMap((element) => element.children.filter((child) => typeof child === 'string'));
+}
+
+/** Waits until `getValue` does not throw. A timeout lists the visible texts, not the whole tree. */
+export function waitForScreen(getValue) {
+  function describeTimeout(error) {
+    return new Error(
+      `${error.message.split('\n')[0]}\nVisible texts: ${listVisibleTexts().join(' | ')}`,
+    );
+  }
+  return waitFor(getValue, { onTimeout: describeTimeout });
+}
+
+/** Unlike the `getBy` queries, this does not format the whole tree on each failed poll. */
+function getLast(elements, description) {
+  if (elements.length === 0) throw new Error(`no element matches ${description}`);
+  return elements.at(-1);
+}
+
 /** Presses the topmost enabled control whose label or text is `name`. */
-export async function press(name) {
-  const controls = await screen.findAllByRole(/^(button|radio|checkbox|tab)$/, { name, disabled: false });
-  fireEvent.press(controls.at(-1));
+export function press(name) {
+  return waitForScreen(() => {
+    fireEvent.press(
+      getLast(screen.queryAllByRole(PRESSABLE_ROLES, { name, disabled: false }), name),
+    );
+  });
 }
 
 export async function pressInDialog(name) {
-  fireEvent.press(within(await screen.findByTestId('dialog')).getByRole('button', { name }));
+  fireEvent.press(
+    await waitForScreen(() => within(screen.getByTestId('dialog')).getByRole('button', { name })),
+  );
 }
 
 export async function fill(label, text) {
-  fireEvent.changeText((await screen.findAllByLabelText(label)).at(-1), text);
+  fireEvent.changeText(
+    await waitForScreen(() => getLast(screen.queryAllByLabelText(label), label)),
+    text,
+  );
 }
 
 export async function select(label, optionLabel) {
@@ -26,23 +58,27 @@ export async function select(label, optionLabel) {
 export async function pick(label, value) {
   await press(label);
   const date = parseISO(value.includes(':') ? `2000-01-01T${value}` : value);
-  fireEvent(await screen.findByTestId('picker'), 'valueChange', {}, date);
+  fireEvent(await waitForScreen(() => screen.getByTestId('picker')), 'valueChange', {}, date);
   if (Platform.OS === 'ios') await press('Done');
 }
 
 export async function openModule(label) {
   await press('Menu');
-  fireEvent.press(await screen.findByRole('menuitem', { name: label }));
+  // The drawer unhides its content on the UI thread, which Jest does not have.
+  const elements = screen.getAllByLabelText(label, { includeHiddenElements: true });
+  fireEvent.press(elements.find((element) => element.props.role === 'menuitem'));
 }
 
-export async function expectText(text) {
-  expect((await screen.findAllByText(text))[0]).toBeOnTheScreen();
+export function expectText(text) {
+  return waitForScreen(() => expect(getLast(screen.queryAllByText(text), text)).toBeOnTheScreen());
 }
 
-export async function expectLabel(label) {
-  expect((await screen.findAllByLabelText(label))[0]).toBeOnTheScreen();
+export function expectLabel(label) {
+  return waitForScreen(() =>
+    expect(getLast(screen.queryAllByLabelText(label), label)).toBeOnTheScreen(),
+  );
 }
 
 export function expectNoText(text) {
-  return waitFor(() => expect(screen.queryAllByText(text).length).toBe(0));
+  return waitForScreen(() => expect(screen.queryAllByText(text).length).toBe(0));
 }

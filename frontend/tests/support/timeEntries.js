@@ -1,11 +1,21 @@
 import { pick, press } from './actions';
-import { buildTimestamp, getIsoWeek, getToday, getWeekStart, shiftDay } from '../../src/utils/dates';
+import {
+  buildTimestamp,
+  getIsoWeek,
+  getToday,
+  getWeekStart,
+  shiftDay,
+} from '../../src/utils/dates';
 
 export const THIS_MONDAY = getWeekStart(getToday());
 export const LAST_MONDAY = shiftDay(THIS_MONDAY, -7);
 
 export function createEntry(member, day, start, end) {
-  return member.api.post('/time-entries', { start: buildTimestamp(day, start), end: buildTimestamp(day, end), reason: 'Inventory' });
+  return member.api.post('/time-entries', {
+    start: buildTimestamp(day, start),
+    end: buildTimestamp(day, end),
+    reason: 'Inventory',
+  });
 }
 
 export function getWeekPath(member, day) {

@@ -22,12 +22,17 @@ function getSentIds() {
 }
 
 function getErrorCodes() {
-  return Object.fromEntries(useQueueStore.getState().items.map(({ id, error }) => [id, error?.code ?? null]));
+  return Object.fromEntries(
+    useQueueStore.getState().items.map(({ id, error }) => [id, error?.code ?? null]),
+  );
 }
 
 beforeEach(async () => {
   sendItem.mockReset();
-  registerQueueHandlers({ clock: { sendItem, resources: [] }, upload: { sendItem, resources: [] } });
+  registerQueueHandlers({
+    clock: { sendItem, resources: [] },
+    upload: { sendItem, resources: [] },
+  });
   useSessionStore.setState({ user: { id: 'user' } });
   await AsyncStorage.clear();
   await restoreQueue();

@@ -5,7 +5,9 @@ const SOURCE_DIRECTORY = path.resolve(__dirname, '../../src');
 
 function listFiles(directory, suffix) {
   const fileNames = fs.readdirSync(directory, { recursive: true });
-  return fileNames.filter((name) => name.endsWith(suffix)).map((name) => path.join(directory, name));
+  return fileNames
+    .filter((name) => name.endsWith(suffix))
+    .map((name) => path.join(directory, name));
 }
 
 function flattenEntries(resources, prefix = '') {
@@ -15,7 +17,9 @@ function flattenEntries(resources, prefix = '') {
 }
 
 function loadEntries(language) {
-  return listFiles(SOURCE_DIRECTORY, `${language}.json`).flatMap((filePath) => flattenEntries(require(filePath)));
+  return listFiles(SOURCE_DIRECTORY, `${language}.json`).flatMap((filePath) =>
+    flattenEntries(require(filePath)),
+  );
 }
 
 function getPlaceholdersByKey(language) {
@@ -25,7 +29,9 @@ function getPlaceholdersByKey(language) {
 
 function findMatches(directory, suffix, pattern) {
   const sources = listFiles(directory, suffix).map((filePath) => fs.readFileSync(filePath, 'utf8'));
-  return [...new Set(sources.flatMap((source) => [...source.matchAll(pattern)].map((match) => match[1])))];
+  return [
+    ...new Set(sources.flatMap((source) => [...source.matchAll(pattern)].map((match) => match[1]))),
+  ];
 }
 
 function findMissingKeys(keys) {
@@ -53,18 +59,24 @@ it('uses Swiss spelling in German', () => {
 });
 
 it('defines every literal key in the source', () => {
-  expect(findMissingKeys(findMatches(SOURCE_DIRECTORY, '.js', /\bt\(\s*'(\w+\.[\w.]+)'/g))).toEqual([]);
+  expect(findMissingKeys(findMatches(SOURCE_DIRECTORY, '.js', /\bt\(\s*'(\w+\.[\w.]+)'/g))).toEqual(
+    [],
+  );
 });
 
 it('translates every reason code of the server', () => {
-  const codes = findServerCodes(/(?:(?<!Field)Error\(|__init__\(|"reason_code":)\s*"([a-z]+_[a-z_]+)"/g);
+  const codes = findServerCodes(
+    /(?:(?<!Field)Error\(|__init__\(|"reason_code":)\s*"([a-z]+_[a-z_]+)"/g,
+  );
   const keys = codes.filter((code) => code !== 'validation_failed').map((code) => `errors.${code}`);
 
   expect(findMissingKeys(keys)).toEqual([]);
 });
 
 it('translates every field error code of the server', () => {
-  const codes = findServerCodes(/(?:FieldError\(\s*[^,()]+,|build_validation_error\()\s*"([a-z_]+)"/g);
+  const codes = findServerCodes(
+    /(?:FieldError\(\s*[^,()]+,|build_validation_error\()\s*"([a-z_]+)"/g,
+  );
 
   expect(findMissingKeys(codes.map((code) => `fieldErrors.${code}`))).toEqual([]);
 });

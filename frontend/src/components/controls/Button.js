@@ -15,7 +15,9 @@ function getVariantColors(palette, variant) {
 }
 
 export function Button({
-  label, icon, variant = 'primary',
+  label,
+  icon,
+  variant = 'primary',
   isLoading = false,
   onPress,
   style,

@@ -24,15 +24,44 @@ function BackButton() {
 export function QueryFallback({ query }) {
   const { t } = useTranslation();
   if (query.error?.status === 404) {
-    return <EmptyState icon="help-circle-outline" title={t('states.notFoundTitle')} message={t('errors.not_found')}><BackButton /></EmptyState>;
+    return (
+      <EmptyState
+        icon="help-circle-outline"
+        title={t('states.notFoundTitle')}
+        message={t('errors.not_found')}
+      >
+        <BackButton />
+      </EmptyState>
+    );
   }
   if (query.isPaused) {
-    return <EmptyState icon="cloud-off-outline" tone="warning" title={t('states.offlineTitle')} message={t('states.offlineMessage')} />;
+    return (
+      <EmptyState
+        icon="cloud-off-outline"
+        tone="warning"
+        title={t('states.offlineTitle')}
+        message={t('states.offlineMessage')}
+      />
+    );
   }
   if (!query.error) return <Skeleton />;
   return (
-    <EmptyState icon="alert-circle-outline" tone="error" title={t('states.errorTitle')} message={getErrorMessage(query.error)}>
-      {query.error.isTransient ? <Button icon="refresh" label={t('common.retry')} isLoading={query.isFetching} onPress={query.refetch} /> : <BackButton />}
+    <EmptyState
+      icon="alert-circle-outline"
+      tone="error"
+      title={t('states.errorTitle')}
+      message={getErrorMessage(query.error)}
+    >
+      {query.error.isTransient ? (
+        <Button
+          icon="refresh"
+          label={t('common.retry')}
+          isLoading={query.isFetching}
+          onPress={query.refetch}
+        />
+      ) : (
+        <BackButton />
+      )}
     </EmptyState>
   );
 }
