@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import { DateTimePicker } from './DateTimePicker';
+import { printer } from './printer';
 
 /** Browser stubs of frontend/src/adapters/nativeAdapters.js. */
 export const browserAdapters = {
@@ -8,4 +9,5 @@ export const browserAdapters = {
   httpConfig: { baseURL: window.RAPPO_API_URL ?? process.env.EXPO_PUBLIC_API_URL },
   secureStorage: AsyncStorage,
   DateTimePicker,
+  printer,
 };

@@ -81,6 +81,18 @@ class AppPage {
     await this.page.context().setOffline(isOffline);
   }
 
+  /** Saves a screenshot of the PDF page that `openPdf` opens, at the width of A4. */
+  async capturePdf(name, openPdf) {
+    const [pdfPage] = await Promise.all([this.page.waitForEvent('popup'), openPdf()]);
+    await pdfPage.setViewportSize({ width: 794, height: 1123 });
+    await pdfPage.addStyleTag({ content: 'body { padding: 48px }' });
+    await pdfPage.screenshot({
+      path: path.join(this.screenshotDirectory, `${name}.png`),
+      fullPage: true,
+    });
+    await pdfPage.close();
+  }
+
   /** Saves a gallery screenshot once nothing is loading and two frames in a row are equal. */
   async capture(name, { isLoading = false } = {}) {
     if (!isLoading)

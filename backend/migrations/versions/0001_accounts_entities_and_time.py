@@ -10,6 +10,7 @@ down_revision = None
 
 def upgrade() -> None:
     op.execute("CREATE EXTENSION IF NOT EXISTS btree_gist")
+    op.execute("CREATE EXTENSION IF NOT EXISTS unaccent")
     op.create_table(
         "entity",
         sa.Column("id", sa.Uuid(), nullable=False),

@@ -1,5 +1,6 @@
 """Calendar arithmetic in the Europe/Zurich time zone."""
 
+import calendar
 from datetime import UTC, date, datetime, time, timedelta
 from zoneinfo import ZoneInfo
 
@@ -49,3 +50,15 @@ def list_week_dates(week_start: date) -> list[date]:
 def format_week(day: date) -> str:
     year, week_number, _ = day.isocalendar()
     return f"{year}-W{week_number:02}"
+
+
+def list_dates(first_day: date, last_day: date) -> list[date]:
+    return [first_day + timedelta(days=offset) for offset in range((last_day - first_day).days + 1)]
+
+
+def get_month_end(day: date) -> date:
+    return day.replace(day=calendar.monthrange(day.year, day.month)[1])
+
+
+def format_month(day: date) -> str:
+    return f"{day:%Y-%m}"

@@ -9,10 +9,12 @@ from typing import Any
 
 from marshmallow import ValidationError, fields, validate
 
-from rappo.core.dates import format_week
+from rappo.core.dates import format_month, format_week
+from rappo.core.errors import NotFoundError
 
 MIN_YEAR = 1900
 MAX_YEAR = 2100
+MAX_AMOUNT = "999999999.99"
 CONTROL_CHARACTERS = re.compile(r"[\x00-\x08\x0b\x0c\x0e-\x1f\ud800-\udfff]")
 
 
@@ -111,6 +113,13 @@ class DecimalString(fields.Field[Decimal]):
         return number
 
 
+class Amount(DecimalString):
+    """A CHF amount that fits a `Numeric(12, 2)` column."""
+
+    def __init__(self, minimum: str = f"-{MAX_AMOUNT}", **options: Any) -> None:
+        super().__init__(minimum, MAX_AMOUNT, **options)
+
+
 class Date(fields.Date):
     def _deserialize(self, value: Any, *args: Any, **kwargs: Any) -> date:
         day = super()._deserialize(value, *args, **kwargs)
@@ -148,6 +157,31 @@ class IsoWeek(fields.Field[date]):
             raise error from None
         _check_year(week_start.year)
         return week_start
+
+
+class Month(fields.Field[date]):
+    """A month such as `2027-03`, loaded as its first day."""
+
+    PATTERN = r"^[0-9]{4}-(0[1-9]|1[0-2])$"
+
+    def __init__(self, **options: Any) -> None:
+        super().__init__(metadata={"type": "string", "pattern": self.PATTERN}, **options)
+
+    def _serialize(self, value: date | None, *args: Any, **kwargs: Any) -> str | None:
+        return None if value is None else format_month(value)
+
+    def _deserialize(self, value: Any, *args: Any, **kwargs: Any) -> date:
+        if not re.fullmatch(self.PATTERN, str(value)):
+            raise build_validation_error("invalid", "expected a month such as 2027-03")
+        _check_year(int(value[:4]))
+        return date.fromisoformat(f"{value}-01")
+
+
+def parse_path_month(month: str) -> date:
+    try:
+        return Month().deserialize(month)
+    except ValidationError:
+        raise NotFoundError("month not found, expected a value such as 2027-03") from None
 
 
 class Choice(fields.Enum[StrEnum]):

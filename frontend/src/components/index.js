@@ -1,6 +1,7 @@
 export { ActionButton } from './controls/ActionButton';
 export { Button, ButtonRow } from './controls/Button';
 export { FilterPills } from './controls/FilterPills';
+export { MonthSwitcher } from './controls/MonthSwitcher';
 export { OnlineButton } from './controls/OnlineButton';
 export { PeriodSwitcher } from './controls/PeriodSwitcher';
 export { SearchBar } from './controls/SearchBar';
@@ -8,6 +9,7 @@ export { TextLink } from './controls/TextLink';
 export { Touchable } from './controls/Touchable';
 export { Avatar } from './display/Avatar';
 export { Card } from './display/Card';
+export { DueDatePill } from './display/DueDatePill';
 export { Icon, IconTile } from './display/Icon';
 export { KpiGrid, KpiTile } from './display/KpiTile';
 export { Logo } from './display/Logo';
@@ -24,14 +26,23 @@ export { QueryView } from './feedback/QueryView';
 export { useAction } from './feedback/useAction';
 export { CommentSheet } from './forms/CommentSheet';
 export { DateField, TimeField } from './forms/DateTimeField';
-export { FieldRow } from './forms/FieldFrame';
+export { FieldButton } from './forms/FieldButton';
+export { FieldFrame, FieldRow, useFieldBoxStyle } from './forms/FieldFrame';
 export { FormError } from './forms/FormError';
 export { FormScreen } from './forms/FormScreen';
 export { SegmentedField } from './forms/SegmentedField';
 export { SelectField } from './forms/SelectField';
 export { SwitchField } from './forms/SwitchField';
 export { TextField } from './forms/TextField';
-export { EmailField, HoursField, IntegerField, PasswordField } from './forms/typedFields';
+export {
+  AmountField,
+  EmailField,
+  HoursField,
+  IntegerField,
+  PasswordField,
+  useAmountValidation,
+} from './forms/typedFields';
+export { useField } from './forms/useField';
 export { useSubmit } from './forms/useSubmit';
 export { DetailHeader } from './layout/DetailHeader';
 export { HeaderBackground } from './layout/HeaderBackground';

@@ -6,9 +6,10 @@ import { initReactI18next } from 'react-i18next';
 
 import { getLanguage } from './language';
 import * as sharedTranslations from './locales';
-import { formatDay, formatTimestamp } from '../utils/dateFormats';
+import { formatDay, formatMonth, formatTimestamp } from '../utils/dateFormats';
 import { getLocalTime } from '../utils/dates';
 import { formatHours } from '../utils/hours';
+import { formatAmount } from '../utils/money';
 
 /** Formats of interpolated values, as in `{{start, time}}`. */
 const FORMATTERS = {
@@ -17,6 +18,8 @@ const FORMATTERS = {
   time: getLocalTime,
   timestamp: formatTimestamp,
   hours: formatHours,
+  month: formatMonth,
+  amount: formatAmount,
 };
 
 /** Merges the shared resources with each feature's `{de, en, fr, it}`. */

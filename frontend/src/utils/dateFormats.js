@@ -5,7 +5,7 @@ import { frCH } from 'date-fns/locale/fr-CH';
 import { itCH } from 'date-fns/locale/it-CH';
 import { t } from 'i18next';
 
-import { getLocalDay, getLocalTime, getWeekNumber, shiftDay } from './dates';
+import { getLocalDay, getLocalTime, getMonth, getWeekNumber, shiftDay } from './dates';
 import { getLanguage } from '../i18n/language';
 
 const LOCALES = { de, en: enGB, fr: frCH, it: itCH };
@@ -26,7 +26,7 @@ export function formatTimestamp(timestamp) {
 }
 
 export function formatDayRange(firstDay, lastDay) {
-  const isSameMonth = firstDay.slice(0, 7) === lastDay.slice(0, 7);
+  const isSameMonth = getMonth(firstDay) === getMonth(lastDay);
   return isSameMonth
     ? `${formatDay(firstDay, 'dayOfMonth')}–${formatDay(lastDay, 'short')}`
     : `${formatDay(firstDay, 'short')} – ${formatDay(lastDay, 'short')}`;
@@ -35,4 +35,8 @@ export function formatDayRange(firstDay, lastDay) {
 export function formatWeek(weekStart) {
   const range = formatDayRange(weekStart, shiftDay(weekStart, 6));
   return `${t('common.week', { number: getWeekNumber(weekStart) })} · ${range}`;
+}
+
+export function formatMonth(month) {
+  return formatDayTitle(`${month}-01`, 'month');
 }

@@ -1,6 +1,8 @@
 /** Calendar arithmetic in Swiss time. A day is a `yyyy-MM-dd` string, a time an `HH:mm` string. */
 import {
   addDays,
+  addMonths,
+  differenceInCalendarDays,
   differenceInMinutes,
   format,
   getISOWeek,
@@ -54,4 +56,22 @@ export function parseIsoWeek(isoWeek) {
 /** Counts as the server does, with both timestamps truncated to the minute. */
 export function countMinutes(start, end) {
   return differenceInMinutes(startOfMinute(end), startOfMinute(start));
+}
+
+/** Returns how many days `lastDay` is after `firstDay`. */
+export function countDays(firstDay, lastDay) {
+  return differenceInCalendarDays(parseISO(lastDay), parseISO(firstDay));
+}
+
+/** Returns the month of `day` as `yyyy-MM`. */
+export function getMonth(day) {
+  return day.slice(0, 7);
+}
+
+export function shiftMonth(month, monthCount) {
+  return format(addMonths(parseISO(month), monthCount), 'yyyy-MM');
+}
+
+export function getMonthEnd(month) {
+  return shiftDay(`${shiftMonth(month, 1)}-01`, -1);
 }

@@ -1,6 +1,6 @@
 import { Decimal } from 'decimal.js';
 
-const MINUS_SIGN = '−';
+import { MINUS_SIGN } from './numbers';
 
 function convertMinutesToHours(minutes) {
   return new Decimal(minutes).dividedBy(60).toDecimalPlaces(2);

@@ -10,6 +10,7 @@ function PickerField({
   name,
   label,
   isRequired,
+  isClearable,
   validate,
   mode,
   initialValue,
@@ -31,6 +32,7 @@ function PickerField({
         text={value && formatValue(value)}
         errorMessage={errorMessage}
         onPress={() => setIsOpen(true)}
+        onClear={isClearable && value ? () => onChange(null) : undefined}
         {...buttonProps}
       />
       {isOpen && (
@@ -46,7 +48,7 @@ function PickerField({
   );
 }
 
-/** Its value is `yyyy-MM-dd`. While it is empty, the picker opens at `initialValue`. */
+/** Its value is `yyyy-MM-dd` or null. While it is empty, the picker opens at `initialValue`. */
 export function DateField(props) {
   return <PickerField mode="date" initialValue={getToday()} formatValue={formatDay} {...props} />;
 }

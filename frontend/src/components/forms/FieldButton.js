@@ -1,12 +1,27 @@
+import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { FieldFrame, useFieldBoxStyle } from './FieldFrame';
+import { MIN_TARGET_SIZE } from '../../theme';
 import { Touchable } from '../controls/Touchable';
 import { Icon } from '../display/Icon';
 import { Text } from '../display/Text';
 
+const FIELD_HEIGHT = 58;
+
 /** Looks like a text field, and opens a picker. */
-export function FieldButton({ label, text, icon, errorMessage, warning, hint, disabled, onPress }) {
+export function FieldButton({
+  label,
+  text,
+  icon,
+  errorMessage,
+  warning,
+  hint,
+  disabled,
+  onPress,
+  onClear,
+}) {
+  const { t } = useTranslation();
   const boxStyle = useFieldBoxStyle({ errorMessage, warning });
 
   function handlePress() {
@@ -33,8 +48,17 @@ export function FieldButton({ label, text, icon, errorMessage, warning, hint, di
           </Text>
           {text ? <Text variant="input">{text}</Text> : null}
         </View>
-        {icon && <Icon name={icon} tone="neutral" />}
+        {icon && !onClear && <Icon name={icon} tone="neutral" />}
       </Touchable>
+      {onClear && (
+        <Touchable
+          aria-label={t('common.clearField', { label })}
+          style={styles.clearButton}
+          onPress={onClear}
+        >
+          <Icon name="close" tone="neutral" />
+        </Touchable>
+      )}
     </FieldFrame>
   );
 }
@@ -43,10 +67,18 @@ const styles = StyleSheet.create({
   box: {
     flexDirection: 'row',
     alignItems: 'center',
-    minHeight: 58,
+    minHeight: FIELD_HEIGHT,
     paddingLeft: 16,
     paddingRight: 10,
     paddingVertical: 8,
+  },
+  clearButton: {
+    position: 'absolute',
+    right: 0,
+    width: MIN_TARGET_SIZE,
+    height: FIELD_HEIGHT,
+    alignItems: 'center',
+    justifyContent: 'center',
   },
   texts: { flex: 1 },
 });

@@ -4,6 +4,7 @@ import { TextInput } from 'react-native-paper';
 
 import { TextField } from './TextField';
 import { parseHours } from '../../utils/hours';
+import { isAmbiguousAmount, parseAmount } from '../../utils/money';
 import { parseInteger } from '../../utils/numbers';
 
 export function EmailField(props) {
@@ -60,4 +61,20 @@ export function HoursField(props) {
   const { t } = useTranslation();
   const validate = (text) => !text || parseHours(text) !== null || t('fieldErrors.invalid_hours');
   return <TextField inputMode="decimal" validate={validate} {...props} />;
+}
+
+/** Returns the `validate` rule of an input for an amount. */
+export function useAmountValidation() {
+  const { t } = useTranslation();
+  return function validateAmount(text) {
+    if (!text || parseAmount(text) !== null) return true;
+    return isAmbiguousAmount(text)
+      ? t('fieldErrors.ambiguous_amount', { text })
+      : t('fieldErrors.invalid_amount');
+  };
+}
+
+/** Its value stays text. Convert it with `parseAmount` on submit. */
+export function AmountField(props) {
+  return <TextField inputMode="decimal" validate={useAmountValidation()} {...props} />;
 }
