@@ -4,8 +4,12 @@ from flask import Flask, Response
 from flask_cors import CORS
 from werkzeug.middleware.proxy_fix import ProxyFix
 
+from rappo.absences.routes import blueprint as absences_blueprint
+from rappo.accounting.routes import blueprint as accounting_blueprint
 from rappo.accounts.routes import blueprint as accounts_blueprint
 from rappo.accounts.sessions import login_manager
+from rappo.approvals.routes import blueprint as approvals_blueprint
+from rappo.cash.routes import blueprint as cash_blueprint
 from rappo.core.api import TransactionalFlask, init_api
 from rappo.core.database import init_database
 from rappo.core.error_handlers import init_error_handlers
@@ -14,11 +18,19 @@ from rappo.core.live import init_live_events
 from rappo.core.mail.smtp import init_mail
 from rappo.core.rate_limits import init_rate_limits
 from rappo.core.settings import Settings
+from rappo.creditors.routes import blueprint as creditors_blueprint
+from rappo.documents.routes import blueprint as documents_blueprint
 from rappo.employees.routes import blueprint as employees_blueprint
 from rappo.entities.authorization import authorize_request
 from rappo.entities.routes import blueprint as entities_blueprint
+from rappo.extraction.routes import blueprint as extraction_blueprint
+from rappo.notifications.routes import blueprint as notifications_blueprint
 from rappo.onboarding.routes import blueprint as onboarding_blueprint
+from rappo.overview.audit_log.routes import blueprint as audit_log_blueprint
+from rappo.overview.presence.routes import blueprint as presence_blueprint
 from rappo.overview.routes import blueprint as overview_blueprint
+from rappo.revenue.routes import blueprint as revenue_blueprint
+from rappo.tasks.routes import blueprint as tasks_blueprint
 from rappo.timekeeping.routes import blueprint as timekeeping_blueprint
 
 MAX_JSON_BODY_BYTES = 1024 * 1024
@@ -30,8 +42,27 @@ BLUEPRINTS = [
     timekeeping_blueprint,
     onboarding_blueprint,
     overview_blueprint,
+    documents_blueprint,
+    notifications_blueprint,
+    accounting_blueprint,
+    extraction_blueprint,
+    absences_blueprint,
+    cash_blueprint,
+    approvals_blueprint,
+    tasks_blueprint,
+    revenue_blueprint,
+    creditors_blueprint,
+    audit_log_blueprint,
+    presence_blueprint,
 ]
-JOB_PACKAGES = ["rappo.core.mail", "rappo.accounts"]
+JOB_PACKAGES = [
+    "rappo.core.mail",
+    "rappo.accounts",
+    "rappo.documents",
+    "rappo.notifications",
+    "rappo.extraction",
+    "rappo.timekeeping",
+]
 
 
 def create_app(settings: Settings) -> Flask:

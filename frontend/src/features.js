@@ -1,10 +1,25 @@
+import { absencesFeature } from './pages/absences';
+import { accountingFeature } from './pages/accounting';
+import { approvalsFeature } from './pages/approvals';
+import { auditFeature } from './pages/audit';
 import { authFeature } from './pages/auth';
+import { balancesFeature } from './pages/balances';
+import { cashFeature } from './pages/cash';
+import { commentsFeature } from './pages/comments';
+import { creditorsFeature } from './pages/creditors';
+import { documentsFeature } from './pages/documents';
 import { employeesFeature } from './pages/employees';
 import { entitiesFeature } from './pages/entities';
+import { extractionFeature } from './pages/extraction';
 import { homeFeature } from './pages/home';
+import { notificationsFeature } from './pages/notifications';
+import { profileFeature } from './pages/profile';
+import { revenueFeature } from './pages/revenue';
 import { settingsFeature } from './pages/settings';
+import { tasksFeature } from './pages/tasks';
 import { timeFeature } from './pages/time';
 import { timesheetsFeature } from './pages/timesheets';
+import { workingTimeFeature } from './pages/workingTime';
 
 /**
  * @typedef {object} Feature
@@ -17,13 +32,28 @@ import { timesheetsFeature } from './pages/timesheets';
 
 /** @type {Feature[]} */
 export const features = [
+  absencesFeature,
+  accountingFeature,
+  approvalsFeature,
+  auditFeature,
   authFeature,
+  balancesFeature,
+  cashFeature,
+  commentsFeature,
+  creditorsFeature,
+  documentsFeature,
   employeesFeature,
   entitiesFeature,
+  extractionFeature,
   homeFeature,
+  notificationsFeature,
+  profileFeature,
+  revenueFeature,
   settingsFeature,
+  tasksFeature,
   timeFeature,
   timesheetsFeature,
+  workingTimeFeature,
 ];
 
 function mergeFeatures(propertyName) {

@@ -44,14 +44,6 @@ def list_locations(query: Payload) -> Page[Location]:
     return fetch_page(queries.select_visible_locations(get_actor()), sort_columns, **query)
 
 
-@blueprint.post("/locations")
-@require_permission(Permission.MANAGE_ENTITY)
-@blueprint.arguments(schemas.LocationCreateSchema)
-@blueprint.response(201, schemas.LocationSchema)
-def create_location(payload: Payload) -> Location:
-    return services.create_location(get_actor(), **payload)
-
-
 @blueprint.put("/locations/<uuid:location_id>")
 @require_permission(Permission.MANAGE_ENTITY)
 @blueprint.arguments(schemas.LocationUpdateSchema)

@@ -12,10 +12,22 @@ from rappo.core.route_access import allow_anonymous, allow_without_entity
 from rappo.employees.models import WorkingTimeModel
 from rappo.employees.queries import get_default_working_time_model
 from rappo.entities.authorization import get_actor, require_permission
-from rappo.entities.models import Entity, Membership
+from rappo.entities.models import Entity, Location, Membership
 from rappo.entities.permissions import Permission
-from rappo.entities.schemas import EntityCreateSchema, EntitySchema
-from rappo.onboarding import entity_creation, invite_acceptance, invites, queries, schemas
+from rappo.entities.schemas import (
+    EntityCreateSchema,
+    EntitySchema,
+    LocationCreateSchema,
+    LocationSchema,
+)
+from rappo.onboarding import (
+    entity_creation,
+    invite_acceptance,
+    invites,
+    locations,
+    queries,
+    schemas,
+)
 
 blueprint = Blueprint("onboarding", __name__)
 
@@ -34,6 +46,14 @@ def list_memberships() -> Page[queries.UserMembership]:
 @blueprint.response(201, EntitySchema)
 def create_entity(payload: Payload) -> Entity:
     return entity_creation.create_entity(get_current_user(), **payload)
+
+
+@blueprint.post("/locations")
+@require_permission(Permission.MANAGE_ENTITY)
+@blueprint.arguments(LocationCreateSchema)
+@blueprint.response(201, LocationSchema)
+def create_location(payload: Payload) -> Location:
+    return locations.set_up_location(get_actor(), **payload)
 
 
 @blueprint.get("/invites")

@@ -13,10 +13,10 @@ from rappo.entities.actor import Actor
 from rappo.entities.models import Industry
 from rappo.entities.permissions import Role
 from rappo.entities.queries import find_actor
-from rappo.entities.services import create_location
 from rappo.onboarding.entity_creation import create_entity
 from rappo.onboarding.invite_acceptance import activate_membership
 from rappo.onboarding.invites import create_invite
+from rappo.onboarding.locations import set_up_location
 from rappo_dev.demo.clock import FIRST_DAY, travel_to
 
 LOGINS = json.loads((Path(__file__).parents[2] / "demoLogins.json").read_text())
@@ -28,7 +28,7 @@ class DemoCompany:
     def __init__(self, owner: User, location_names: list[str], **entity_values: Any) -> None:
         self.admin = find_actor(owner, create_entity(owner, **entity_values).id)
         self.members = {owner.first_name: self.admin}
-        self.locations = {name: create_location(self.admin, name=name) for name in location_names}
+        self.locations = {name: set_up_location(self.admin, name=name) for name in location_names}
 
     @property
     def trustee(self) -> Actor:

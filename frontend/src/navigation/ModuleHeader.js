@@ -2,9 +2,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { Text } from '../components';
 import { EntitySwitcher } from '../pages/entities/components/EntitySwitcher';
+import { NotificationBell } from '../pages/notifications/components/NotificationBell';
 
 /** The header of a module screen: the entity switcher, `title` and `actions`. */
-export function ModuleHeader({ title, actions }) {
+export function ModuleHeader({ title, actions = <NotificationBell /> }) {
   return (
     <View style={styles.header}>
       <View style={styles.titles}>

@@ -14,20 +14,39 @@ const MENU_ENTRIES = [
     permission: 'read_employees',
     count: 'weeks_to_approve',
   },
+  { name: 'Reports', group: 'people', icon: 'calendar-heart', count: 'absences_to_handle' },
   {
     name: 'Employees',
     group: 'people',
     icon: 'account-group-outline',
     permission: 'read_employees',
   },
+  { name: 'CashBook', group: 'finance', icon: 'wallet-outline', permission: 'use_cash_book' },
+  {
+    name: 'Creditors',
+    group: 'finance',
+    icon: 'file-document-outline',
+    permission: 'manage_accounting',
+    count: 'invoices_to_check',
+  },
+  { name: 'Revenue', group: 'finance', icon: 'chart-line', permission: 'read_revenue' },
+  {
+    name: 'Tasks',
+    group: 'collaboration',
+    icon: 'checkbox-marked-circle-outline',
+    count: 'open_tasks',
+  },
+  { name: 'Approvals', group: 'collaboration', icon: 'file-sign', count: 'pending_approvals' },
+  { name: 'Documents', group: 'collaboration', icon: 'folder-outline' },
+  { name: 'AuditLog', group: 'account', icon: 'history', permission: 'read_audit_log' },
   { name: 'Settings', group: 'account', icon: 'cog-outline' },
 ];
 
 const BOTTOM_BAR_NAMES = {
-  employee: ['Home', 'TimeClock'],
-  manager: ['Home', 'TimeClock', 'Timesheets'],
-  admin: ['Home', 'Timesheets'],
-  trustee: ['Home', 'Timesheets'],
+  employee: ['Home', 'TimeClock', 'Reports', 'Tasks'],
+  manager: ['Home', 'TimeClock', 'Timesheets', 'Revenue'],
+  admin: ['Home', 'Timesheets', 'CashBook', 'Revenue'],
+  trustee: ['Home', 'Timesheets', 'Creditors', 'Tasks'],
 };
 
 export function useMenuEntries() {

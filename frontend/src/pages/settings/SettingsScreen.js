@@ -9,6 +9,7 @@ import { ModuleHeader } from '../../navigation/ModuleHeader';
 import { useUser } from '../../stores/sessionStore';
 import { useSignOut } from '../auth/hooks';
 import { EntitySheet } from '../entities/components/EntitySheet';
+import { DigestSetting } from '../notifications/components/DigestSetting';
 
 export function SettingsScreen({ navigation }) {
   const { t } = useTranslation();
@@ -39,6 +40,7 @@ export function SettingsScreen({ navigation }) {
       </RowGroup>
       <SectionHeader title={t('settings.app')} />
       <PreferenceRows />
+      <DigestSetting />
       <SectionHeader title={t('settings.account')} caption={user.email} />
       <RowGroup>
         <Row

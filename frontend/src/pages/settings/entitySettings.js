@@ -12,4 +12,40 @@ export const ENTITY_SETTINGS = [
     icon: 'map-marker-outline',
     permission: 'manage_entity',
   },
+  {
+    route: 'WorkingTimeModels',
+    titleKey: 'settings.workingTimeModels',
+    icon: 'calendar-clock-outline',
+    permission: 'manage_entity',
+  },
+  {
+    route: 'Holidays',
+    titleKey: 'settings.holidays',
+    icon: 'calendar-star-outline',
+    permission: 'manage_entity',
+  },
+  {
+    route: 'CashBooks',
+    titleKey: 'settings.cashBooks',
+    icon: 'cash-register',
+    permission: 'manage_accounting',
+  },
+  {
+    route: 'Categories',
+    titleKey: 'settings.categories',
+    icon: 'tag-outline',
+    permission: 'manage_accounting',
+  },
+  {
+    route: 'RevenueTypes',
+    titleKey: 'settings.revenueTypes',
+    icon: 'chart-line',
+    permission: 'manage_accounting',
+  },
+  {
+    route: 'PaymentTypes',
+    titleKey: 'settings.paymentTypes',
+    icon: 'credit-card-outline',
+    permission: 'manage_accounting',
+  },
 ];

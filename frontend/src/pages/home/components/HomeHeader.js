@@ -8,6 +8,7 @@ import { formatDayTitle } from '../../../utils/dateFormats';
 import { getLocalDay, getLocalTime } from '../../../utils/dates';
 import { useNow } from '../../../utils/useNow';
 import { EntitySwitcher } from '../../entities/components/EntitySwitcher';
+import { NotificationBell } from '../../notifications/components/NotificationBell';
 
 function getDayPeriod(time) {
   if (time < '12:00') return 'morning';
@@ -22,6 +23,7 @@ export function HomeHeader() {
     <View>
       <View style={styles.controls}>
         <EntitySwitcher isChip />
+        <NotificationBell />
       </View>
       <Text variant="label" tone="onBrand">
         {formatDayTitle(getLocalDay(now), 'long')}

@@ -1,0 +1,8 @@
+"""Profiles seasons and holidays."""
+
+revision = "0005"
+down_revision = "0004"
+
+
+def upgrade() -> None:
+    pass

@@ -1,0 +1,8 @@
+"""Creditors."""
+
+revision = "0010"
+down_revision = "0009"
+
+
+def upgrade() -> None:
+    pass

@@ -1,0 +1,3 @@
+from rappo.core.api import Blueprint
+
+blueprint = Blueprint("creditors", __name__)

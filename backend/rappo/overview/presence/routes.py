@@ -1,0 +1,3 @@
+from rappo.core.api import Blueprint
+
+blueprint = Blueprint("presence", __name__)

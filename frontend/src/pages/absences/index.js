@@ -1,0 +1,3 @@
+import * as translations from './locales';
+
+export const absencesFeature = { translations, moduleScreens: { Reports: () => null } };

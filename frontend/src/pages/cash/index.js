@@ -1,0 +1,3 @@
+import * as translations from './locales';
+
+export const cashFeature = { translations, moduleScreens: { CashBook: () => null } };

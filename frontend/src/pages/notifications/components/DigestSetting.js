@@ -1,0 +1,3 @@
+export function DigestSetting() {
+  return null;
+}

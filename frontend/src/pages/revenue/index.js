@@ -1,0 +1,3 @@
+import * as translations from './locales';
+
+export const revenueFeature = { translations, moduleScreens: { Revenue: () => null } };
