@@ -1,0 +1,5 @@
+/** A browser cannot schedule notifications, so the preview acts like a phone that denies them. */
+export const reminders = {
+  requestPermission: async () => false,
+  cancelReminder: async () => {},
+};
