@@ -1,4 +1,4 @@
-from datetime import date
+from datetime import date, datetime
 from decimal import Decimal
 from enum import StrEnum, auto
 from itertools import pairwise
@@ -8,7 +8,7 @@ from sqlalchemy import CheckConstraint, ForeignKey, Index, Integer, Numeric, Uni
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
-from rappo.core.dates import get_today
+from rappo.core.dates import get_now, get_today
 from rappo.core.records import EntityRecord, Versioned
 from rappo.entities.models import Membership
 
@@ -23,6 +23,24 @@ class PayType(StrEnum):
     HOURLY = auto()
 
 
+class MaritalStatus(StrEnum):
+    SINGLE = auto()
+    MARRIED = auto()
+    REGISTERED_PARTNERSHIP = auto()
+    SEPARATED = auto()
+    DIVORCED = auto()
+    WIDOWED = auto()
+
+
+class PayrollField(StrEnum):
+    """The columns of `Employee` whose change is flagged for an admin."""
+
+    ADDRESS = auto()
+    IBAN = auto()
+    MARITAL_STATUS = auto()
+    CHILD_COUNT = auto()
+
+
 class WorkingTimeTerms:
     """The columns that a new contract takes from its working-time model."""
 
@@ -31,6 +49,21 @@ class WorkingTimeTerms:
     # ISO weekdays: 1 is Monday.
     workdays: Mapped[list[int]] = mapped_column(ARRAY(Integer))
     vacation_weeks: Mapped[Decimal] = mapped_column(Numeric(4, 2))
+
+
+class Season(EntityRecord):
+    """A date range in which `weekly_hours` replaces that of every contract with the model."""
+
+    __tablename__ = "season"
+    __table_args__ = (CheckConstraint("last_day >= first_day", name="date_range"),)
+
+    working_time_model_id: Mapped[UUID] = mapped_column(
+        ForeignKey("working_time_model.id"), index=True
+    )
+    name: Mapped[str]
+    first_day: Mapped[date]
+    last_day: Mapped[date]
+    weekly_hours: Mapped[Decimal] = mapped_column(Numeric(4, 2))
 
 
 class WorkingTimeModel(WorkingTimeTerms, Versioned, EntityRecord):
@@ -42,11 +75,37 @@ class WorkingTimeModel(WorkingTimeTerms, Versioned, EntityRecord):
             unique=True,
             postgresql_where=text("is_default"),
         ),
+        Index(
+            "uq_working_time_model_name",
+            "entity_id",
+            text("lower(name)"),
+            unique=True,
+            info={"reason_code": "name_taken"},
+        ),
     )
 
     name: Mapped[str]
     holiday_rule: Mapped[HolidayRule]
     is_default: Mapped[bool] = mapped_column(default=False)
+
+    seasons: Mapped[list[Season]] = relationship(
+        order_by=Season.first_day, cascade="all, delete-orphan"
+    )
+
+
+class HolidayOverride(EntityRecord):
+    """Adds `day` to the entity's holidays in `canton`, or strikes it."""
+
+    __tablename__ = "holiday_override"
+    __table_args__ = (UniqueConstraint("entity_id", "canton", "day"),)
+
+    canton: Mapped[str]
+    day: Mapped[date]
+    # Empty for a holiday that the `holidays` package names.
+    name: Mapped[str]
+    is_observed: Mapped[bool]
+    # Also applies to the same holiday in every later year.
+    is_yearly: Mapped[bool]
 
 
 class EmploymentContract(WorkingTimeTerms, EntityRecord):
@@ -76,6 +135,16 @@ class Employee(Versioned, EntityRecord):
     membership_id: Mapped[UUID] = mapped_column(ForeignKey("membership.id"), unique=True)
     first_name: Mapped[str] = mapped_column(default="")
     last_name: Mapped[str] = mapped_column(default="")
+    address: Mapped[str] = mapped_column(server_default="")
+    phone: Mapped[str] = mapped_column(server_default="")
+    iban: Mapped[str] = mapped_column(server_default="")
+    emergency_contact: Mapped[str] = mapped_column(server_default="")
+    marital_status: Mapped[MaritalStatus | None]
+    birth_date: Mapped[date | None]
+    ahv_number: Mapped[str] = mapped_column(server_default="")
+    child_count: Mapped[int] = mapped_column(server_default="0")
+    # Incremented by `mark_schedule_changed`.
+    schedule_version: Mapped[int] = mapped_column(server_default="0")
 
     membership: Mapped[Membership] = relationship()
     contracts: Mapped[list[EmploymentContract]] = relationship(
@@ -115,3 +184,24 @@ class Employee(Versioned, EntityRecord):
         """Return the contract in force on `day`, or None outside the employment."""
         contract = self.get_nearest_contract(day)
         return contract if contract.valid_from <= day <= (contract.valid_until or day) else None
+
+
+class ProfileChange(EntityRecord):
+    __tablename__ = "profile_change"
+    __table_args__ = (
+        Index(
+            "ix_profile_change_unacknowledged",
+            "entity_id",
+            "changed_at",
+            postgresql_where=text("acknowledged_at IS NULL"),
+        ),
+    )
+
+    employee_id: Mapped[UUID] = mapped_column(ForeignKey("employee.id", ondelete="CASCADE"))
+    field: Mapped[PayrollField]
+    old_value: Mapped[str]
+    new_value: Mapped[str]
+    changed_at: Mapped[datetime] = mapped_column(default=get_now)
+    acknowledged_at: Mapped[datetime | None]
+
+    employee: Mapped[Employee] = relationship()
