@@ -1,0 +1,87 @@
+"""Closing and reopening of months. A lock covers all cash books and revenue days of an entity."""
+
+from datetime import date
+from uuid import UUID
+
+from sqlalchemy import func, select
+
+from rappo.accounting.live import publish_accounting_change
+from rappo.accounting.models import MonthClose
+from rappo.audit.services import record_audit_event
+from rappo.core.database import session
+from rappo.core.dates import ONE_DAY, format_month, get_month_end, get_today
+from rappo.core.errors import ConflictError
+from rappo.core.records import acquire_lock, insert_record
+from rappo.entities.actor import Actor
+from rappo.entities.permissions import Permission
+
+
+def get_first_open_day(entity_id: UUID) -> date | None:
+    """Return the day after the last closed month, or None if no month is closed."""
+    last_closed_month = session.scalar(
+        select(func.max(MonthClose.month)).where(MonthClose.entity_id == entity_id)
+    )
+    return get_month_end(last_closed_month) + ONE_DAY if last_closed_month else None
+
+
+def lock_first_open_day(entity_id: UUID) -> date | None:
+    """Return `get_first_open_day`, and block closing and reopening until the transaction ends."""
+    lock_id = func.hashtextextended(_build_lock_key(entity_id), 0)
+    session.execute(select(func.pg_advisory_xact_lock_shared(lock_id)))
+    return get_first_open_day(entity_id)
+
+
+def check_month_open(entity_id: UUID, day: date) -> None:
+    """Raise `month_closed` for a locked `day`. Call it before other checks and row locks."""
+    first_open_day = lock_first_open_day(entity_id)
+    if first_open_day and day < first_open_day:
+        message = f"date is {day}, expected >= first open day {first_open_day}"
+        raise ConflictError("month_closed", message, first_open_day=first_open_day)
+
+
+def find_month_close(entity_id: UUID, month: date) -> MonthClose | None:
+    """Return the close that locked `month`, which may be that of a later month."""
+    return session.scalar(
+        select(MonthClose)
+        .where(MonthClose.entity_id == entity_id, MonthClose.month >= month)
+        .order_by(MonthClose.month)
+        .limit(1)
+    )
+
+
+def close_month(actor: Actor, month: date) -> MonthClose:
+    acquire_lock(_build_lock_key(actor.entity_id))
+    if month_close := find_month_close(actor.entity_id, month):
+        return month_close
+    today = get_today()
+    can_close_early = month <= today and actor.has_permission(Permission.MANAGE_ENTITY)
+    if get_month_end(month) >= today and not can_close_early:
+        raise ConflictError("month_not_ended", f"month {format_month(month)} has not ended")
+    month_close = insert_record(
+        MonthClose(entity_id=actor.entity_id, month=month, closed_by=actor.user)
+    )
+    record_audit_event(actor, month_close, "closed", month=format_month(month))
+    publish_accounting_change(actor)
+    return month_close
+
+
+def reopen_month(actor: Actor, month: date, *, comment: str) -> None:
+    """Reopen the last closed month. The months before it stay locked."""
+    acquire_lock(_build_lock_key(actor.entity_id))
+    month_close = find_month_close(actor.entity_id, month)
+    if month_close is None:
+        return
+    if get_first_open_day(actor.entity_id) != get_month_end(month) + ONE_DAY:
+        message = f"month is {format_month(month)}, expected the last closed month"
+        raise ConflictError("later_month_closed", message)
+    record_audit_event(actor, month_close, "reopened", month=format_month(month), comment=comment)
+    previous_month = (month - ONE_DAY).replace(day=1)
+    if find_month_close(actor.entity_id, previous_month) is month_close:
+        month_close.month = previous_month
+    else:
+        session.delete(month_close)
+    publish_accounting_change(actor)
+
+
+def _build_lock_key(entity_id: UUID) -> str:
+    return f"month_close:{entity_id}"
