@@ -1,0 +1,6 @@
+import * as services from './services';
+import { useEntityMutation } from '../../api/hooks';
+
+export function useCreateTask() {
+  return useEntityMutation(services.createTask, ['tasks']);
+}
