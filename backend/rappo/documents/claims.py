@@ -1,0 +1,77 @@
+"""How the records of other packages take over a document or extend its visibility."""
+
+from collections.abc import Collection
+from uuid import UUID
+
+from sqlalchemy import select
+
+from rappo.core.database import session
+from rappo.core.errors import NotFoundError
+from rappo.core.records import get_record
+from rappo.documents.errors import DocumentInUseError
+from rappo.documents.live import RESOURCE, build_document_audience
+from rappo.documents.models import Document, DocumentPurpose
+from rappo.documents.queries import select_visible_documents
+from rappo.entities.actor import Actor
+from rappo.entities.live import build_audience, publish_change
+from rappo.entities.permissions import Permission, Role
+
+
+def claim_document(
+    actor: Actor,
+    document_id: UUID,
+    *,
+    purpose: DocumentPurpose,
+    visible_roles: Collection[Role],
+    visible_user_ids: Collection[UUID] = (),
+    location_id: UUID | None = None,
+) -> Document:
+    """Take a document out of the folder tree, and replace its visibility with that of a record.
+
+    Admins always see it; the uploader only through `visible_roles` or `visible_user_ids`; a
+    manager in `visible_roles` only for `location_id`. A claim may be repeated with one `purpose`.
+    """
+    document = get_record(select_visible_documents(actor), document_id, lock=True)
+    _check_claimable(actor, document, purpose)
+    previous_audience = build_document_audience([document])
+    document.is_claimed = True
+    document.purpose = purpose
+    document.folder = ""
+    document.visible_roles = list(visible_roles)
+    document.visible_user_ids = list(visible_user_ids)
+    document.location_id = location_id
+    if session.is_modified(document):
+        audience = previous_audience | build_document_audience([document])
+        publish_change(actor.entity_id, RESOURCE, audience)
+    return document
+
+
+def grant_document_access(documents: Collection[Document], user_ids: Collection[UUID]) -> None:
+    """Let the approvers in `user_ids` read `documents` permanently. Certificates are rejected."""
+    if not documents:
+        return
+    locked_documents = session.scalars(
+        select(Document)
+        .where(Document.id.in_([document.id for document in documents]))
+        .order_by(Document.id)
+        .with_for_update(of=Document, key_share=True)
+        .execution_options(populate_existing=True)
+    ).all()
+    if len(locked_documents) < len(set(documents)):
+        raise NotFoundError("document was deleted by a concurrent request")
+    for document in locked_documents:
+        if document.purpose is DocumentPurpose.CERTIFICATE:
+            raise DocumentInUseError(document.id)
+        document.approver_ids = sorted({*document.approver_ids, *user_ids})
+    publish_change(locked_documents[0].entity_id, RESOURCE, build_audience(user_ids=user_ids))
+
+
+def _check_claimable(actor: Actor, document: Document, purpose: DocumentPurpose) -> None:
+    if document.is_claimed and document.purpose is purpose:
+        return
+    if document.is_claimed or document.approver_ids:
+        raise DocumentInUseError(document.id)
+    # A claim hides the document from its other readers, so read access is not sufficient.
+    is_uploader = document.uploaded_by == actor.user_id
+    if not is_uploader and not actor.has_permission(Permission.MANAGE_ACCOUNTING):
+        raise NotFoundError(f"document {document.id} not found")
