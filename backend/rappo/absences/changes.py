@@ -1,0 +1,37 @@
+"""What reports and leave requests share when they are written."""
+
+from datetime import date
+
+from sqlalchemy import ColumnElement
+
+from rappo.core.errors import FieldError
+from rappo.employees.live import publish_employee_change
+from rappo.employees.models import Employee
+from rappo.employees.schedule_changes import mark_schedule_changed
+from rappo.entities.live import build_audience
+from rappo.entities.permissions import Role
+
+
+def check_date_range(from_date: date, to_date: date, max_day_count: int) -> None:
+    if to_date < from_date:
+        message = f"to is {to_date}, expected >= from {from_date}"
+        raise FieldError("to", "date_too_early", message, date=from_date)
+    day_count = (to_date - from_date).days + 1
+    if day_count > max_day_count:
+        message = f"range has {day_count} days, expected <= {max_day_count}"
+        raise FieldError("to", "absence_too_long", message, max=max_day_count)
+
+
+def build_absence_audience(employee: Employee) -> ColumnElement[bool]:
+    """Match the employee and those who plan with them: the admins and the location's managers."""
+    return build_audience(
+        roles=[Role.ADMIN],
+        user_ids=[employee.membership.user_id],
+        manager_location_ids=employee.membership.location_ids,
+    )
+
+
+def publish_absence_change(employee: Employee, *, affects_credits: bool = False) -> None:
+    if affects_credits:
+        mark_schedule_changed(Employee.id == employee.id)
+    publish_employee_change(employee, "absences")

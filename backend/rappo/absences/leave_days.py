@@ -1,0 +1,91 @@
+"""The days that leave uses, and the days to which an employee is entitled."""
+
+from calendar import isleap
+from collections.abc import Iterator, Sequence
+from datetime import date
+from decimal import ROUND_HALF_UP, Decimal
+from fractions import Fraction
+
+from rappo.absences.kinds import INCAPACITY_KINDS, AbsencePeriod
+from rappo.absences.models import LeaveAccount
+from rappo.core.dates import ONE_DAY, list_dates
+from rappo.employees.models import Employee, EmploymentContract, HolidayRule, PayType
+from rappo.employees.work_calendar import WorkCalendar
+
+YEARLY_HOLIDAY_LEAVE_DAYS = 6
+
+
+def round_days(days: Fraction | int) -> Decimal:
+    return (Decimal(days.numerator) / days.denominator).quantize(Decimal("0.01"), ROUND_HALF_UP)
+
+
+def list_leave_days(
+    employee: Employee,
+    calendar: WorkCalendar,
+    leave: AbsencePeriod,
+    absences: Sequence[AbsencePeriod],
+) -> list[date]:
+    """Return the workdays of `leave` that are neither holidays nor days of full incapacity."""
+    incapacities = [
+        absence
+        for absence in absences
+        if absence.first_day <= leave.last_day
+        and absence.last_day >= leave.first_day
+        and absence.kind in INCAPACITY_KINDS
+        and absence.fraction == 1
+        and not absence.is_tentative
+    ]
+    return [
+        day
+        for day in list_dates(leave.first_day, leave.last_day)
+        if (contract := employee.find_contract(day))
+        and day.isoweekday() in contract.workdays
+        and not calendar.is_holiday(employee, day)
+        and not any(incapacity.contains_day(day) for incapacity in incapacities)
+    ]
+
+
+def count_leave_days(
+    employee: Employee,
+    calendar: WorkCalendar,
+    leave_periods: Sequence[AbsencePeriod],
+    absences: Sequence[AbsencePeriod],
+) -> Decimal:
+    return round_days(
+        sum(
+            leave.fraction * len(list_leave_days(employee, calendar, leave, absences))
+            for leave in leave_periods
+        )
+    )
+
+
+def calculate_entitlement(
+    employee: Employee, calendar: WorkCalendar, account: LeaveAccount, year: int
+) -> Fraction:
+    """Return the days that the contracts of `year` earn, pro rata by calendar day."""
+    weighted_days = sum(
+        _get_yearly_entitlement(contract, calendar, account) * day_count
+        for contract, day_count in _count_contract_days(employee, year)
+    )
+    return Fraction(weighted_days, 366 if isleap(year) else 365)
+
+
+def _get_yearly_entitlement(
+    contract: EmploymentContract, calendar: WorkCalendar, account: LeaveAccount
+) -> Fraction:
+    if contract.pay_type is PayType.HOURLY:
+        return Fraction(0)
+    if account is LeaveAccount.VACATION:
+        return Fraction(contract.vacation_weeks) * len(contract.workdays)
+    has_holiday_leave = calendar.get_holiday_rule(contract) is HolidayRule.LEAVE_DAYS
+    return Fraction(YEARLY_HOLIDAY_LEAVE_DAYS if has_holiday_leave else 0)
+
+
+def _count_contract_days(employee: Employee, year: int) -> Iterator[tuple[EmploymentContract, int]]:
+    first_day, last_day = date(year, 1, 1), date(year, 12, 31)
+    for contract in reversed(employee.contracts):
+        contract_start = max(contract.valid_from, first_day)
+        contract_end = min(contract.valid_until or last_day, last_day)
+        if contract_start <= contract_end:
+            yield contract, (contract_end - contract_start).days + 1
+        last_day = min(last_day, contract.valid_from - ONE_DAY)

@@ -1,0 +1,119 @@
+"""Filing, editing, acknowledging and deleting reports.
+
+Audit events and notifications name the employee and nothing else of a report.
+"""
+
+from datetime import date
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import ColumnElement
+
+from rappo.absences.changes import build_absence_audience, check_date_range, publish_absence_change
+from rappo.absences.models import Report, ReportStatus
+from rappo.absences.queries import lock_absence, select_visible_reports
+from rappo.absences.report_access import has_full_report_access
+from rappo.audit.services import record_audit_event
+from rappo.core.database import session
+from rappo.core.dates import get_now, get_today
+from rappo.core.errors import ConflictError, NotFoundError
+from rappo.core.records import apply_changes, check_version, find_created_record, insert_record
+from rappo.employees.queries import get_employee
+from rappo.entities.actor import Actor
+from rappo.entities.live import build_audience
+from rappo.entities.permissions import Permission, Role
+from rappo.notifications.services import notify_members
+
+# Daily sickness allowance is paid for at most two years.
+MAX_REPORT_DAYS = 731
+# The fields that a manager may read, and is therefore told about.
+SCHEDULE_FIELDS = {"from_date", "to_date", "unfit_pct"}
+UNREAD_STATE = {"status": ReportStatus.SUBMITTED, "acknowledged_by": None, "acknowledged_at": None}
+
+
+def create_report(
+    actor: Actor, *, id: UUID | None = None, employee_id: UUID | None = None, **values: Any
+) -> Report:
+    employee = get_employee(actor, employee_id, lock=True)
+    if not has_full_report_access(actor, employee):
+        raise NotFoundError(f"employee {employee_id} not found")
+    if created_report := find_created_record(select_visible_reports(actor), id):
+        return created_report
+    _check_dates(values["from_date"], values.get("to_date"))
+    report = insert_record(Report(id=id, entity_id=actor.entity_id, employee=employee, **values))
+    _record_change(actor, report, "submitted")
+    _notify(actor, report, "submitted", build_absence_audience(employee))
+    return report
+
+
+def update_report(actor: Actor, report_id: UUID, *, version: int, **values: Any) -> Report:
+    """Change the given fields. A change by the employee needs a new acknowledgement."""
+    report = _lock_editable_report(actor, report_id)
+    check_version(report.version, version)
+    changes = {name: value for name, value in values.items() if getattr(report, name) != value}
+    if not changes:
+        return report
+    _check_dates(values.get("from_date", report.from_date), values.get("to_date", report.to_date))
+    is_admin = actor.has_permission(Permission.MANAGE_ENTITY)
+    apply_changes(report, changes if is_admin else changes | UNREAD_STATE)
+    _record_change(actor, report, "updated")
+    if SCHEDULE_FIELDS & changes.keys():
+        audience = build_absence_audience(report.employee)
+    else:
+        audience = build_audience(roles=[Role.ADMIN], user_ids=[report.employee.membership.user_id])
+    _notify(actor, report, "updated", audience)
+    return report
+
+
+def acknowledge_report(actor: Actor, report_id: UUID, *, version: int | None = None) -> Report:
+    """Acknowledge the report. `version` is the one that the admin saw."""
+    report = lock_absence(actor, Report, report_id)
+    if report.status is ReportStatus.ACKNOWLEDGED:
+        return report
+    if version is not None:
+        check_version(report.version, version)
+    report.status = ReportStatus.ACKNOWLEDGED
+    report.acknowledged_by = actor.user
+    report.acknowledged_at = get_now()
+    session.flush()
+    _record_change(actor, report, "acknowledged", affects_credits=False)
+    audience = build_audience(user_ids=[report.employee.membership.user_id])
+    _notify(actor, report, "acknowledged", audience)
+    return report
+
+
+def delete_report(actor: Actor, report_id: UUID) -> None:
+    report = _lock_editable_report(actor, report_id)
+    if not can_delete_report(actor, report):
+        raise ConflictError("report_acknowledged", f"report {report_id} is acknowledged")
+    _record_change(actor, report, "deleted")
+    session.delete(report)
+
+
+def can_delete_report(actor: Actor, report: Report) -> bool:
+    if report.status is ReportStatus.ACKNOWLEDGED:
+        return actor.has_permission(Permission.MANAGE_ENTITY)
+    return has_full_report_access(actor, report.employee)
+
+
+def _lock_editable_report(actor: Actor, report_id: UUID) -> Report:
+    report = lock_absence(actor, Report, report_id)
+    if not has_full_report_access(actor, report.employee):
+        raise NotFoundError(f"report {report_id} not found")
+    return report
+
+
+def _check_dates(from_date: date, to_date: date | None) -> None:
+    check_date_range(from_date, to_date or max(from_date, get_today()), MAX_REPORT_DAYS)
+
+
+def _record_change(
+    actor: Actor, report: Report, action: str, *, affects_credits: bool = True
+) -> None:
+    record_audit_event(actor, report, action, name=report.employee.name)
+    publish_absence_change(report.employee, affects_credits=affects_credits)
+
+
+def _notify(actor: Actor, report: Report, action: str, audience: ColumnElement[bool]) -> None:
+    link = {"purpose": "report", "id": report.id}
+    notify_members(actor, audience, f"report_{action}", link, name=report.employee.name)

@@ -1,0 +1,42 @@
+"""Who is away in a range of days, as far as the reader may know."""
+
+from dataclasses import dataclass, replace
+from datetime import date
+
+from rappo.absences.changes import check_date_range
+from rappo.absences.kinds import AbsencePeriod
+from rappo.absences.periods import load_absence_periods, mask_absence_kind
+from rappo.core.database import session
+from rappo.employees.models import Employee
+from rappo.employees.queries import EMPLOYEE_SORT_COLUMNS, select_visible_employees
+from rappo.entities.actor import Actor
+
+# The longest leave request, widened to whole weeks.
+MAX_RANGE_DAYS = 54 * 7
+
+
+@dataclass(frozen=True)
+class EmployeeAbsences:
+    employee: Employee
+    periods: list[AbsencePeriod]
+
+
+def list_team_absences(actor: Actor, *, from_date: date, to_date: date) -> list[EmployeeAbsences]:
+    check_date_range(from_date, to_date, MAX_RANGE_DAYS)
+    statement = select_visible_employees(actor).order_by(*EMPLOYEE_SORT_COLUMNS)
+    employees = [
+        employee
+        for employee in session.scalars(statement)
+        if employee.end_date is None or employee.end_date >= from_date
+    ]
+    periods_by_employee = load_absence_periods(
+        [employee.id for employee in employees], from_date, to_date, include_tentative=True
+    )
+    return [
+        EmployeeAbsences(
+            employee,
+            [replace(item, kind=mask_absence_kind(actor, employee, item.kind)) for item in periods],
+        )
+        for employee in employees
+        if (periods := periods_by_employee[employee.id])
+    ]
