@@ -1,0 +1,59 @@
+import { FormProvider, useFormState } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { confirmDiscard } from './confirmDiscard';
+import { FormError } from './FormError';
+import { useSubmit } from './useSubmit';
+import { showSuccess } from '../../stores/feedbackStore';
+import { OnlineButton } from '../controls/OnlineButton';
+import { Text } from '../display/Text';
+import { BottomSheet } from '../feedback/BottomSheet';
+
+/** The sheet counterpart of `FormScreen`. It calls `onDismiss` once `onSubmit` has succeeded. */
+export function FormSheet({
+  form,
+  title,
+  message,
+  submitLabel,
+  submitVariant,
+  successMessage,
+  errorFields,
+  onSubmit,
+  onDismiss,
+  children,
+}) {
+  const { t } = useTranslation();
+  const { isDirty, isSubmitting } = useFormState({ control: form.control });
+
+  async function saveValues(values) {
+    await onSubmit(values);
+    if (successMessage) showSuccess(successMessage);
+    onDismiss();
+  }
+  const submitForm = useSubmit(form, saveValues, errorFields);
+
+  async function handleDismiss() {
+    if (!isDirty || (await confirmDiscard())) onDismiss();
+  }
+
+  return (
+    <BottomSheet
+      title={title}
+      onDismiss={handleDismiss}
+      footer={
+        <OnlineButton
+          label={submitLabel ?? t('common.save')}
+          variant={submitVariant}
+          isLoading={isSubmitting}
+          onPress={submitForm}
+        />
+      }
+    >
+      <FormProvider {...form}>
+        {message ? <Text tone="neutral">{message}</Text> : null}
+        {children}
+        <FormError onRetry={submitForm} />
+      </FormProvider>
+    </BottomSheet>
+  );
+}
