@@ -22,7 +22,11 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_holiday_override")),
         sa.UniqueConstraint(
-            "entity_id", "canton", "day", name=op.f("uq_holiday_override_entity_id_canton_day")
+            "entity_id",
+            "canton",
+            "day",
+            "is_yearly",
+            name=op.f("uq_holiday_override_entity_id_canton_day_is_yearly"),
         ),
     )
     op.create_table(

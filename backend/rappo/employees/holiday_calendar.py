@@ -35,14 +35,17 @@ class Override:
 def list_holidays(
     canton: str, year: int, overrides: Iterable[Override], language: Language
 ) -> list[Holiday]:
-    """List the known holidays, observed or not, and the custom ones. The latest override wins."""
+    """List the known holidays, observed or not, and the custom ones.
+
+    The override with the latest day wins, and on the same day the one for that year alone.
+    """
     public_days = _get_holiday_names(canton, year, PUBLIC_CATEGORIES, Language.EN)
     known_names = _get_holiday_names(canton, year, KNOWN_CATEGORIES, language)
     holidays_by_day = {
         day: Holiday(day, name, is_observed=day in public_days, is_custom=False)
         for day, name in known_names.items()
     }
-    for override in sorted(overrides, key=attrgetter("day")):
+    for override in sorted(overrides, key=lambda item: (item.day, not item.is_yearly)):
         day = _find_occurrence(override, year) if override.canton == canton else None
         if day is None:
             continue

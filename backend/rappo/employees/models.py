@@ -8,9 +8,10 @@ from sqlalchemy import CheckConstraint, ForeignKey, Index, Integer, Numeric, Uni
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
-from rappo.core.dates import get_now, get_today
+from rappo.core.dates import get_today
 from rappo.core.records import EntityRecord, Versioned
-from rappo.entities.models import Membership
+from rappo.entities.models import Membership, MembershipStatus
+from rappo.entities.permissions import Role
 
 
 class HolidayRule(StrEnum):
@@ -97,11 +98,11 @@ class HolidayOverride(EntityRecord):
     """Adds `day` to the entity's holidays in `canton`, or strikes it."""
 
     __tablename__ = "holiday_override"
-    __table_args__ = (UniqueConstraint("entity_id", "canton", "day"),)
+    __table_args__ = (UniqueConstraint("entity_id", "canton", "day", "is_yearly"),)
 
     canton: Mapped[str]
     day: Mapped[date]
-    # Empty for a holiday that the `holidays` package names.
+    # Ignored for a holiday that the `holidays` package names.
     name: Mapped[str]
     is_observed: Mapped[bool]
     # Also applies to the same holiday in every later year.
@@ -158,6 +159,13 @@ class Employee(Versioned, EntityRecord):
         return full_name or self.membership.email.partition("@")[0]
 
     @property
+    def status(self) -> MembershipStatus:
+        """The status of the membership. A leaver who returns as a trustee is still a leaver."""
+        if self.membership.role is Role.TRUSTEE:
+            return MembershipStatus.REMOVED
+        return self.membership.effective_status
+
+    @property
     def start_date(self) -> date:
         """The first day of the latest employment."""
         rehire_dates = [
@@ -201,7 +209,7 @@ class ProfileChange(EntityRecord):
     field: Mapped[PayrollField]
     old_value: Mapped[str]
     new_value: Mapped[str]
-    changed_at: Mapped[datetime] = mapped_column(default=get_now)
+    changed_at: Mapped[datetime]
     acknowledged_at: Mapped[datetime | None]
 
     employee: Mapped[Employee] = relationship()

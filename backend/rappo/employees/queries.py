@@ -5,6 +5,7 @@ from sqlalchemy.orm import contains_eager, selectinload
 
 from rappo.core.database import session
 from rappo.core.errors import NotFoundError
+from rappo.core.records import get_record
 from rappo.employees.models import Employee, WorkingTimeModel
 from rappo.entities.actor import Actor
 from rappo.entities.models import Membership
@@ -52,9 +53,10 @@ def find_employee_by_membership(membership: Membership) -> Employee | None:
     return session.scalar(select(Employee).where(Employee.membership_id == membership.id))
 
 
-def get_default_working_time_model(entity_id: UUID) -> WorkingTimeModel:
-    return session.scalars(
-        select(WorkingTimeModel).where(
-            WorkingTimeModel.entity_id == entity_id, WorkingTimeModel.is_default
-        )
-    ).one()
+def get_working_time_model(entity_id: UUID, model_id: UUID | None) -> WorkingTimeModel:
+    """Return a model, or the default one if `model_id` is None, locked against deletion."""
+    statement = select(WorkingTimeModel).where(WorkingTimeModel.entity_id == entity_id)
+    statement = statement.with_for_update(read=True, key_share=True)
+    if model_id:
+        return get_record(statement, model_id)
+    return session.scalars(statement.where(WorkingTimeModel.is_default)).one()

@@ -13,10 +13,15 @@ from rappo.entities.models import Entity, Location, Membership, MembershipStatus
 from rappo.entities.permissions import Role
 
 
-def build_active_membership_filter() -> ColumnElement[bool]:
-    return (Membership.status == MembershipStatus.ACTIVE) & or_(
+def build_status_filter(status: MembershipStatus) -> ColumnElement[bool]:
+    """Match the memberships with `status` whose `access_end_date` has not passed."""
+    return (Membership.status == status) & or_(
         Membership.access_end_date.is_(None), Membership.access_end_date >= get_today()
     )
+
+
+def build_active_membership_filter() -> ColumnElement[bool]:
+    return build_status_filter(MembershipStatus.ACTIVE)
 
 
 def select_user_memberships(user: User) -> Select[Membership]:

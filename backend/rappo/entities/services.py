@@ -6,7 +6,6 @@ from rappo.core.records import (
     apply_changes,
     check_version,
     find_created_record,
-    get_record,
     insert_record,
 )
 from rappo.entities.actor import Actor
@@ -34,10 +33,8 @@ def create_location(
     return location
 
 
-def update_location(actor: Actor, location_id: UUID, *, version: int, **values: Any) -> Location:
-    location = get_record(select_visible_locations(actor), location_id)
+def update_location(actor: Actor, location: Location, *, version: int, **values: Any) -> None:
     check_version(location.version, version)
     if changes := apply_changes(location, values):
         record_audit_event(actor, location, "updated", name=location.name, changes=changes)
         publish_change(actor.entity_id, "locations")
-    return location

@@ -9,11 +9,12 @@ from rappo.accounts.services import create_user, has_trusted_credentials, set_pa
 from rappo.accounts.sessions import Credentials, create_session
 from rappo.audit.services import record_audit_event
 from rappo.core.database import session
-from rappo.core.errors import FieldError
+from rappo.core.errors import FieldError, UnauthorizedError
 from rappo.core.translations import Language
 from rappo.employees.queries import find_employee_by_membership
 from rappo.entities.actor import Actor
 from rappo.entities.live import publish_change, publish_user_change
+from rappo.entities.memberships import lock_memberships
 from rappo.entities.models import Membership, MembershipStatus
 
 
@@ -28,6 +29,7 @@ class InvitePreview:
 
 def preview_invite(caller: User | None, *, token: str) -> InvitePreview:
     membership = session.get_one(Membership, get_link_token(LinkPurpose.INVITE, token).subject_id)
+    _check_invite_pending(membership)
     user = find_user_by_email(membership.email)
     employee = find_employee_by_membership(membership)
     return InvitePreview(
@@ -44,6 +46,9 @@ def accept_invite(
 ) -> Credentials:
     """Activate the membership. `account_values` are `password`, `first_name` and `last_name`."""
     membership = session.get_one(Membership, redeem_link_token(LinkPurpose.INVITE, token))
+    lock_memberships(membership.entity_id)
+    session.refresh(membership)
+    _check_invite_pending(membership)
     user = find_user_by_email(membership.email)
     if user is None:
         language = language or membership.invite_language or Language.DE
@@ -65,6 +70,11 @@ def activate_membership(membership: Membership, user: User) -> None:
     record_audit_event(actor, membership, "invite_accepted", role=membership.role)
     publish_change(membership.entity_id, "employees")
     publish_user_change([user.id], "memberships")
+
+
+def _check_invite_pending(membership: Membership) -> None:
+    if membership.effective_status is not MembershipStatus.INVITED:
+        raise UnauthorizedError("link_invalid", "invite is no longer pending")
 
 
 def _create_invited_user(email: str, language: Language, account_values: dict[str, str]) -> User:

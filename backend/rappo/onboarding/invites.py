@@ -11,15 +11,16 @@ from rappo.accounts.models import LinkPurpose
 from rappo.accounts.queries import find_user_by_email
 from rappo.audit.services import record_audit_event
 from rappo.core.database import session
-from rappo.core.dates import get_now, get_week_start
+from rappo.core.dates import get_now, get_today, get_week_start
 from rappo.core.errors import ConflictError
 from rappo.core.mail.services import enqueue_mail
-from rappo.core.records import find_created_record, get_record, insert_record
+from rappo.core.records import find_record, get_record, insert_record
 from rappo.core.translations import Language, translate_section
-from rappo.employees.employment import cancel_employment, end_employment_today, start_employment
+from rappo.employees.employment import cancel_employment, end_employment, start_employment
 from rappo.employees.queries import find_employee_by_membership
 from rappo.entities.actor import Actor
 from rappo.entities.live import publish_change
+from rappo.entities.memberships import lock_memberships
 from rappo.entities.models import Membership, MembershipStatus
 from rappo.entities.permissions import Role
 from rappo.entities.queries import check_locations_visible
@@ -38,7 +39,8 @@ def create_invite(
     **employment_terms: Any,
 ) -> Membership:
     """Invite `email`. `employment_terms` are the arguments of `start_employment`."""
-    if created_invite := find_created_record(select_visible_invites(actor), id):
+    lock_memberships(actor.entity_id)
+    if id and (created_invite := find_record(select_visible_invites(actor), id)):
         return created_invite
     check_locations_visible(actor, location_ids)
     membership = _find_former_membership(actor, email) or Membership(
@@ -71,7 +73,7 @@ def revoke_invite(actor: Actor, invite_id: UUID) -> None:
         employee := find_employee_by_membership(membership)
     ):
         if has_entries_since(employee, get_week_start(employee.start_date)):
-            end_employment_today(employee)
+            end_employment(employee, get_today())
         else:
             cancel_employment(employee)
     _record_change(actor, membership, "invite_revoked")
@@ -80,14 +82,13 @@ def revoke_invite(actor: Actor, invite_id: UUID) -> None:
 def _lock_invite(actor: Actor, invite_id: UUID) -> Membership:
     """Lock the invite and invalidate its links. Accepting takes the locks in the same order."""
     revoke_link_tokens(LinkPurpose.INVITE, get_record(select_visible_invites(actor), invite_id).id)
+    lock_memberships(actor.entity_id)
     return get_record(select_visible_invites(actor), invite_id, lock=True)
 
 
 def _find_former_membership(actor: Actor, email: str) -> Membership | None:
     membership = session.scalar(
-        select(Membership)
-        .where(Membership.entity_id == actor.entity_id, Membership.email == email)
-        .with_for_update(key_share=True)
+        select(Membership).where(Membership.entity_id == actor.entity_id, Membership.email == email)
     )
     if membership and membership.effective_status is not MembershipStatus.REMOVED:
         raise ConflictError("already_member", f"membership {membership.id} has this email")

@@ -9,7 +9,8 @@ from rappo.core.database import session
 from rappo.employees.models import Employee
 from rappo.entities.actor import Actor
 from rappo.entities.models import Entity, Membership, MembershipStatus
-from rappo.entities.queries import select_user_memberships
+from rappo.entities.permissions import Role
+from rappo.entities.queries import build_status_filter, select_user_memberships
 
 
 @dataclass(frozen=True)
@@ -23,7 +24,9 @@ def list_user_memberships(user: User) -> list[UserMembership]:
         select_user_memberships(user)
         .add_columns(Employee.id)
         .join(Membership.entity)
-        .outerjoin(Employee, Employee.membership_id == Membership.id)
+        .outerjoin(
+            Employee, (Employee.membership_id == Membership.id) & (Membership.role != Role.TRUSTEE)
+        )
         .options(contains_eager(Membership.entity))
         .order_by(Entity.name)
     )
@@ -32,5 +35,5 @@ def list_user_memberships(user: User) -> list[UserMembership]:
 
 def select_visible_invites(actor: Actor) -> Select[Membership]:
     return select(Membership).where(
-        Membership.entity_id == actor.entity_id, Membership.status == MembershipStatus.INVITED
+        Membership.entity_id == actor.entity_id, build_status_filter(MembershipStatus.INVITED)
     )

@@ -6,21 +6,23 @@ from rappo.accounts.rate_limits import get_user_key
 from rappo.accounts.schemas import CredentialsSchema, TokenInputSchema
 from rappo.accounts.sessions import Credentials, find_current_user, get_current_user
 from rappo.core.api import Blueprint, Payload
+from rappo.core.errors import NotFoundError
 from rappo.core.pagination import Page, PageQuerySchema, build_page_schema, fetch_page
 from rappo.core.rate_limits import limiter
 from rappo.core.route_access import allow_anonymous, allow_without_entity
-from rappo.employees.models import WorkingTimeModel
-from rappo.employees.queries import get_default_working_time_model
 from rappo.entities.authorization import get_actor, require_permission
 from rappo.entities.models import Entity, Location, Membership
 from rappo.entities.permissions import Permission
 from rappo.entities.schemas import (
     EntityCreateSchema,
     EntitySchema,
+    EntityUpdateSchema,
     LocationCreateSchema,
     LocationSchema,
+    LocationUpdateSchema,
 )
 from rappo.onboarding import (
+    cantons,
     entity_creation,
     invite_acceptance,
     invites,
@@ -48,6 +50,22 @@ def create_entity(payload: Payload) -> Entity:
     return entity_creation.create_entity(get_current_user(), **payload)
 
 
+@blueprint.get("/entities/<uuid:entity_id>")
+@blueprint.response(200, EntitySchema)
+def get_entity(entity_id: UUID) -> Entity:
+    _check_entity_is_active(entity_id)
+    return get_actor().entity
+
+
+@blueprint.put("/entities/<uuid:entity_id>")
+@require_permission(Permission.MANAGE_ENTITY)
+@blueprint.arguments(EntityUpdateSchema)
+@blueprint.response(200, EntitySchema)
+def update_entity(payload: Payload, entity_id: UUID) -> Entity:
+    _check_entity_is_active(entity_id)
+    return cantons.update_entity(get_actor(), **payload)
+
+
 @blueprint.post("/locations")
 @require_permission(Permission.MANAGE_ENTITY)
 @blueprint.arguments(LocationCreateSchema)
@@ -56,19 +74,20 @@ def create_location(payload: Payload) -> Location:
     return locations.set_up_location(get_actor(), **payload)
 
 
+@blueprint.put("/locations/<uuid:location_id>")
+@require_permission(Permission.MANAGE_ENTITY)
+@blueprint.arguments(LocationUpdateSchema)
+@blueprint.response(200, LocationSchema)
+def update_location(payload: Payload, location_id: UUID) -> Location:
+    return cantons.update_location(get_actor(), location_id, **payload)
+
+
 @blueprint.get("/invites")
 @require_permission(Permission.MANAGE_ENTITY)
 @blueprint.arguments(PageQuerySchema, location="query")
 @blueprint.response(200, build_page_schema(schemas.InviteSchema))
 def list_invites(query: Payload) -> Page[Membership]:
     return fetch_page(queries.select_visible_invites(get_actor()), [Membership.email], **query)
-
-
-@blueprint.get("/invite-defaults")
-@require_permission(Permission.MANAGE_ENTITY)
-@blueprint.response(200, schemas.InviteDefaultsSchema)
-def get_invite_defaults() -> WorkingTimeModel:
-    return get_default_working_time_model(get_actor().entity_id)
 
 
 @blueprint.post("/invites")
@@ -110,3 +129,8 @@ def preview_invite(payload: Payload) -> invite_acceptance.InvitePreview:
 @blueprint.response(200, CredentialsSchema)
 def accept_invite(payload: Payload) -> Credentials:
     return invite_acceptance.accept_invite(find_current_user(), **payload)
+
+
+def _check_entity_is_active(entity_id: UUID) -> None:
+    if entity_id != get_actor().entity_id:
+        raise NotFoundError(f"entity {entity_id} not found")

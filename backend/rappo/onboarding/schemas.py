@@ -3,8 +3,8 @@ from marshmallow import Schema, fields
 from rappo.accounts.schemas import TokenInputSchema, validate_new_password
 from rappo.core.fields import Choice, Date, Email, Integer, List, Text
 from rappo.core.translations import Language
+from rappo.employees.fields import WeeklyHours
 from rappo.employees.models import PayType
-from rappo.employees.schemas import WeeklyHours
 from rappo.entities.models import MembershipStatus
 from rappo.entities.permissions import Permission, Role
 from rappo.entities.schemas import EntitySchema
@@ -31,13 +31,10 @@ class InviteCreateSchema(Schema):
     first_name = Text(100)
     last_name = Text(100)
     start_date = Date()
+    working_time_model_id = fields.UUID()
     pay_type = Choice(PayType)
     weekly_hours = WeeklyHours()
     workload_pct = Integer(1, 100)
-
-
-class InviteDefaultsSchema(Schema):
-    weekly_hours = WeeklyHours()
 
 
 class InviteSchema(Schema):

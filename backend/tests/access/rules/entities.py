@@ -32,3 +32,8 @@ def create_location(company):
 @allow_roles("admin")
 def update_location(company):
     return ExampleRequest(f"/locations/{company.location_id}", {"name": "Harbour", "version": 1})
+
+
+@allow_roles("admin")
+def remove_trustee(company):
+    return ExampleRequest(f"/trustees/{company.trustee.user_id}")

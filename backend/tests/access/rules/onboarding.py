@@ -10,11 +10,6 @@ def list_invites(company):
 
 
 @allow_roles("admin")
-def get_invite_defaults(company):
-    return ExampleRequest("/invite-defaults")
-
-
-@allow_roles("admin")
 def create_invite(company):
     return ExampleRequest("/invites", company.build_invite())
 

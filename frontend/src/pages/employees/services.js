@@ -10,9 +10,9 @@ export function fetchInvites(api) {
   return fetchAllPages(api, '/invites');
 }
 
-/** @returns {Promise<import('../../api/schema').InviteDefaults>} */
-export function fetchInviteDefaults(api) {
-  return api.get('/invite-defaults');
+/** @returns {Promise<import('../../api/schema').WorkingTimeModel>} */
+export async function fetchInviteDefaults(api) {
+  return (await fetchAllPages(api, '/working-time-models')).find((model) => model.is_default);
 }
 
 /** @param {import('../../api/schema').InviteCreate} invite */
