@@ -91,6 +91,12 @@ def upgrade() -> None:
         sa.Column("assignee_id", sa.Uuid(), nullable=True),
         sa.Column("creator_id", sa.Uuid(), nullable=False),
         sa.Column("due", sa.Date(), nullable=True),
+        sa.Column(
+            "due_sort_key",
+            sa.Date(),
+            sa.Computed("COALESCE(due, '9999-12-31'::date)", persisted=True),
+            nullable=False,
+        ),
         sa.Column("status", sa.String(32), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
@@ -103,4 +109,40 @@ def upgrade() -> None:
         ),
         sa.ForeignKeyConstraint(["entity_id"], ["entity.id"], name=op.f("fk_task_entity_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_task")),
+    )
+    op.create_index(
+        op.f("ix_task_assignee_id_status"), "task", ["assignee_id", "status"], unique=False
+    )
+    op.create_index(
+        op.f("ix_task_creator_id_status"), "task", ["creator_id", "status"], unique=False
+    )
+    op.create_index(
+        op.f("ix_task_entity_id_status_due_sort_key_created_at_id"),
+        "task",
+        ["entity_id", "status", "due_sort_key", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_task_entity_id_updated_at_id"),
+        "task",
+        ["entity_id", "updated_at", "id"],
+        unique=False,
+    )
+    op.create_table(
+        "task_document",
+        sa.Column("task_id", sa.Uuid(), nullable=False),
+        sa.Column("document_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["document_id"],
+            ["document.id"],
+            name=op.f("fk_task_document_document_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["task_id"], ["task.id"], name=op.f("fk_task_document_task_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("task_id", "document_id", name=op.f("pk_task_document")),
+    )
+    op.create_index(
+        op.f("ix_task_document_document_id"), "task_document", ["document_id"], unique=False
     )

@@ -1,8 +1,11 @@
 from collections.abc import Callable
 from uuid import UUID
 
+from sqlalchemy import delete
+
 from rappo.comments.models import Comment, CommentParentType
 from rappo.comments.queries import select_comments
+from rappo.core.database import session
 from rappo.core.records import find_created_record, insert_record
 from rappo.entities.actor import Actor
 
@@ -35,3 +38,7 @@ def create_comment(
     if on_created:
         on_created()
     return comment
+
+
+def delete_comments(parent_type: CommentParentType, parent_id: UUID) -> None:
+    session.execute(delete(Comment).filter_by(parent_type=parent_type, parent_id=parent_id))
