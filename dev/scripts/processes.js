@@ -5,6 +5,10 @@ const { setTimeout: sleep } = require('node:timers/promises');
 const WAIT_TIMEOUT_MS = 90_000;
 const POLL_INTERVAL_MS = 100;
 
+// A signal would otherwise skip the exit handlers that end the started processes.
+process.once('SIGINT', () => process.exit(130));
+process.once('SIGTERM', () => process.exit(143));
+
 /** Starts `command` in its own process group. Returns a function that ends the whole group. */
 function startProcess(command, options) {
   const [executable, ...args] = command.split(' ');

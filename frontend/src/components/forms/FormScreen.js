@@ -17,7 +17,8 @@ import { Screen } from '../layout/Screen';
  *
  * `onSubmit(values)` saves. It throws to show an error (see `useSubmit` for `errorFields`), or
  * returns false to stay on the screen. After any other result, `onSaved(result)` runs, which by
- * default goes back. `footer` appears above the submit button.
+ * default goes back. `footer` appears above the submit button. With `hasDraft`, the screen stores
+ * its values itself, so leaving it asks nothing.
  */
 export function FormScreen({
   form,
@@ -29,6 +30,7 @@ export function FormScreen({
   errorFields,
   isSubmitDisabled = false,
   canSubmitOffline = false,
+  hasDraft = false,
   onSubmit,
   onSaved,
   footer,
@@ -40,7 +42,7 @@ export function FormScreen({
   const { isDirty, isSubmitting } = useFormState({ control: form.control });
   const [saved, setSaved] = useState(null);
 
-  usePreventRemove(isDirty && !saved, async ({ data }) => {
+  usePreventRemove(isDirty && !saved && !hasDraft, async ({ data }) => {
     if (await confirmDiscard()) navigation.dispatch(data.action);
   });
 
