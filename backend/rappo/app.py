@@ -23,6 +23,7 @@ from rappo.documents.routes import blueprint as documents_blueprint
 from rappo.employees.routes import blueprint as employees_blueprint
 from rappo.entities.authorization import authorize_request
 from rappo.entities.routes import blueprint as entities_blueprint
+from rappo.extraction.proposal import Extractor
 from rappo.extraction.routes import blueprint as extraction_blueprint
 from rappo.notifications.routes import blueprint as notifications_blueprint
 from rappo.onboarding.routes import blueprint as onboarding_blueprint
@@ -65,9 +66,11 @@ JOB_PACKAGES = [
 ]
 
 
-def create_app(settings: Settings) -> Flask:
+def create_app(settings: Settings, extractor: Extractor | None = None) -> Flask:
+    """Create the app. Only a process that runs jobs needs an `extractor`."""
     app = TransactionalFlask("rappo", static_folder=None)
     app.extensions["settings"] = settings
+    app.extensions["extractor"] = extractor
     app.config["MAX_CONTENT_LENGTH"] = MAX_JSON_BODY_BYTES
     app.wsgi_app = ProxyFix(app.wsgi_app, x_for=settings.proxy_count, x_proto=0)  # type: ignore[method-assign]
     if settings.cors_origins:

@@ -11,6 +11,7 @@ from alembic import command
 from rappo.app import create_app
 from rappo.core.jobs import celery
 from rappo.core.settings import Settings
+from rappo.extraction.extractor import extract_proposal
 from tests.support.api import ApiClient
 from tests.support.company import Company
 from tests.support.database import create_alembic_config, create_temporary_database
@@ -60,7 +61,7 @@ def app(database_url, mailbox, tmp_path_factory):
         secret_key=uuid4().hex,
         audit_key=uuid4().hex,
     )
-    app = create_app(settings)
+    app = create_app(settings, extract_proposal)
     app.config["PROPAGATE_EXCEPTIONS"] = True
     celery.conf.update(task_always_eager=True, task_eager_propagates=True)
     yield app

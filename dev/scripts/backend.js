@@ -5,6 +5,7 @@ const path = require('node:path');
 const ROOT_DIRECTORY = path.resolve(__dirname, '../..');
 const BACKEND_DIRECTORY = path.join(ROOT_DIRECTORY, 'backend');
 const DEV_DIRECTORY = path.join(ROOT_DIRECTORY, 'dev');
+const PYTHON_PATH = [BACKEND_DIRECTORY, DEV_DIRECTORY].join(path.delimiter);
 // Celery's prefork pool, which enforces time limits, does not work on macOS.
 const WORKER_POOL = process.platform === 'darwin' ? 'solo' : 'prefork';
 
@@ -29,7 +30,7 @@ function buildBackendEnvironment({ apiUrl, smtpPort, dataDirectory }) {
     SECRET_KEY: 'secret key for development and tests only',
     AUDIT_KEY: 'audit key for development and tests only',
     CORS_ORIGINS: '^http://(localhost|127\\.0\\.0\\.1):\\d+$',
-    PYTHONPATH: [BACKEND_DIRECTORY, DEV_DIRECTORY].join(path.delimiter),
+    PYTHONPATH: PYTHON_PATH,
     PYTHONUNBUFFERED: '1',
   };
 }
@@ -59,6 +60,7 @@ function runBackendCommand(command, env) {
 module.exports = {
   BACKEND_DIRECTORY,
   DEV_DIRECTORY,
+  PYTHON_PATH,
   ROOT_DIRECTORY,
   buildBackendEnvironment,
   buildServiceCommands,

@@ -2,6 +2,7 @@
 
 from collections.abc import Callable
 from datetime import timedelta
+from enum import IntEnum
 from functools import wraps
 from typing import Any
 
@@ -13,6 +14,14 @@ from rappo.core.redis_options import REDIS_TIMEOUT_OPTIONS
 from rappo.core.settings import Settings
 
 celery = Celery("rappo")
+
+
+class JobPriority(IntEnum):
+    """Priority steps of Celery's Redis transport. The lowest value runs first."""
+
+    INTERACTIVE = 0
+    DEFAULT = 3
+    BATCH = 6
 
 
 def init_jobs(app: Flask, settings: Settings, job_packages: list[str]) -> None:
@@ -29,7 +38,9 @@ def init_jobs(app: Flask, settings: Settings, job_packages: list[str]) -> None:
         broker_connection_max_retries=None,
         task_ignore_result=True,
         task_publish_retry=False,
-        worker_prefetch_multiplier=1,
+        task_default_priority=JobPriority.DEFAULT,
+        # A prefetched job would run before one of higher priority that arrives later.
+        worker_disable_prefetch=True,
     )
 
 

@@ -1,0 +1,129 @@
+"""The name and address of whoever issued a document."""
+
+import re
+from dataclasses import dataclass
+
+from rappo.extraction.parsing.addresses import TOWN_PATTERN, parse_address
+from rappo.extraction.parsing.currencies import is_swiss
+from rappo.extraction.parsing.text import Transcript, join_normalized_lines, normalize_text
+from rappo.extraction.proposal import Address, Proposal, build_uniform_proposal
+
+LEGAL_FORM_PATTERN = re.compile(
+    r"\w\W+(ag|gmbh|sa|sarl|sagl|sas|srl|spa|kg|ohg|ltd|limited|inc|llc|plc|bhd|b\.?v)\b|genossenschaft"
+)
+SUPPLIER_LABEL = re.compile(
+    r"(verkaufer|lieferant|rechnungssteller|fournisseur|vendeur|fornitore|seller|supplier|from"
+    r"|service provider|.*zahlbar an|.*payable (a|to)|.*pagabile a)\W*"
+)
+RECIPIENT_LABEL = re.compile(
+    r"\bkaufer|empfanger|\bkunde\b|(liefer|rechnungs)adresse|zahlbar durch|(bill|ship|sold) to|attn"
+    r"|\bclient\b|adresse de|payable (par|by)|destinatario|pagabile da|^firma$"
+)
+NON_NAME_PATTERN = re.compile(
+    r"rechnung|quittung|beleg|invoice|receipt|factur|ticket|fattura|scontrino|willkommen|welcome"
+    r"|bienvenue|benvenut|dank|thank|merci|grazie|\b(tel|telefon|fax|seite|page|datum|date|total|chf"
+    r"|mwst|tva|kopie|nummer|nr)\b|www|@|\d{3}|\d[.,:]\d|:"
+)
+STREET_PATTERN = re.compile(
+    r"\D{4,} \d{1,3} ?[a-z]?$|\d{1,4},? \D{6,}$|.*(strasse|weg|platz|gasse)$"
+)
+SEGMENT_PATTERN = re.compile(r"\t| [-–|·•] |, (?!Inc|Ltd|LLC)")
+HEADER_LINE_COUNT = 8
+MAX_NAME_LENGTH = 70
+MIN_SCORE = 1
+MIN_TRUSTED_SCORE = 5
+
+
+@dataclass(frozen=True)
+class Segment:
+    """A cell, or a part of a one-line address."""
+
+    text: str
+    line_index: int
+    column_index: int
+    confidence: float
+
+
+def propose_supplier(transcripts: list[Transcript], recipient_name: str) -> Proposal:
+    """Return `supplier` and `supplier_address`. `recipient_name` is never proposed."""
+    text = join_normalized_lines(transcripts)
+    domains = " ".join(re.findall(r"(?:www\. ?|@)([a-z0-9-]+)", text))
+    candidates = [
+        (_score_name(segment, segments, domains), segment, segments)
+        for segments in map(_split_segments, transcripts)
+        for segment in segments
+        if _is_name(segment, recipient_name)
+    ]
+    if not candidates:
+        return {}
+    score, name, segments = max(candidates, key=lambda candidate: candidate[0])
+    if score < MIN_SCORE:
+        return {}
+    return build_uniform_proposal(
+        0.85 if score >= MIN_TRUSTED_SCORE and name.confidence >= 0.85 else 0.6,
+        supplier=name.text,
+        supplier_address=_find_address(name, segments, "CH" if is_swiss(text) else ""),
+    )
+
+
+def _split_segments(transcript: Transcript) -> list[Segment]:
+    segments = []
+    for line_index, line in enumerate(transcript):
+        for part in SEGMENT_PATTERN.split(line.text):
+            text = re.sub(r"^[\W_]+|[^\w.):]+$", "", part)
+            if len(text) >= 3:
+                start = line.text.index(text)
+                confidence = line.get_confidence(start, start + len(text))
+                column_index = line.text.count("\t", 0, start) if line.is_exact else 0
+                segments.append(Segment(text, line_index, column_index, confidence))
+    return segments
+
+
+def _is_name(segment: Segment, recipient_name: str) -> bool:
+    text = normalize_text(segment.text)
+    return (
+        len(text) <= MAX_NAME_LENGTH
+        and len(text.split()) <= 7
+        and segment.confidence >= 0.5
+        and re.search(r"[a-z]{3}", text) is not None
+        and text != normalize_text(recipient_name)
+        and not NON_NAME_PATTERN.search(text)
+        and not (STREET_PATTERN.match(text) or SUPPLIER_LABEL.fullmatch(text))
+        and not RECIPIENT_LABEL.search(text)
+    )
+
+
+def _list_nearby_texts(name: Segment, segments: list[Segment], offsets: range) -> list[str]:
+    """Return the texts in the column of `name`, on the lines at `offsets` from it."""
+    return [
+        segment.text
+        for segment in segments
+        if segment.line_index - name.line_index in offsets
+        and segment.column_index == name.column_index
+        and segment != name
+    ]
+
+
+def _score_name(name: Segment, segments: list[Segment], domains: str) -> float:
+    text = normalize_text(name.text)
+    texts_above = list(map(normalize_text, _list_nearby_texts(name, segments, range(-3, 1))))
+    is_in_header = name.line_index < HEADER_LINE_COUNT
+    return name.confidence * (
+        3 * any(map(SUPPLIER_LABEL.fullmatch, texts_above))
+        - 4 * any(map(RECIPIENT_LABEL.search, texts_above))
+        + 2.5 * bool(LEGAL_FORM_PATTERN.search(text))
+        + 2 * any(word in domains for word in re.findall(r"[a-z]{4,}", text))
+        + 1.5 * bool(_find_address(name, segments, ""))
+        + is_in_header * (2 - name.line_index / HEADER_LINE_COUNT)
+        - 1.5 * name.text.islower()
+    )
+
+
+def _find_address(name: Segment, segments: list[Segment], country: str) -> Address | None:
+    texts = ["", *_list_nearby_texts(name, segments, range(4))]
+    for index, text in enumerate(texts[:5]):
+        if TOWN_PATTERN.fullmatch(text):
+            street_line = texts[index - 1]
+            is_street = STREET_PATTERN.match(normalize_text(street_line))
+            return parse_address(street_line if is_street else "", text, country)
+    return None

@@ -1,0 +1,204 @@
+"""VAT lines. A rate counts when the printed amounts confirm it by arithmetic."""
+
+import re
+from collections.abc import Iterator
+from dataclasses import dataclass
+from datetime import date
+from decimal import Decimal
+from itertools import combinations
+
+from rappo.core.money import ZERO_AMOUNT, calculate_included_vat, round_amount
+from rappo.extraction.parsing.amount_rows import VAT_WORD, AmountRow, Label
+from rappo.extraction.parsing.amounts import parse_rate
+from rappo.extraction.parsing.text import Transcript, join_normalized_lines
+from rappo.extraction.proposal import Proposal, VatLine, build_uniform_proposal
+
+SWISS_RATES_BY_FIRST_YEAR = {2024: "8.1 2.6 3.8", 2018: "7.7 2.5 3.7", 2011: "8 2.5 3.8"}
+SWISS_RATES = {
+    Decimal(rate) for rates in SWISS_RATES_BY_FIRST_YEAR.values() for rate in rates.split()
+}
+NEIGHBOR_RATES = {Decimal(rate) for rate in ("19", "7", "20", "10", "13", "5.5", "22")}
+VAT_PATTERN = re.compile(rf"{VAT_WORD}|netto.*brutto|brutto.*netto")
+PERCENTAGE_PATTERN = re.compile(r"(?<![0-9.,])([0-2]?[0-9](?:[.,] ?[0-9]{1,3})?)\s?%")
+# OCR reads a percent sign as a digit, so one may follow the first decimal place.
+BARE_RATE_PATTERN = re.compile(r"(?<![0-9.,])([0-2]?[0-9](?:[.,][0-9]|(?![.,]|[0-9])))")
+MAX_TABLE_ROW_COUNT = 5
+MAX_CANDIDATE_COUNT = 30
+CENT = Decimal("0.01")
+CASH_ROUNDING = Decimal("0.03")
+
+
+@dataclass(frozen=True)
+class VatCandidate:
+    """`evidence_count` says how many of rate, net amount and gross amount are printed."""
+
+    rate: Decimal
+    gross_amount: Decimal
+    vat_amount: Decimal
+    is_rate_printed: bool
+    evidence_count: int
+
+
+@dataclass(frozen=True)
+class VatEvidence:
+    """`stated_rates` stand with a percent sign on a line that names the VAT, or in its table."""
+
+    candidates: list[VatCandidate]
+    stated_rates: set[Decimal]
+    vat_amounts: set[Decimal]
+
+
+def has_vat_rate(transcripts: list[Transcript]) -> bool:
+    """Return whether the text seems to state a VAT rate, readable or not."""
+    text = join_normalized_lines(transcripts)
+    return bool(VAT_PATTERN.search(text) and re.search(r"%|netto|brutto", text))
+
+
+def collect_vat_evidence(tables: list[list[AmountRow]]) -> VatEvidence:
+    amounts = {amount.value for rows in tables for row in rows for amount in row.amounts}
+    vat_rows = [row for rows in tables for row in _list_vat_rows(rows)]
+    vat_text = "\n".join(row.line.normalized for row in vat_rows)
+    vat_amounts = {amount.value for row in vat_rows for amount in row.amounts}
+    stated_rates = set(map(parse_rate, PERCENTAGE_PATTERN.findall(vat_text)))
+    printed_rates = stated_rates | set(map(parse_rate, BARE_RATE_PATTERN.findall(vat_text)))
+    candidates = [
+        candidate
+        for rate in sorted((stated_rates | SWISS_RATES | NEIGHBOR_RATES) - {ZERO_AMOUNT})
+        for vat_amount in sorted(vat_amounts - {ZERO_AMOUNT})
+        for candidate in _list_candidates(rate, vat_amount, amounts, rate in printed_rates)
+    ]
+    candidates.sort(key=lambda item: (item.evidence_count, item.gross_amount), reverse=True)
+    return VatEvidence(candidates[:MAX_CANDIDATE_COUNT], stated_rates, vat_amounts)
+
+
+def list_breakdowns(evidence: VatEvidence) -> list[tuple[VatCandidate, ...]]:
+    """Return each combination of up to three candidates that differ in rate and in VAT amount."""
+    return [
+        breakdown
+        for size in (1, 2, 3)
+        for breakdown in combinations(evidence.candidates, size)
+        if len({item.rate for item in breakdown})
+        == len({item.vat_amount for item in breakdown})
+        == size
+    ]
+
+
+def sum_gross_amounts(breakdown: tuple[VatCandidate, ...]) -> Decimal:
+    return sum((candidate.gross_amount for candidate in breakdown), ZERO_AMOUNT)
+
+
+def propose_vat(evidence: VatEvidence, total: Decimal, day: date | None) -> Proposal:
+    """Return `vat_lines` that add up to `total`, and `vat_amount`."""
+    current_rates = _get_swiss_rates(day)
+    breakdowns = [
+        breakdown
+        for breakdown in list_breakdowns(evidence)
+        if abs(sum_gross_amounts(breakdown) - abs(total)) <= CASH_ROUNDING + CENT
+    ]
+    if not breakdowns:
+        return _propose_unconfirmed_vat(evidence, total, current_rates)
+    best = max(
+        breakdowns,
+        key=lambda breakdown: (
+            min(item.evidence_count + (item.rate in current_rates) for item in breakdown),
+            all(item.is_rate_printed for item in breakdown),
+            -len(breakdown),
+            sum_gross_amounts(breakdown) == abs(total),
+        ),
+    )
+    is_expected = all(item.is_rate_printed or item.rate in current_rates for item in best)
+    return _build_vat_proposal(
+        {item.rate: item.gross_amount for item in best},
+        total,
+        confidence=0.95 if is_expected else 0.6,
+        vat_amount=sum((item.vat_amount for item in best), ZERO_AMOUNT),
+    )
+
+
+def _get_swiss_rates(day: date | None) -> set[Decimal]:
+    for first_year, rates in SWISS_RATES_BY_FIRST_YEAR.items():
+        if day is None or day.year >= first_year:
+            return set(map(Decimal, rates.split()))
+    return set()
+
+
+def _list_vat_rows(rows: list[AmountRow]) -> Iterator[AmountRow]:
+    """Yield each row that names the VAT, and the rows below it, which may be its table."""
+    last_index = -1
+    for index, row in enumerate(rows):
+        if VAT_PATTERN.search(row.line.normalized):
+            last_index = index + MAX_TABLE_ROW_COUNT
+        is_table_row = len(row.amounts) >= 3 or (row.amounts and "%" in row.line.text)
+        if (index <= last_index or is_table_row) and row.label not in (Label.UNRELATED, Label.TIP):
+            yield row
+
+
+def _list_candidates(
+    rate: Decimal, vat_amount: Decimal, amounts: set[Decimal], is_rate_printed: bool
+) -> Iterator[VatCandidate]:
+    """Yield the gross amounts that hold `vat_amount` at `rate`, if printed gross or net."""
+    # Swiss invoices often round the VAT to 0.05.
+    is_rounded = is_rate_printed and rate in SWISS_RATES and vat_amount % Decimal("0.05") == 0
+    tolerance = CASH_ROUNDING if is_rounded else CENT
+    min_net, max_net = ((vat_amount + offset) * 100 / rate for offset in (-tolerance, tolerance))
+    min_gross, max_gross = min_net + vat_amount, max_net + vat_amount
+    from_net = {amount + vat_amount for amount in amounts if min_net <= amount <= max_net}
+    from_gross = {amount for amount in amounts if min_gross <= amount <= max_gross}
+    for gross_amount in sorted(from_net | from_gross):
+        evidence_count = is_rate_printed + (gross_amount in from_net) + (gross_amount in from_gross)
+        if evidence_count >= 2:
+            yield VatCandidate(rate, gross_amount, vat_amount, is_rate_printed, evidence_count)
+
+
+def _propose_unconfirmed_vat(
+    evidence: VatEvidence, total: Decimal, current_rates: set[Decimal]
+) -> Proposal:
+    """Use the stated rates where the document prints no amounts that add up to `total`."""
+    known_rates = SWISS_RATES | NEIGHBOR_RATES | {ZERO_AMOUNT}
+    confirmed_rates = {item.rate for item in evidence.candidates if item.evidence_count == 3}
+    rates = sorted((evidence.stated_rates & known_rates) | confirmed_rates) or [
+        rate
+        for rate in current_rates
+        if calculate_included_vat(abs(total), rate) in evidence.vat_amounts
+    ]
+    if len(rates) == 1:
+        return _build_vat_proposal({rates[0]: abs(total)}, total, confidence=0.7)
+    if len(rates) == 2 and (split := _split_total(evidence, abs(total), *rates)):
+        return _build_vat_proposal(split, total, confidence=0.5)
+    return {}
+
+
+def _split_total(
+    evidence: VatEvidence, total: Decimal, low_rate: Decimal, high_rate: Decimal
+) -> dict[Decimal, Decimal]:
+    """Return the gross amount per rate, given that of one rate or the VAT amounts of both."""
+    for item in evidence.candidates:
+        if item.rate in (low_rate, high_rate) and item.gross_amount < total:
+            other_rate = low_rate if item.rate == high_rate else high_rate
+            return {item.rate: item.gross_amount, other_rate: total - item.gross_amount}
+    for vat_amount in sorted(evidence.vat_amounts):
+        high_amount = round_amount(vat_amount * (100 + high_rate) / high_rate)
+        low_vat = calculate_included_vat(total - high_amount, low_rate)
+        if 0 < high_amount < total and low_vat in evidence.vat_amounts:
+            return {high_rate: high_amount, low_rate: total - high_amount}
+    return {}
+
+
+def _build_vat_proposal(
+    amounts_by_rate: dict[Decimal, Decimal],
+    total: Decimal,
+    confidence: float,
+    vat_amount: Decimal | None = None,
+) -> Proposal:
+    """Give the lines the sign of `total`. The largest one takes the rounding difference."""
+    largest, *others = (
+        VatLine(rate, amount.copy_sign(total))
+        for rate, amount in sorted(amounts_by_rate.items(), key=lambda item: -item[1])
+    )
+    vat_lines = [VatLine(largest.rate, total - sum(line.amount for line in others)), *others]
+    if vat_amount is None:
+        line_amounts = (calculate_included_vat(line.amount, line.rate) for line in vat_lines)
+        vat_amount = sum(line_amounts, ZERO_AMOUNT)
+    return build_uniform_proposal(
+        confidence, vat_lines=vat_lines, vat_amount=vat_amount.copy_sign(total) + 0
+    )
