@@ -18,7 +18,6 @@ def upgrade() -> None:
         sa.Column("to_date", sa.Date(), nullable=True),
         sa.Column("unfit_pct", sa.Integer(), nullable=False),
         sa.Column("note", sa.Text(), nullable=False),
-        sa.Column("attachment_id", sa.Uuid(), nullable=True),
         sa.Column("status", sa.String(32), nullable=False),
         sa.Column(
             "is_unread",
@@ -35,7 +34,12 @@ def upgrade() -> None:
     )
     op.create_index(None, "report", ["entity_id", "is_unread", "from_date", "id"])
     op.create_index(None, "report", ["employee_id", "to_date"])
-    op.create_index(None, "report", ["attachment_id"])
+    op.create_table(
+        "report_certificate",
+        sa.Column("document_id", sa.Uuid(), sa.ForeignKey("document.id"), primary_key=True),
+        sa.Column("report_id", sa.Uuid(), sa.ForeignKey("report.id"), nullable=False),
+    )
+    op.create_index(None, "report_certificate", ["report_id"])
     op.create_table(
         "leave_request",
         sa.Column("id", sa.Uuid(), primary_key=True),

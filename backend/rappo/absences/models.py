@@ -7,6 +7,7 @@ from sqlalchemy import CheckConstraint, Computed, ForeignKey, Index, Numeric, te
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from rappo.accounts.models import User
+from rappo.core.database import Base
 from rappo.core.dates import get_now
 from rappo.core.records import EntityRecord, Versioned
 from rappo.employees.models import Employee
@@ -39,16 +40,25 @@ class Report(Versioned, EntityRecord):
     to_date: Mapped[date | None]
     unfit_pct: Mapped[int]
     note: Mapped[str] = mapped_column(default="")
-    attachment_id: Mapped[UUID | None] = mapped_column(index=True)
     status: Mapped[ReportStatus] = mapped_column(default=ReportStatus.SUBMITTED)
     # A column, so that an index can sort unread reports first.
     is_unread: Mapped[bool] = mapped_column(Computed("status = 'submitted'", persisted=True))
     created_at: Mapped[datetime] = mapped_column(default=get_now)
+    # The latest acknowledgement stays on record when a change makes the report unread again.
     acknowledged_by_id: Mapped[UUID | None] = mapped_column(ForeignKey("user_account.id"))
     acknowledged_at: Mapped[datetime | None]
 
     employee: Mapped[Employee] = relationship()
     acknowledged_by: Mapped[User | None] = relationship()
+
+
+class ReportCertificate(Base):
+    """Links a document to its only report. A long absence has follow-up certificates."""
+
+    __tablename__ = "report_certificate"
+
+    document_id: Mapped[UUID] = mapped_column(ForeignKey("document.id"), primary_key=True)
+    report_id: Mapped[UUID] = mapped_column(ForeignKey("report.id"), index=True)
 
 
 class LeaveType(StrEnum):

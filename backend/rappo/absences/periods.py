@@ -6,7 +6,18 @@ from fractions import Fraction
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import String, bindparam, cast, false, null, or_, select, true, union_all
+from sqlalchemy import (
+    Executable,
+    String,
+    bindparam,
+    cast,
+    false,
+    null,
+    or_,
+    select,
+    true,
+    union_all,
+)
 
 from rappo.absences.kinds import REPORT_KINDS, AbsenceKind, AbsencePeriod
 from rappo.absences.leave_range import LeaveRange
@@ -25,7 +36,7 @@ KINDS_BY_REPORT_TYPE = {
 # How far ahead a report with an open end counts as a tentative absence.
 OPEN_REPORT_FORECAST = 2 * ONE_WEEK
 
-ABSENCE_ROWS = union_all(
+ABSENCE_ROWS: Executable = union_all(
     select(
         Report.employee_id,
         true().label("is_report"),

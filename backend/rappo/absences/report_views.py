@@ -8,12 +8,14 @@ from uuid import UUID
 from sqlalchemy import Select
 from sqlalchemy.orm import joinedload
 
+from rappo.absences.certificates import load_certificates
 from rappo.absences.models import Report, ReportType
 from rappo.absences.queries import filter_absences
 from rappo.absences.report_access import can_read_report_type, has_full_report_access
 from rappo.absences.reports import can_delete_report
 from rappo.core.pagination import Page, fetch_page
 from rappo.core.records import get_record
+from rappo.documents.models import Document
 from rappo.entities.actor import Actor
 
 SORT_COLUMNS = (Report.is_unread, Report.from_date, Report.id)
@@ -21,13 +23,18 @@ SORT_COLUMNS = (Report.is_unread, Report.from_date, Report.id)
 
 @dataclass(frozen=True)
 class ReportView:
-    """A field that the reader may not see is None."""
+    """A field that the reader may not see is None or empty."""
 
     report: Report
     type: ReportType | None
     note: str | None
+    certificates: Sequence[Document]
     can_edit: bool
     can_delete: bool
+
+    @property
+    def attachment_id(self) -> UUID | None:
+        return self.certificates[-1].id if self.certificates else None
 
 
 def list_report_views(
@@ -52,11 +59,13 @@ def _select_reports(actor: Actor, **filters: Any) -> Select[Report]:
 
 
 def _build_views(actor: Actor, reports: Sequence[Report]) -> list[ReportView]:
+    certificates = load_certificates(actor, [report.id for report in reports])
     return [
         ReportView(
             report,
             type=report.type if can_read_report_type(actor, report.employee) else None,
             note=report.note if has_full_report_access(actor, report.employee) else None,
+            certificates=certificates[report.id],
             can_edit=has_full_report_access(actor, report.employee),
             can_delete=can_delete_report(actor, report),
         )

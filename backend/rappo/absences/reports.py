@@ -9,6 +9,7 @@ from uuid import UUID
 
 from sqlalchemy import ColumnElement
 
+from rappo.absences import certificates
 from rappo.absences.changes import build_absence_audience, check_date_range, publish_absence_change
 from rappo.absences.models import Report, ReportStatus
 from rappo.absences.queries import lock_absence, select_visible_reports
@@ -17,7 +18,14 @@ from rappo.audit.services import record_audit_event
 from rappo.core.database import session
 from rappo.core.dates import get_now, get_today
 from rappo.core.errors import ConflictError, NotFoundError
-from rappo.core.records import apply_changes, check_version, find_created_record, insert_record
+from rappo.core.records import (
+    apply_changes,
+    check_version,
+    find_created_record,
+    find_record,
+    get_record,
+    insert_record,
+)
 from rappo.employees.queries import get_employee
 from rappo.entities.actor import Actor
 from rappo.entities.live import build_audience
@@ -28,11 +36,15 @@ from rappo.notifications.services import notify_members
 MAX_REPORT_DAYS = 731
 # The fields that a manager may read, and is therefore told about.
 SCHEDULE_FIELDS = {"from_date", "to_date", "unfit_pct"}
-UNREAD_STATE = {"status": ReportStatus.SUBMITTED, "acknowledged_by": None, "acknowledged_at": None}
 
 
 def create_report(
-    actor: Actor, *, id: UUID | None = None, employee_id: UUID | None = None, **values: Any
+    actor: Actor,
+    *,
+    id: UUID | None = None,
+    employee_id: UUID | None = None,
+    attachment_id: UUID | None = None,
+    **values: Any,
 ) -> Report:
     employee = get_employee(actor, employee_id, lock=True)
     if not has_full_report_access(actor, employee):
@@ -41,27 +53,27 @@ def create_report(
         return created_report
     _check_dates(values["from_date"], values.get("to_date"))
     report = insert_record(Report(id=id, entity_id=actor.entity_id, employee=employee, **values))
+    if attachment_id:
+        certificates.attach_certificate(actor, report, attachment_id)
     _record_change(actor, report, "submitted")
     _notify(actor, report, "submitted", build_absence_audience(employee))
     return report
 
 
 def update_report(actor: Actor, report_id: UUID, *, version: int, **values: Any) -> Report:
-    """Change the given fields. A change by the employee needs a new acknowledgement."""
     report = _lock_editable_report(actor, report_id)
     check_version(report.version, version)
     changes = {name: value for name, value in values.items() if getattr(report, name) != value}
     if not changes:
         return report
     _check_dates(values.get("from_date", report.from_date), values.get("to_date", report.to_date))
-    is_admin = actor.has_permission(Permission.MANAGE_ENTITY)
-    apply_changes(report, changes if is_admin else changes | UNREAD_STATE)
+    _reset_acknowledgement(actor, report)
+    apply_changes(report, changes)
     _record_change(actor, report, "updated")
     if SCHEDULE_FIELDS & changes.keys():
-        audience = build_absence_audience(report.employee)
+        _notify(actor, report, "updated", build_absence_audience(report.employee))
     else:
-        audience = build_audience(roles=[Role.ADMIN], user_ids=[report.employee.membership.user_id])
-    _notify(actor, report, "updated", audience)
+        _notify(actor, report, "updated", _build_full_access_audience(report))
     return report
 
 
@@ -83,15 +95,43 @@ def acknowledge_report(actor: Actor, report_id: UUID, *, version: int | None = N
 
 
 def delete_report(actor: Actor, report_id: UUID) -> None:
-    report = _lock_editable_report(actor, report_id)
-    if not can_delete_report(actor, report):
-        raise ConflictError("report_acknowledged", f"report {report_id} is acknowledged")
+    report = _lock_deletable_report(actor, report_id)
+    for document in session.scalars(certificates.select_certificates(actor, [report.id])).all():
+        certificates.delete_certificate(document)
     _record_change(actor, report, "deleted")
     session.delete(report)
 
 
+def add_report_certificate(actor: Actor, report_id: UUID, document_id: UUID) -> None:
+    report = _lock_editable_report(actor, report_id)
+    if find_record(certificates.select_certificates(actor, [report.id]), document_id):
+        return
+    certificates.attach_certificate(actor, report, document_id)
+    _reset_acknowledgement(actor, report)
+    _record_change(actor, report, "updated", affects_credits=False)
+    _notify(actor, report, "updated", _build_full_access_audience(report))
+
+
+def share_report_certificate(
+    actor: Actor, report_id: UUID, document_id: UUID, *, is_shared: bool
+) -> None:
+    report = lock_absence(actor, Report, report_id)
+    document = get_record(certificates.select_certificates(actor, [report.id]), document_id)
+    certificates.set_certificate_readers(actor, report, document.id, is_shared=is_shared)
+    action = "certificate_shared" if is_shared else "certificate_unshared"
+    _record_change(actor, report, action, affects_credits=False)
+
+
+def delete_report_certificate(actor: Actor, report_id: UUID, document_id: UUID) -> None:
+    report = _lock_deletable_report(actor, report_id)
+    document = get_record(certificates.select_certificates(actor, [report.id]), document_id)
+    certificates.delete_certificate(document)
+    _record_change(actor, report, "updated", affects_credits=False)
+
+
 def can_delete_report(actor: Actor, report: Report) -> bool:
-    if report.status is ReportStatus.ACKNOWLEDGED:
+    """After the first acknowledgement, only an admin can delete a report or its certificates."""
+    if report.acknowledged_at:
         return actor.has_permission(Permission.MANAGE_ENTITY)
     return has_full_report_access(actor, report.employee)
 
@@ -101,6 +141,23 @@ def _lock_editable_report(actor: Actor, report_id: UUID) -> Report:
     if not has_full_report_access(actor, report.employee):
         raise NotFoundError(f"report {report_id} not found")
     return report
+
+
+def _lock_deletable_report(actor: Actor, report_id: UUID) -> Report:
+    report = _lock_editable_report(actor, report_id)
+    if not can_delete_report(actor, report):
+        raise ConflictError("report_acknowledged", f"report {report_id} has been acknowledged")
+    return report
+
+
+def _reset_acknowledgement(actor: Actor, report: Report) -> None:
+    """Make the report unread again, unless an admin changed it."""
+    if not actor.has_permission(Permission.MANAGE_ENTITY):
+        report.status = ReportStatus.SUBMITTED
+
+
+def _build_full_access_audience(report: Report) -> ColumnElement[bool]:
+    return build_audience(roles=[Role.ADMIN], user_ids=[report.employee.membership.user_id])
 
 
 def _check_dates(from_date: date, to_date: date | None) -> None:

@@ -65,6 +65,29 @@ def acknowledge_report(payload: Payload, report_id: UUID) -> ReportView:
     return build_report_view(get_actor(), report)
 
 
+@blueprint.put("/reports/<uuid:report_id>/certificates/<uuid:document_id>")
+@require_permission(Permission.TRACK_TIME)
+@blueprint.response(204)
+def add_report_certificate(report_id: UUID, document_id: UUID) -> None:
+    reports.add_report_certificate(get_actor(), report_id, document_id)
+
+
+@blueprint.patch("/reports/<uuid:report_id>/certificates/<uuid:document_id>")
+@require_permission(Permission.MANAGE_ENTITY)
+@blueprint.arguments(schemas.CertificateSharingSchema)
+@blueprint.response(204)
+def share_report_certificate(payload: Payload, report_id: UUID, document_id: UUID) -> None:
+    """Share one certificate with the trustees, or stop sharing it."""
+    reports.share_report_certificate(get_actor(), report_id, document_id, **payload)
+
+
+@blueprint.delete("/reports/<uuid:report_id>/certificates/<uuid:document_id>")
+@require_permission(Permission.TRACK_TIME)
+@blueprint.response(204)
+def delete_report_certificate(report_id: UUID, document_id: UUID) -> None:
+    reports.delete_report_certificate(get_actor(), report_id, document_id)
+
+
 @blueprint.get("/leave-requests")
 @blueprint.arguments(schemas.LeaveRequestQuerySchema, location="query")
 @blueprint.response(200, build_page_schema(schemas.LeaveRequestSchema))

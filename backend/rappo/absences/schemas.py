@@ -10,16 +10,9 @@ from rappo.absences.models import (
     ReportType,
 )
 from rappo.accounts.schemas import UserReferenceSchema
-from rappo.core.fields import (
-    MAX_YEAR,
-    Choice,
-    Date,
-    DecimalString,
-    Integer,
-    Text,
-    Version,
-)
+from rappo.core.fields import MAX_YEAR, Choice, Date, DecimalString, Integer, Text, Version
 from rappo.core.pagination import PageQuerySchema
+from rappo.documents.schemas import DocumentSchema
 from rappo.employees.schemas import EmployeeReferenceSchema
 
 MIN_BALANCE_YEAR = 2000
@@ -41,6 +34,7 @@ class ReportInputSchema(Schema):
 class ReportCreateSchema(ReportInputSchema):
     id = fields.UUID()
     employee_id = fields.UUID()
+    attachment_id = fields.UUID(allow_none=True)
 
 
 class ReportUpdateSchema(ReportInputSchema):
@@ -54,6 +48,10 @@ class ReportUpdateSchema(ReportInputSchema):
 
 class ReportAcknowledgementSchema(Schema):
     version = Version(required=False)
+
+
+class CertificateSharingSchema(Schema):
+    is_shared = fields.Boolean(required=True)
 
 
 class ReportQuerySchema(PageQuerySchema):
@@ -70,6 +68,8 @@ class ReportSchema(Schema):
     to_date = fields.Date(attribute="report.to_date", data_key="to", allow_none=True)
     unfit_pct = fields.Integer(attribute="report.unfit_pct")
     note = fields.String(allow_none=True)
+    attachment_id = fields.UUID(allow_none=True)
+    certificates = fields.Nested(DocumentSchema, many=True)
     status = Choice(ReportStatus, attribute="report.status")
     created_at = fields.DateTime(attribute="report.created_at")
     acknowledged_by = fields.Nested(

@@ -1,4 +1,5 @@
 from tests.support.api import get_body
+from tests.support.documents import upload_document
 
 
 def build_report(from_date="2027-03-08", to_date=None, **overrides):
@@ -8,6 +9,19 @@ def build_report(from_date="2027-03-08", to_date=None, **overrides):
 
 def create_report(client, *dates, **overrides):
     return get_body(client.post("/reports", **build_report(*dates, **overrides)))
+
+
+def upload_certificate(client):
+    return upload_document(client, "pneumonia.pdf", purpose="certificate")["id"]
+
+
+def create_certified_report(client):
+    """Create a report whose note and certificate name both contain `pneumonia`."""
+    return create_report(client, note="pneumonia", attachment_id=upload_certificate(client))
+
+
+def get_certificate_path(report):
+    return f"/reports/{report['id']}/certificates/{report['attachment_id']}"
 
 
 def build_leave_request(from_date="2027-04-12", to_date=None, **overrides):

@@ -8,6 +8,10 @@ def create_report_path(company):
     return f"/reports/{absences.create_report(company.employee)['id']}"
 
 
+def create_certificate_path(company):
+    return absences.get_certificate_path(absences.create_certified_report(company.employee))
+
+
 def create_leave_path(company):
     return f"/leave-requests/{absences.create_leave_request(company.employee)['id']}"
 
@@ -41,6 +45,22 @@ def delete_report(company):
 @allow_roles("admin")
 def acknowledge_report(company):
     return ExampleRequest(f"{create_report_path(company)}/acknowledge")
+
+
+@allow_roles("admin", "employee")
+def add_report_certificate(company):
+    document_id = absences.upload_certificate(company.employee)
+    return ExampleRequest(f"{create_report_path(company)}/certificates/{document_id}")
+
+
+@allow_roles("admin")
+def share_report_certificate(company):
+    return ExampleRequest(create_certificate_path(company), {"is_shared": True})
+
+
+@allow_roles("admin", "employee")
+def delete_report_certificate(company):
+    return ExampleRequest(create_certificate_path(company))
 
 
 @allow_roles(*ALL_ROLES)

@@ -1,0 +1,59 @@
+"""The documents of a report. The employee and the admins read them, trustees only once shared."""
+
+from collections.abc import Collection
+from uuid import UUID
+
+from sqlalchemy import Select, delete
+
+from rappo.absences.models import Report, ReportCertificate
+from rappo.core.database import session
+from rappo.documents.claims import claim_document
+from rappo.documents.errors import DocumentInUseError
+from rappo.documents.models import Document, DocumentPurpose
+from rappo.documents.queries import select_visible_documents
+from rappo.documents.services import purge_document
+from rappo.entities.actor import Actor
+from rappo.entities.permissions import Role
+
+
+def select_certificates(actor: Actor, report_ids: Collection[UUID]) -> Select[Document]:
+    return (
+        select_visible_documents(actor)
+        .join(ReportCertificate)
+        .where(ReportCertificate.report_id.in_(report_ids))
+    )
+
+
+def load_certificates(actor: Actor, report_ids: Collection[UUID]) -> dict[UUID, list[Document]]:
+    """Return the certificates that `actor` may read by report id, oldest first."""
+    documents_by_report: dict[UUID, list[Document]] = {report_id: [] for report_id in report_ids}
+    statement = select_certificates(actor, report_ids).add_columns(ReportCertificate.report_id)
+    for document, report_id in session.execute(statement.order_by(Document.uploaded_at)):
+        documents_by_report[report_id].append(document)
+    return documents_by_report
+
+
+def attach_certificate(actor: Actor, report: Report, document_id: UUID) -> None:
+    set_certificate_readers(actor, report, document_id, is_shared=False)
+    # A second report could belong to another employee, who would then read the document.
+    if session.get(ReportCertificate, document_id):
+        raise DocumentInUseError(document_id)
+    session.add(ReportCertificate(document_id=document_id, report_id=report.id))
+
+
+def set_certificate_readers(
+    actor: Actor, report: Report, document_id: UUID, *, is_shared: bool
+) -> None:
+    user_id = report.employee.membership.user_id
+    claim_document(
+        actor,
+        document_id,
+        purpose=DocumentPurpose.CERTIFICATE,
+        visible_roles=[Role.TRUSTEE] if is_shared else [],
+        visible_user_ids=[user_id] if user_id else [],
+    )
+
+
+def delete_certificate(document: Document) -> None:
+    session.execute(delete(ReportCertificate).where(ReportCertificate.document_id == document.id))
+    purge_document(document)
