@@ -72,12 +72,12 @@ def create_folder(actor: Actor, *, path: str) -> Folder:
     return load_folders(actor)[path]
 
 
-def move_folder(actor: Actor, *, path: str, new_path: str) -> None:
+def move_folder(actor: Actor, *, path: str, new_path: str) -> Folder:
     """Rename or move a folder. Documents that `actor` cannot see keep their path."""
     folders = load_folders(actor)
-    _get_editable_folder(folders, path)
+    folder = _get_editable_folder(folders, path)
     if new_path == path:
-        return
+        return folder
     if new_path.startswith(f"{path}/"):
         raise FieldError("new_path", "invalid", f"new_path is inside path {path!r}")
     if new_path in folders:
@@ -97,6 +97,7 @@ def move_folder(actor: Actor, *, path: str, new_path: str) -> None:
         record_path = _replace_prefix(record.path, path, new_path)
         _insert_folder_record(actor.entity_id, record.created_by, record_path)
     _publish_folder_change(actor, [record.created_by for record in records], documents)
+    return Folder(new_path, folder.document_count)
 
 
 def delete_folder(actor: Actor, *, path: str) -> None:

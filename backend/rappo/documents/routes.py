@@ -108,9 +108,9 @@ def create_folder(payload: Payload) -> folders.Folder:
 
 @blueprint.post("/document-folders/move")
 @blueprint.arguments(schemas.FolderMoveSchema)
-@blueprint.response(204)
-def move_folder(payload: Payload) -> None:
-    folders.move_folder(get_actor(), **payload)
+@blueprint.response(200, schemas.FolderSchema)
+def move_folder(payload: Payload) -> folders.Folder:
+    return folders.move_folder(get_actor(), **payload)
 
 
 @blueprint.delete("/document-folders")

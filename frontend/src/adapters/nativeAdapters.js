@@ -1,8 +1,18 @@
 import { DateTimePicker } from './DateTimePicker';
+import { files } from './files';
+import { PageViewer } from './PageViewer';
+import { pickers } from './pickers';
+import { printer } from './printer';
 import { secureStorage } from './secureStorage';
+import { sharing } from './sharing';
 
 export const nativeAdapters = {
   httpConfig: { baseURL: process.env.EXPO_PUBLIC_API_URL },
   secureStorage,
   DateTimePicker,
+  PageViewer,
+  files,
+  pickers,
+  printer,
+  sharing,
 };

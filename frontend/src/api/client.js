@@ -6,6 +6,9 @@ import { useConnectionStore } from '../stores/connectionStore';
 import { endSession, useSessionStore } from '../stores/sessionStore';
 
 const REQUEST_TIMEOUT_MS = 15_000;
+const TRANSFER_INACTIVITY_TIMEOUT_MS = 30_000;
+// Only the inactivity timeout cancels a request.
+const TIMEOUT_CODES = [AxiosError.ETIMEDOUT, AxiosError.ERR_CANCELED];
 const MAX_PAGE_SIZE = 500;
 
 const httpClient = createAxios({
@@ -31,7 +34,7 @@ function convertError({ response, code, message }) {
   // A proxy in front of the server answers an oversized request itself.
   if (response?.status === 413) return new ApiError({ code: 'payload_too_large', status: 413 });
   return new ApiError({
-    code: code === AxiosError.ETIMEDOUT ? 'timeout' : 'network_error',
+    code: TIMEOUT_CODES.includes(code) ? 'timeout' : 'network_error',
     message,
   });
 }
@@ -52,6 +55,39 @@ async function handleError(axiosError) {
 httpClient.interceptors.request.use(addBearerToken, null, { synchronous: true });
 httpClient.interceptors.response.use(handleResponse, handleError);
 
+/** Sends a request that may take any time, as long as its bytes keep moving. */
+async function transferFile(request, config, onProgress) {
+  const controller = new AbortController();
+  let timer = setTimeout(() => controller.abort(), TRANSFER_INACTIVITY_TIMEOUT_MS);
+  let isSettled = false;
+
+  function handleProgress({ progress = 0 }) {
+    // axios throttles progress events, so the last one can arrive after a failure.
+    if (isSettled) return;
+    clearTimeout(timer);
+    timer = setTimeout(() => controller.abort(), TRANSFER_INACTIVITY_TIMEOUT_MS);
+    onProgress?.(progress);
+  }
+
+  try {
+    return await request({
+      ...config,
+      timeout: 0,
+      signal: controller.signal,
+      [config.data ? 'onUploadProgress' : 'onDownloadProgress']: handleProgress,
+    });
+  } finally {
+    isSettled = true;
+    clearTimeout(timer);
+  }
+}
+
+/** The body of a failed download is a JSON error. */
+function parseDownloadBody(data, headers) {
+  const isJson = headers['content-type'] === 'application/json';
+  return isJson ? JSON.parse(new TextDecoder().decode(new Uint8Array(data))) : data;
+}
+
 /** Returns a client for one entity. Its methods resolve with the body or throw an `ApiError`. */
 export function createApi(entityId) {
   function request({ headers, ...config }) {
@@ -68,6 +104,20 @@ export function createApi(entityId) {
     put: (url, data) => request({ method: 'PUT', url, data }),
     patch: (url, data) => request({ method: 'PATCH', url, data }),
     delete: (url) => request({ method: 'DELETE', url }),
+    upload(url, formData, { params, onProgress }) {
+      const headers = { 'Content-Type': 'multipart/form-data' };
+      return transferFile(
+        request,
+        { method: 'POST', url, params, headers, data: formData },
+        onProgress,
+      );
+    },
+    download: (url) =>
+      transferFile(request, {
+        url,
+        responseType: 'arraybuffer',
+        transformResponse: parseDownloadBody,
+      }),
   };
 }
 

@@ -50,5 +50,6 @@ export async function endSession({ isExpired = false } = {}) {
     adapters.secureStorage.removeItem(TOKEN_KEY),
     AsyncStorage.removeItem(USER_KEY),
     clearReadCache(),
+    adapters.files.clearDownloads(),
   ]);
 }

@@ -26,4 +26,11 @@ jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
+jest.mock('react-native-webview', () => {
+  const { View } = require('react-native');
+  return { WebView: (props) => <View testID="web-view" {...props} /> };
+});
 jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
+
+// The phone's FormData, which takes a file as `{uri, name, type}`.
+globalThis.FormData = require('react-native/Libraries/Network/FormData').default;

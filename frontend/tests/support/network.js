@@ -1,5 +1,8 @@
 /** The phone's network as the tests control it. Requests go to the real server. */
 import { AxiosError, getAdapter } from 'axios';
+import NodeFormData from 'form-data';
+
+import { readLocalFile } from './files';
 
 const listeners = new Set();
 let isConnected = true;
@@ -28,9 +31,22 @@ export function createNetworkError(config) {
   return new AxiosError('Network Error', AxiosError.ERR_NETWORK, config);
 }
 
+/** Reads the `uri` parts of React Native's `FormData`, as the phone's networking module does. */
+function convertBody(data) {
+  if (!(data instanceof FormData)) return data;
+  const form = new NodeFormData();
+  for (const { fieldName, uri, name, type } of data.getParts()) {
+    form.append(fieldName, readLocalFile(uri), {
+      filename: encodeURIComponent(name),
+      contentType: type,
+    });
+  }
+  return form;
+}
+
 /** An axios adapter: jest-expo has no working XMLHttpRequest. */
 export async function sendTestRequest(config) {
   if (!isConnected) throw createNetworkError(config);
-  const sendRequest = () => getAdapter('http')(config);
+  const sendRequest = () => getAdapter('http')({ ...config, data: convertBody(config.data) });
   return interceptRequest ? interceptRequest(config, sendRequest) : sendRequest();
 }
