@@ -49,6 +49,10 @@ def find_month_close(entity_id: UUID, month: date) -> MonthClose | None:
     )
 
 
+def is_last_closed(entity_id: UUID, month: date) -> bool:
+    return get_first_open_day(entity_id) == get_month_end(month) + ONE_DAY
+
+
 def close_month(actor: Actor, month: date) -> MonthClose:
     acquire_lock(_build_lock_key(actor.entity_id))
     if month_close := find_month_close(actor.entity_id, month):
@@ -71,7 +75,7 @@ def reopen_month(actor: Actor, month: date, *, comment: str) -> None:
     month_close = find_month_close(actor.entity_id, month)
     if month_close is None:
         return
-    if get_first_open_day(actor.entity_id) != get_month_end(month) + ONE_DAY:
+    if not is_last_closed(actor.entity_id, month):
         message = f"month is {format_month(month)}, expected the last closed month"
         raise ConflictError("later_month_closed", message)
     record_audit_event(actor, month_close, "reopened", month=format_month(month), comment=comment)

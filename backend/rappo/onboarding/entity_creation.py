@@ -2,6 +2,7 @@ from uuid import UUID
 
 from rappo.accounts.models import User
 from rappo.audit.services import create_audit_chain, record_audit_event
+from rappo.cash.books import create_first_cash_book
 from rappo.core.records import find_created_record, insert_record
 from rappo.employees.employment import start_employment
 from rappo.employees.models import PayType
@@ -45,6 +46,8 @@ def create_entity(
         last_name=founder.last_name,
         pay_type=PayType.HOURLY,
     )
-    record_audit_event(Actor(founder, membership), entity, "created", name=name)
+    actor = Actor(founder, membership)
+    create_first_cash_book(actor)
+    record_audit_event(actor, entity, "created", name=name)
     publish_user_change([founder.id], "memberships")
     return entity

@@ -1,5 +1,102 @@
-from rappo_dev.demo.companies import Demo
+"""A till per location, with its opening balance and the small purchases paid from it."""
+
+from dataclasses import dataclass
+from datetime import timedelta
+from decimal import Decimal
+
+from rappo.accounting.suggested_categories import add_suggested_categories
+from rappo.cash.books import create_cash_book, set_opening_balance, update_cash_book
+from rappo.cash.entries import create_cash_entry
+from rappo.cash.models import CashBook, CashEntry, Direction
+from rappo.cash.queries import fetch_cash_books
+from rappo.cash.reviews import comment_on_cash_entry, review_cash_entry
+from rappo_dev.demo.clock import FIRST_DAY, TODAY, travel_to
+from rappo_dev.demo.companies import Demo, DemoCompany
+
+OPENING_BALANCE = Decimal("1500.00")
+LAST_REVIEW_DAY = TODAY - timedelta(days=3)
+
+
+@dataclass(frozen=True)
+class Purchase:
+    days_ago: int
+    shop: str
+    category_key: str
+    # Each item is a name, a gross amount and a VAT rate.
+    items: list[tuple[str, str, str]]
+    has_receipt: bool = True
+
+
+PURCHASES_BY_LOCATION = {
+    "Lakeside": [
+        Purchase(38, "Papeterie Huber", "office", [("Bonrollen", "34.80", "8.1")]),
+        Purchase(24, "Hofladen Egli", "goods", [("Eier", "46.20", "2.6")]),
+        Purchase(13, "Blumen Seefeld", "other", [("Tischschmuck", "65.00", "2.6")]),
+        Purchase(5, "Bäckerei Steiner", "goods", [("Zopf", "28.50", "2.6")]),
+        Purchase(1, "Drogerie am See", "cleaning", [("Entkalker", "42.90", "8.1")]),
+        Purchase(1, "Briefmarken", "postage", [("A-Post", "24.00", "0")], has_receipt=False),
+        Purchase(0, "Frischmarkt", "goods", [("Gemüse", "51.30", "2.6"), ("Wein", "32.43", "8.1")]),
+    ],
+    "Old Town": [
+        Purchase(31, "Haushalt Kunz", "material", [("Kerzen", "39.60", "8.1")]),
+        Purchase(9, "Taxi Limmat", "staff", [("Fahrt", "32.00", "8.1")], has_receipt=False),
+        Purchase(0, "Frischmarkt", "goods", [("Zitronen", "18.45", "2.6")]),
+    ],
+    "Werkhof Thun": [
+        Purchase(17, "Eisenwaren Gerber", "material", [("Schrauben", "87.20", "8.1")]),
+        Purchase(0, "Tankstelle Allmend", "fuel", [("Diesel", "96.35", "8.1")]),
+    ],
+}
 
 
 def load_cash(demo: Demo) -> None:
-    pass
+    for company in (demo.restaurant, demo.builder):
+        with travel_to(FIRST_DAY):
+            add_suggested_categories(company.admin)
+            books = _open_cash_books(company)
+        for book in books:
+            for purchase in PURCHASES_BY_LOCATION[book.name]:
+                _review_entry(company, _enter_purchase(company, book, purchase))
+
+
+def _open_cash_books(company: DemoCompany) -> list[CashBook]:
+    [first_book] = fetch_cash_books(company.admin)
+    first_location, *other_locations = company.locations.values()
+    update_cash_book(
+        company.admin, first_book.id, version=first_book.version, name=first_location.name
+    )
+    books = [first_book] + [
+        create_cash_book(
+            company.admin, name=location.name, location_id=location.id, account_number=str(number)
+        )
+        for number, location in enumerate(other_locations, start=1001)
+    ]
+    for book in books:
+        set_opening_balance(company.admin, book.id, date=FIRST_DAY, amount=OPENING_BALANCE)
+    return books
+
+
+def _enter_purchase(company: DemoCompany, book: CashBook, purchase: Purchase) -> CashEntry:
+    day = TODAY - timedelta(days=purchase.days_ago)
+    lines = [{"rate": Decimal(rate), "amount": Decimal(price)} for _, price, rate in purchase.items]
+    with travel_to(day, "10:15"):
+        return create_cash_entry(
+            company.admin,
+            cash_book_id=book.id,
+            date=day,
+            direction=Direction.OUT,
+            amount=sum(line["amount"] for line in lines),
+            vat_lines=lines,
+            description=purchase.shop,
+            category=purchase.category_key,
+        )
+
+
+def _review_entry(company: DemoCompany, entry: CashEntry) -> None:
+    if entry.date >= LAST_REVIEW_DAY:
+        return
+    with travel_to(LAST_REVIEW_DAY, "15:30"):
+        if entry.document_id:
+            review_cash_entry(company.trustee, entry.id, is_reviewed=True, version=entry.version)
+        else:
+            comment_on_cash_entry(company.trustee, entry.id, body="Gibt es dazu noch einen Beleg?")
