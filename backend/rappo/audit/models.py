@@ -16,6 +16,9 @@ class AuditEvent(EntityRecord):
     __table_args__ = (
         UniqueConstraint("entity_id", "sequence"),
         Index(None, "entity_id", "object_id", "sequence"),
+        Index(None, "entity_id", "object_type", "sequence"),
+        Index(None, "entity_id", "actor_id", "sequence"),
+        Index(None, "entity_id", "at"),
     )
 
     sequence: Mapped[int]

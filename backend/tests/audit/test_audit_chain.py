@@ -5,22 +5,13 @@ from sqlalchemy.exc import InternalError
 
 from rappo.audit.verification import ChainVerification, verify_audit_chain
 from tests.support.api import run_concurrently
+from tests.support.audit import execute_without_trigger
 from tests.support.database import execute_sql
 
 
 def verify_chain(company):
     with company.app.app_context():
         return verify_audit_chain(UUID(company.entity_id))
-
-
-def execute_without_trigger(company, statement):
-    execute_sql(
-        company.app,
-        f"""ALTER TABLE audit_event DISABLE TRIGGER audit_event_append_only;
-        {statement} AND entity_id = :entity_id;
-        ALTER TABLE audit_event ENABLE TRIGGER audit_event_append_only""",
-        entity_id=company.entity_id,
-    )
 
 
 @pytest.mark.parametrize(
@@ -60,3 +51,17 @@ def test_verification_finds_removed_last_event(company):
     execute_without_trigger(company, "DELETE FROM audit_event WHERE sequence = 2")
 
     assert verify_chain(company) == ChainVerification(is_intact=False, valid_event_count=1)
+
+
+@pytest.mark.parametrize("sequence", [0, 2])
+def test_verification_finds_event_inserted_outside_chain(app, company, sequence):
+    columns = "entity_id, actor_id, object_type, object_id, action, payload, at, hash"
+    execute_sql(
+        app,
+        f"""INSERT INTO audit_event (id, sequence, {columns})
+        SELECT gen_random_uuid(), :sequence, {columns} FROM audit_event WHERE entity_id = :id""",
+        sequence=sequence,
+        id=company.entity_id,
+    )
+
+    assert not verify_chain(company).is_intact
