@@ -5,6 +5,7 @@ import { files } from './files';
 import { PageViewer } from './PageViewer';
 import { pickers } from './pickers';
 import { printer } from './printer';
+import { reminders } from './reminders';
 import { sharing } from './sharing';
 
 /** Browser stubs of frontend/src/adapters/nativeAdapters.js. */
@@ -18,4 +19,5 @@ export const browserAdapters = {
   pickers,
   sharing,
   printer,
+  reminders,
 };

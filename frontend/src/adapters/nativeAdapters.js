@@ -3,6 +3,7 @@ import { files } from './files';
 import { PageViewer } from './PageViewer';
 import { pickers } from './pickers';
 import { printer } from './printer';
+import { reminders } from './reminders';
 import { secureStorage } from './secureStorage';
 import { sharing } from './sharing';
 
@@ -14,5 +15,6 @@ export const nativeAdapters = {
   files,
   pickers,
   printer,
+  reminders,
   sharing,
 };
