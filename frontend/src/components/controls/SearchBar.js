@@ -3,7 +3,7 @@ import { Searchbar } from 'react-native-paper';
 
 import { createStyles, RADII, TEXT_VARIANTS, usePalette } from '../../theme';
 
-export function SearchBar({ placeholder, value, onChange }) {
+export function SearchBar({ placeholder, value, autoFocus, onChange }) {
   const { t } = useTranslation();
   const styles = useStyles();
   return (
@@ -14,6 +14,7 @@ export function SearchBar({ placeholder, value, onChange }) {
       placeholder={placeholder}
       placeholderTextColor={usePalette().textSecondary}
       autoCorrect={false}
+      autoFocus={autoFocus}
       maxLength={100}
       value={value}
       onChangeText={onChange}

@@ -6,7 +6,7 @@ import { TextInput } from 'react-native-paper';
 import { FieldFrame, useFieldBoxStyle } from './FieldFrame';
 import { useField } from './useField';
 
-const NEXT_FIELD_PROPS = {
+export const NEXT_FIELD_PROPS = {
   returnKeyType: 'next',
   submitBehavior: 'submit',
   onSubmitEditing: () => KeyboardController.setFocusTo('next'),

@@ -1,54 +1,10 @@
 import { useState } from 'react';
-import { FormProvider, useForm, useFormContext } from 'react-hook-form';
+import { useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import {
-  BottomSheet,
-  Button,
-  FormError,
-  SelectField,
-  TextField,
-  useSubmit,
-} from '../../../components';
-import { useClientId } from '../../../utils/useClientId';
-import { useCreateLocation, useLocationsQuery } from '../hooks';
-
-function NewLocationSheet({ onCreated, onDismiss }) {
-  const { t } = useTranslation();
-  const id = useClientId();
-  const createLocation = useCreateLocation();
-  const form = useForm({ defaultValues: { name: '' } });
-  const submitForm = useSubmit(
-    form,
-    async ({ name }) => onCreated(await createLocation({ id, name })),
-    { name_taken: 'name' },
-  );
-  return (
-    <BottomSheet
-      title={t('locations.new')}
-      onDismiss={onDismiss}
-      footer={
-        <Button
-          label={t('common.add')}
-          isLoading={form.formState.isSubmitting}
-          onPress={submitForm}
-        />
-      }
-    >
-      <FormProvider {...form}>
-        <TextField
-          name="name"
-          label={t('locations.name')}
-          autoFocus
-          isRequired
-          returnKeyType="done"
-          onSubmitEditing={submitForm}
-        />
-        <FormError onRetry={submitForm} />
-      </FormProvider>
-    </BottomSheet>
-  );
-}
+import { NewLocationSheet } from './NewLocationSheet';
+import { Button, SelectField } from '../../../components';
+import { useLocationsQuery } from '../hooks';
 
 /** Chooses `location_ids`, and lets the admin create a missing location without leaving the form. */
 export function LocationsField(props) {
@@ -65,7 +21,6 @@ export function LocationsField(props) {
       shouldDirty: true,
       shouldValidate: true,
     });
-    setIsCreating(false);
   }
 
   return (

@@ -1,0 +1,45 @@
+"""The cash book entry that follows a revenue day's cash."""
+
+from decimal import Decimal
+from uuid import UUID
+
+from sqlalchemy import func, select
+
+from rappo.cash.models import CashBook, CashEntry, CashEntrySource
+from rappo.cash.postings import post_cash_entry
+from rappo.cash.queries import IS_NOT_VOIDED
+from rappo.core.database import session
+from rappo.core.translations import translate_section
+from rappo.entities.actor import Actor
+from rappo.revenue.models import RevenueDay
+
+
+def post_cash_takings(actor: Actor, day: RevenueDay, cash_amount: Decimal) -> None:
+    cash_book_id = None if day.is_imported else _find_cash_book_id(day)
+    if cash_book_id is None:
+        return
+    texts = translate_section("rappo.revenue", "cash_takings", actor.user.language)
+    post_cash_entry(
+        actor,
+        cash_book_id,
+        source=CashEntrySource.REVENUE,
+        source_id=day.id,
+        day=day.date,
+        signed_amount=cash_amount,
+        description=texts["description"],
+    )
+
+
+def _find_cash_book_id(day: RevenueDay) -> UUID | None:
+    """Return the book that holds the day's entry, or else the location's if it was open by then."""
+    posted_book_id = select(CashEntry.cash_book_id).where(
+        CashEntry.source == CashEntrySource.REVENUE, CashEntry.source_id == day.id, IS_NOT_VOIDED
+    )
+    location_book_id = select(CashBook.id).where(
+        CashBook.location_id == day.location_id,
+        ~CashBook.is_archived,
+        CashBook.opening_date.is_(None) | (CashBook.opening_date <= day.date),
+    )
+    return session.scalar(
+        select(func.coalesce(posted_book_id.scalar_subquery(), location_book_id.scalar_subquery()))
+    )

@@ -1,0 +1,145 @@
+"""The revenue report: sales per location, the split by type, and the days that are missing."""
+
+from collections import defaultdict
+from dataclasses import dataclass
+from datetime import date
+from decimal import Decimal
+from uuid import UUID
+
+from sqlalchemy import Select, func
+
+from rappo.core.database import session
+from rappo.core.dates import ONE_DAY, get_today, list_dates
+from rappo.core.errors import FieldError
+from rappo.entities.actor import Actor
+from rappo.entities.models import Location
+from rappo.entities.queries import select_visible_locations
+from rappo.revenue.calculations import (
+    PREVIOUS_YEAR_OFFSET,
+    Comparison,
+    ReportInterval,
+    Sales,
+    compare_with_previous_year,
+    get_period_start,
+    sum_by_period,
+)
+from rappo.revenue.models import LineKind, RevenueDay, RevenueLine
+from rappo.revenue.queries import build_first_expected_date, filter_revenue_days
+
+MAX_REPORT_DAYS = 5 * 366
+
+
+@dataclass(frozen=True)
+class LocationReport:
+    id: UUID
+    name: str
+    comparison: Comparison
+    amounts: list[Decimal | None]
+    previous_amounts: list[Decimal | None]
+    missing_dates: list[date]
+
+
+@dataclass(frozen=True)
+class TypeTotal:
+    kind: LineKind
+    type_name: str
+    is_sales: bool
+    amount: Decimal
+
+
+@dataclass(frozen=True)
+class RevenueReport:
+    period_starts: list[date]
+    comparison: Comparison
+    locations: list[LocationReport]
+    type_totals: list[TypeTotal]
+
+
+def build_revenue_report(
+    actor: Actor, *, from_date: date, to_date: date, interval: ReportInterval
+) -> RevenueReport:
+    _check_range(from_date, to_date)
+    period_starts = sorted(
+        {get_period_start(day, interval) for day in list_dates(from_date, to_date)}
+    )
+    sales_by_location = _fetch_sales(actor, from_date, to_date)
+    locations = session.execute(
+        select_visible_locations(actor)
+        .with_only_columns(Location.id, Location.name, build_first_expected_date())
+        .order_by(Location.name)
+    )
+    location_reports = []
+    for location_id, name, first_expected_date in locations:
+        if first_expected_date is None and location_id not in sales_by_location:
+            continue
+        sales = sales_by_location.get(location_id, Sales({}, {}))
+        expected_dates = list_expected_dates(first_expected_date, from_date, to_date)
+        location_reports.append(
+            LocationReport(
+                id=location_id,
+                name=name,
+                comparison=compare_with_previous_year([sales]),
+                amounts=sum_by_period(sales.current, period_starts, interval),
+                previous_amounts=sum_by_period(sales.previous, period_starts, interval),
+                missing_dates=[day for day in expected_dates if day not in sales.current],
+            )
+        )
+    return RevenueReport(
+        period_starts=period_starts,
+        comparison=compare_with_previous_year(list(sales_by_location.values())),
+        locations=location_reports,
+        type_totals=_sum_by_type(filter_revenue_days(actor, from_date=from_date, to_date=to_date)),
+    )
+
+
+def list_expected_dates(
+    first_expected_date: date | None, from_date: date, to_date: date
+) -> list[date]:
+    """Return the days of the range for which a location must have an entry: those before today."""
+    if first_expected_date is None:
+        return []
+    return list_dates(max(first_expected_date, from_date), min(to_date, get_today() - ONE_DAY))
+
+
+def _check_range(from_date: date, to_date: date) -> None:
+    if to_date < from_date:
+        raise FieldError("to", "end_before_start", f"to is {to_date}, expected >= from {from_date}")
+    max_date = from_date + MAX_REPORT_DAYS * ONE_DAY
+    if to_date > max_date:
+        raise FieldError(
+            "to", "date_too_late", f"to is {to_date}, expected <= {max_date}", date=max_date
+        )
+
+
+def _fetch_sales(actor: Actor, from_date: date, to_date: date) -> dict[UUID, Sales]:
+    days = filter_revenue_days(actor, from_date=from_date - PREVIOUS_YEAR_OFFSET, to_date=to_date)
+    statement = days.with_only_columns(
+        RevenueDay.location_id, RevenueDay.date, RevenueDay.sales_amount
+    )
+    last_previous_date = to_date - PREVIOUS_YEAR_OFFSET
+    statement = statement.where(
+        (RevenueDay.date >= from_date) | (RevenueDay.date <= last_previous_date)
+    )
+    current: dict[UUID, dict[date, Decimal]] = defaultdict(dict)
+    previous: dict[UUID, dict[date, Decimal]] = defaultdict(dict)
+    for location_id, day, amount in session.execute(statement).all():
+        if day >= from_date:
+            current[location_id][day] = amount
+        if day <= last_previous_date:
+            previous[location_id][day + PREVIOUS_YEAR_OFFSET] = amount
+    return {
+        location_id: Sales(current[location_id], previous[location_id])
+        for location_id in current.keys() | previous.keys()
+    }
+
+
+def _sum_by_type(days: Select[RevenueDay]) -> list[TypeTotal]:
+    type_columns = (RevenueLine.kind, RevenueLine.type_name, RevenueLine.is_sales)
+    amount = func.sum(RevenueLine.amount)
+    statement = (
+        days.join(RevenueDay.lines)
+        .with_only_columns(*type_columns, amount)
+        .group_by(*type_columns)
+        .order_by(amount.desc(), RevenueLine.type_name)
+    )
+    return [TypeTotal(*row) for row in session.execute(statement)]

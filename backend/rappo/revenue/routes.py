@@ -1,3 +1,0 @@
-from rappo.core.api import Blueprint
-
-blueprint = Blueprint("revenue", __name__)
