@@ -1,0 +1,35 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+
+import { Button } from '../../../components';
+import { FileSourceSheet } from '../../documents/components/FileSourceSheet';
+
+/** Works offline. `onPick` receives one file. */
+export function AddCertificateButton({ onPick }) {
+  const { t } = useTranslation();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+
+  function openSheet() {
+    Keyboard.dismiss();
+    setIsSheetOpen(true);
+  }
+
+  return (
+    <>
+      <Button
+        variant="tonal"
+        icon="camera-outline"
+        label={t('reports.certificates.add')}
+        onPress={openSheet}
+      />
+      {isSheetOpen && (
+        <FileSourceSheet
+          title={t('reports.certificates.title')}
+          onPick={([file]) => onPick(file)}
+          onDismiss={() => setIsSheetOpen(false)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,23 @@
+import { t } from 'i18next';
+
+import { getToday } from '../../utils/dates';
+
+function getSectionKey({ status, to }) {
+  if (status === 'submitted' || status === 'pending') return status;
+  return to && to < getToday() ? 'past' : 'current';
+}
+
+/** Groups reports or leave requests for a `ListScreen`: waiting ones, current ones, past ones. */
+export function buildAbsenceSections(absences, renderItem) {
+  return ['submitted', 'pending', 'current', 'past'].map((key) => {
+    const items = absences.filter((absence) => getSectionKey(absence) === key);
+    // The server lists the latest start first. What lies ahead reads better in calendar order.
+    const isInCalendarOrder = key === 'pending' || key === 'current';
+    return {
+      key,
+      header: { title: t(`absences.sections.${key}`) },
+      items: isInCalendarOrder ? items.reverse() : items,
+      renderItem,
+    };
+  });
+}
