@@ -28,8 +28,8 @@ from rappo.extraction.routes import blueprint as extraction_blueprint
 from rappo.notifications.routes import blueprint as notifications_blueprint
 from rappo.onboarding.routes import blueprint as onboarding_blueprint
 from rappo.overview.audit_log.routes import blueprint as audit_log_blueprint
+from rappo.overview.home.routes import blueprint as home_blueprint
 from rappo.overview.presence.routes import blueprint as presence_blueprint
-from rappo.overview.routes import blueprint as overview_blueprint
 from rappo.revenue.routes import blueprint as revenue_blueprint
 from rappo.tasks.routes import blueprint as tasks_blueprint
 from rappo.timekeeping.routes import blueprint as timekeeping_blueprint
@@ -42,7 +42,7 @@ BLUEPRINTS = [
     employees_blueprint,
     timekeeping_blueprint,
     onboarding_blueprint,
-    overview_blueprint,
+    home_blueprint,
     documents_blueprint,
     notifications_blueprint,
     accounting_blueprint,

@@ -19,6 +19,7 @@ const MENU_ENTRIES = [
     name: 'Employees',
     group: 'people',
     icon: 'account-group-outline',
+    count: 'profile_changes',
     permission: 'read_employees',
   },
   { name: 'CashBook', group: 'finance', icon: 'wallet-outline', permission: 'use_cash_book' },

@@ -1,10 +1,13 @@
 import { useTranslation } from 'react-i18next';
 
+import { CountTiles } from './components/CountTiles';
+import { FirstSteps } from './components/FirstSteps';
+import { HomeHeader } from './components/HomeHeader';
+import { QuickActions } from './components/QuickActions';
+import { UpNextList } from './components/UpNextList';
+import { useHomeQuery } from './hooks';
 import { usePermission } from '../../api/memberships';
 import { QueryView, Screen } from '../../components';
-import { CountTiles } from './components/CountTiles';
-import { HomeHeader } from './components/HomeHeader';
-import { useHomeQuery } from './hooks';
 import { CompactClockCard } from '../time/components/ClockCard';
 import { RejectedShifts } from '../time/components/RejectedShifts';
 
@@ -21,7 +24,16 @@ export function HomeScreen() {
     >
       {canTrackTime && <CompactClockCard />}
       <RejectedShifts />
-      <QueryView query={homeQuery}>{({ counts }) => <CountTiles counts={counts} />}</QueryView>
+      <QuickActions />
+      <QueryView query={homeQuery}>
+        {(home) => (
+          <>
+            {home.first_steps && <FirstSteps steps={home.first_steps} />}
+            <CountTiles counts={home.counts} />
+            <UpNextList items={home.up_next} />
+          </>
+        )}
+      </QueryView>
     </Screen>
   );
 }
