@@ -1,3 +1,8 @@
 import * as translations from './locales';
+import { NotificationsScreen } from './NotificationsScreen';
 
-export const notificationsFeature = { translations };
+export const notificationsFeature = {
+  translations,
+  stackScreens: { Notifications: NotificationsScreen },
+  linkRoutes: { notifications: 'Notifications' },
+};

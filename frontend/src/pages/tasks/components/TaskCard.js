@@ -1,0 +1,38 @@
+import { StyleSheet, View } from 'react-native';
+
+import { StatusButton } from './StatusButton';
+import { TaskBadges } from './TaskBadges';
+import { Avatar, Card, Text } from '../../../components';
+
+export function TaskCard({ task, onChooseStatus, ...pressProps }) {
+  return (
+    <View>
+      <Card style={styles.card} {...pressProps}>
+        <Text variant="strong" numberOfLines={3} style={styles.title}>
+          {task.title}
+        </Text>
+        <TaskBadges task={task}>
+          {task.assignee && (
+            <View aria-label={task.assignee.name} style={styles.assignee}>
+              <Avatar name={task.assignee.name} size={28} />
+            </View>
+          )}
+        </TaskBadges>
+      </Card>
+      <StatusButton
+        task={task}
+        icon="dots-horizontal"
+        tone="neutral"
+        style={styles.statusButton}
+        onPress={onChooseStatus}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 8, padding: 14 },
+  title: { marginRight: 30 },
+  assignee: { marginLeft: 'auto' },
+  statusButton: { position: 'absolute', top: 2, right: 6 },
+});

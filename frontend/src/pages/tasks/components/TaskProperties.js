@@ -1,0 +1,40 @@
+import { useTranslation } from 'react-i18next';
+
+import { Avatar, DueDatePill, Row, RowGroup } from '../../../components';
+import { formatDay } from '../../../utils/dateFormats';
+import { getToday, shiftDay } from '../../../utils/dates';
+import { STATUS_APPEARANCES } from '../statuses';
+
+export function TaskProperties({ task, isStatusDisabled, onChooseStatus }) {
+  const { t } = useTranslation();
+  const isUrgent =
+    task.due !== null && task.status !== 'done' && task.due <= shiftDay(getToday(), 1);
+  return (
+    <RowGroup>
+      <Row
+        {...STATUS_APPEARANCES[task.status]}
+        title={t(`tasks.statuses.${task.status}`)}
+        subtitle={t('tasks.status')}
+        disabled={isStatusDisabled}
+        onPress={onChooseStatus}
+      />
+      {task.assignee ? (
+        <Row
+          leading={<Avatar name={task.assignee.name} />}
+          title={task.assignee.name}
+          subtitle={t('tasks.assignee')}
+        />
+      ) : (
+        <Row icon="account-outline" tone="neutral" title={t('tasks.unassigned')} />
+      )}
+      {task.due && (
+        <Row
+          icon="calendar-outline"
+          title={formatDay(task.due)}
+          subtitle={t('tasks.due')}
+          trailing={isUrgent && <DueDatePill day={task.due} />}
+        />
+      )}
+    </RowGroup>
+  );
+}
