@@ -1,12 +1,19 @@
-"""File storage in the directory or S3 bucket that `STORAGE_URL` names."""
+"""File storage in the directory or S3 bucket that `STORAGE_URL` names.
+
+All I/O runs on gevent's native threads. In a greenlet, disk I/O would block every other request,
+and s3fs would reject the call because its event loop runs in the same thread.
+"""
 
 import logging
-from collections.abc import Iterator
-from contextlib import contextmanager, suppress
-from typing import BinaryIO
+from collections.abc import Callable, Iterator
+from contextlib import contextmanager
+from functools import cache
+from typing import Any, BinaryIO
 
 import fsspec
+import gevent  # type: ignore[import-untyped]
 from botocore.exceptions import BotoCoreError  # type: ignore[import-untyped]
+from gevent.fileobject import FileObjectThread  # type: ignore[import-untyped]
 
 from rappo.core.errors import ApiError
 from rappo.core.settings import get_settings
@@ -24,8 +31,10 @@ class StorageUnavailableError(ApiError):
 @contextmanager
 def open_file(storage_key: str, mode: str = "rb") -> Iterator[BinaryIO]:
     """Open a stored file. Only reading a missing one raises `FileNotFoundError` and not a 503."""
+    file_system, root_path = _get_file_system(get_settings().storage_url)
     try:
-        with fsspec.open(_build_url(storage_key), mode) as file:
+        raw_file = _run_in_thread(file_system.open, f"{root_path}/{storage_key}", mode)
+        with FileObjectThread(raw_file, mode) as file:
             yield file
     except (OSError, BotoCoreError) as error:
         if mode == "rb" and isinstance(error, FileNotFoundError):
@@ -36,10 +45,20 @@ def open_file(storage_key: str, mode: str = "rb") -> Iterator[BinaryIO]:
 
 def delete_file(storage_key: str) -> None:
     """Delete the file or directory at `storage_key`, if it exists."""
-    file_system, path = fsspec.url_to_fs(_build_url(storage_key))
-    with suppress(FileNotFoundError):
-        file_system.rm(path, recursive=True)
+    file_system, root_path = _get_file_system(get_settings().storage_url)
+    path = f"{root_path}/{storage_key}"
+    if _run_in_thread(file_system.exists, path):
+        _run_in_thread(file_system.rm, path, recursive=True)
 
 
-def _build_url(storage_key: str) -> str:
-    return f"{get_settings().storage_url.rstrip('/')}/{storage_key}"
+@cache
+def _get_file_system(storage_url: str) -> tuple[fsspec.AbstractFileSystem, str]:
+    # A cached listing would hide the files that other processes write.
+    file_system, root_path = fsspec.url_to_fs(storage_url, use_listings_cache=False)
+    # Not an argument above, because s3fs has no directories and rejects it.
+    file_system.auto_mkdir = True
+    return file_system, root_path.rstrip("/")
+
+
+def _run_in_thread(function: Callable[..., Any], *args: Any, **kwargs: Any) -> Any:
+    return gevent.get_hub().threadpool.apply(function, args, kwargs)

@@ -2,6 +2,7 @@ from contextlib import ExitStack
 from uuid import UUID
 
 from flask import Response, request, send_file
+from werkzeug.wsgi import FileWrapper
 
 from rappo.core.api import Blueprint, Payload
 from rappo.core.errors import NotFoundError
@@ -15,6 +16,7 @@ from rappo.entities.authorization import get_actor, require_permission
 from rappo.entities.permissions import Permission
 
 MAX_UPLOAD_BODY_BYTES = uploads.MAX_FILE_BYTES + 64 * 1024
+DOWNLOAD_CHUNK_BYTES = 512 * 1024
 BINARY_SCHEMA = {"type": "string", "format": "binary"}
 
 blueprint = Blueprint("documents", __name__)
@@ -135,6 +137,7 @@ def _stream_file(storage_key: str, mime_type: str, download_name: str) -> Respon
     exit_stack = ExitStack()
     file = exit_stack.enter_context(open_file(storage_key))
     response = send_file(file, mime_type, as_attachment=True, download_name=download_name)
+    response.response = FileWrapper(file, DOWNLOAD_CHUNK_BYTES)
     # Werkzeug skips the close callbacks of a response in passthrough mode.
     response.direct_passthrough = False
     response.call_on_close(exit_stack.close)
