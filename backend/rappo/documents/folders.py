@@ -1,5 +1,6 @@
 """The folder tree. A member sees the folders that they created or that hold a visible document."""
 
+import unicodedata
 from collections.abc import Collection
 from dataclasses import dataclass
 from uuid import UUID, uuid4
@@ -42,7 +43,7 @@ class Folder:
 
 
 def load_folders(actor: Actor) -> dict[str, Folder]:
-    """Return all visible folders by path."""
+    """Return all visible folders by path, each directly before its subfolders."""
     document_groups = session.execute(
         select_general_documents(actor)
         .with_only_columns(
@@ -62,7 +63,7 @@ def load_folders(actor: Actor) -> dict[str, Folder]:
             folder.document_count += leaf.document_count
             folder.can_edit &= leaf.can_edit
             path = folder.parent_path
-    return dict(sorted(folders.items()))
+    return {path: folders[path] for path in sorted(folders, key=_build_sort_key)}
 
 
 def create_folder(actor: Actor, *, path: str) -> Folder:
@@ -105,6 +106,10 @@ def delete_folder(actor: Actor, *, path: str) -> None:
         raise ConflictError("folder_not_empty", f"document_count is {document_count}, expected 0")
     records = _delete_folder_records(actor, path)
     _publish_folder_change(actor, [record.created_by for record in records])
+
+
+def _build_sort_key(path: str) -> list[tuple[str, str]]:
+    return [(unicodedata.normalize("NFD", name.casefold()), name) for name in path.split("/")]
 
 
 def _get_editable_folder(folders: dict[str, Folder], path: str) -> Folder:

@@ -1,0 +1,100 @@
+const { createAdmin } = require('../../dev/scripts/testCompany');
+const { buildPdf, createDocument } = require('../../dev/scripts/testDocuments');
+const { expect, test } = require('../support/fixtures');
+
+async function uploadFiles(app, dataByName) {
+  await app.press(app.t('documents.upload'));
+  const fileChooser = app.page.waitForEvent('filechooser');
+  await app.press(app.t('documents.sources.files'));
+  const files = Object.entries(dataByName).map(([name, buffer]) => ({
+    name,
+    buffer,
+    mimeType: 'application/pdf',
+  }));
+  await (await fileChooser).setFiles(files);
+}
+
+test('folders and search', async ({ app, t }) => {
+  await app.openDemo('admin');
+  await app.openModule('Documents');
+  await app.expectText('Contracts');
+  await app.capture('documents');
+  await app.press(/^Contracts/);
+  await app.capture('documents-folder');
+  await app.press(/^Staff \d/);
+  await app.capture('documents-subfolder');
+  await app.press(t('common.more'));
+  await app.capture('documents-folder-menu');
+  await app.press(t('common.close'));
+  await app.press('Contracts');
+  await app.expectText('Lease Lakeside.pdf');
+  await app.press(t('menu.Documents'));
+  await app.fill(t('documents.search'), 'staff');
+  await app.expectText('Contract Marta Silva.pdf');
+  await app.capture('documents-search');
+  await app.fill(t('documents.search'), 'xyz');
+  await app.expectText(t('states.noMatchTitle'));
+  await app.capture('documents-search-no-match');
+});
+
+test('viewer and its actions', async ({ app, t }) => {
+  await app.openDemo('admin');
+  await app.openModule('Documents');
+  await app.fill(t('documents.search'), 'handbook');
+  await expect(app.getText('Contracts')).toBeHidden();
+  await app.press(/^Staff handbook/);
+  await expect(app.page.getByAltText(t('documents.page', { number: 1 }))).toBeVisible();
+  await app.capture('documents-viewer');
+  await app.press(t('common.more'));
+  await app.capture('documents-viewer-menu');
+  await app.press(t('documents.rename'));
+  await app.capture('documents-viewer-rename');
+  await app.press(t('common.close'));
+  await app.select(t('common.more'), t('documents.move'));
+  await app.press('Staff');
+  await app.capture('documents-viewer-move');
+  await app.press(t('common.close'));
+  await app.select(t('common.more'), t('common.delete'));
+  await app.capture('documents-viewer-delete');
+  await app.press(t('common.cancel'));
+  await app.press(t('documents.access'));
+  await app.capture('documents-access');
+  await app.select(t('documents.people'), 'Marta Silva');
+  await app.capture('documents-access-people');
+});
+
+test('first uploads', async ({ app, t }) => {
+  await app.open(await createAdmin());
+  await app.openModule('Documents');
+  await app.capture('documents-empty');
+  await app.press(t('documents.newFolder'));
+  await app.fill(t('common.name'), 'Bank');
+  await app.capture('documents-folder-new');
+  await app.press(t('common.save'));
+  await app.press(/^Bank/);
+  await app.capture('documents-folder-empty');
+  await app.press(t('documents.upload'));
+  await app.capture('documents-upload');
+  await app.press(t('common.close'));
+  await uploadFiles(app, { 'Notes.pdf': Buffer.from('text'), 'Januar.pdf': buildPdf() });
+  await app.expectText(t('documents.notShared'));
+  await app.setOffline(true);
+  await uploadFiles(app, { 'März Zürich.pdf': buildPdf() });
+  await app.expectText(t('documents.waiting'));
+  await app.capture('documents-upload-offline');
+  // A route that never answers keeps the upload running.
+  await app.page.route(/purpose=general/, () => {});
+  await app.setOffline(false);
+  await app.expectText(t('documents.uploading', { percent: 0 }));
+  await app.capture('documents-upload-running');
+});
+
+test('damaged file', async ({ app, t }) => {
+  const admin = await createAdmin();
+  await createDocument(admin, { name: 'Statement.pdf', data: Buffer.from('%PDF-1.7\ntruncated') });
+  await app.open(admin);
+  await app.openModule('Documents');
+  await app.press(/^Statement/);
+  await app.expectText(t('documents.previewStatus.damaged.title'));
+  await app.capture('documents-viewer-damaged');
+});
