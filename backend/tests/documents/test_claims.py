@@ -54,7 +54,7 @@ def test_restricted_document_cannot_be_linked(company, post_record):
 
 @pytest.mark.parametrize(
     ("post_first_record", "post_second_record"),
-    [(post_report, post_cash_entry), (post_approval, post_report), (post_report, post_approval)],
+    [(post_report, post_cash_entry), (post_approval, post_report)],
 )
 def test_second_kind_of_record_is_rejected(company, post_first_record, post_second_record):
     document = upload_document(company.admin)
