@@ -34,20 +34,19 @@ def create_contract(
     *,
     valid_from: date,
     valid_until: date | None = None,
+    replaced_contract_id: UUID | None = None,
     id: UUID | None = None,
     **terms: Any,
 ) -> EmploymentContract:
     """Add a contract. `valid_until` ends the employment, as `remove_employee` does.
 
     A term that is left out comes from a newly chosen model, or else from the previous contract.
+    `replaced_contract_id` names a contract that this one corrects, and that is deleted.
     """
     employee = lock_member(actor, employee_id)
     if created_contract := _find_contract(employee, id):
         return created_contract
     previous_contract = _get_previous_contract(employee, valid_from)
-    if valid_until:
-        last_start_date = max(valid_from, employee.contracts[-1].valid_from)
-        check_date_not_before("valid_until", valid_until, last_start_date)
     default_terms = _get_terms(previous_contract)
     model_id = terms.get("working_time_model_id")
     if model_id and model_id != previous_contract.working_time_model_id:
@@ -56,7 +55,10 @@ def create_contract(
         id=id, entity_id=actor.entity_id, valid_from=valid_from, **(default_terms | terms)
     )
     _insert_contract(employee, contract, previous_contract)
-    if valid_until and valid_until != employee.end_date:
+    if replaced_contract := _find_contract(employee, replaced_contract_id):
+        _remove_contract(actor, employee, replaced_contract)
+    if valid_until:
+        check_date_not_before("valid_until", valid_until, employee.contracts[-1].valid_from)
         set_end_date(actor, employee, valid_until)
     _record_change(actor, employee, contract, "created")
     return contract
@@ -67,10 +69,14 @@ def delete_contract(actor: Actor, employee_id: UUID, contract_id: UUID) -> None:
     contract = _find_contract(employee, contract_id)
     if contract is None:
         raise NotFoundError(f"employment_contract {contract_id} not found")
+    _remove_contract(actor, employee, contract)
+
+
+def _remove_contract(actor: Actor, employee: Employee, contract: EmploymentContract) -> None:
     if contract.valid_until or contract is employee.contracts[-1]:
         previous_contract = employee.find_contract(contract.valid_from - ONE_DAY)
         if previous_contract is None or previous_contract.valid_until:
-            message = f"contract {contract_id} is the only one of its employment"
+            message = f"contract {contract.id} is the only one of its employment"
             raise ConflictError("only_contract", message)
         previous_contract.valid_until = contract.valid_until
     employee.contracts.remove(contract)

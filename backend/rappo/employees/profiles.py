@@ -11,9 +11,6 @@ from rappo.employees.profile_changes import flag_payroll_changes
 from rappo.employees.queries import get_employee
 from rappo.entities.actor import Actor
 
-# A user who changes these in their own record changes them in their account too.
-ACCOUNT_FIELD_NAMES = {"first_name", "last_name"}
-
 
 def update_profile(actor: Actor, employee_id: UUID, *, version: int, **values: Any) -> Employee:
     employee = get_employee(actor, employee_id, lock=True)
@@ -23,9 +20,9 @@ def update_profile(actor: Actor, employee_id: UUID, *, version: int, **values: A
     changes = apply_changes(employee, values)
     if not changes:
         return employee
-    if is_own_record(actor, employee):
-        for field_name in ACCOUNT_FIELD_NAMES.intersection(changes):
-            setattr(actor.user, field_name, values[field_name])
+    if is_own_record(actor, employee) and changes.keys() & {"first_name", "last_name"}:
+        actor.user.first_name = employee.first_name
+        actor.user.last_name = employee.last_name
     flag_payroll_changes(actor, employee, changes)
     record_audit_event(actor, employee, "updated", name=employee.name, fields=sorted(changes))
     publish_employee_change(employee, "employees")

@@ -21,7 +21,7 @@ from rappo.entities.models import MembershipStatus
 from rappo.entities.permissions import Role
 
 
-class ContractCreateSchema(Schema):
+class ContractInputSchema(Schema):
     id = fields.UUID()
     valid_from = Date(required=True)
     valid_until = Date(allow_none=True)
@@ -34,7 +34,11 @@ class ContractCreateSchema(Schema):
     vacation_weeks = VacationWeeks()
 
 
-class ContractSchema(ContractCreateSchema):
+class ContractCreateSchema(ContractInputSchema):
+    replaced_contract_id = fields.UUID()
+
+
+class ContractSchema(ContractInputSchema):
     employee_id = fields.UUID()
 
 
@@ -86,7 +90,6 @@ class EmployeeDetailSchema(EmployeeSchema):
     ahv_number = fields.String()
     child_count = fields.Integer()
     contracts = fields.Nested(ContractSchema, many=True)
-    current_contract_id = fields.UUID(attribute="current_contract.id")
 
 
 class ProfileUpdateSchema(Schema):

@@ -65,6 +65,16 @@ def test_contract_replaces_one_with_same_start(company):
     assert [contract["workload_pct"] for contract in list_contracts(company)] == [70]
 
 
+def test_correction_replaces_contract_with_other_start(company):
+    [contract] = list_contracts(company)
+
+    post_contract(
+        company.admin, company.employee, "2027-02-01", replaced_contract_id=contract["id"]
+    )
+
+    assert list_periods(company) == [("2027-02-01", None)]
+
+
 def test_repeated_request_returns_first_contract(company):
     contract_id = str(uuid4())
     post_contract(company.admin, company.employee, "2027-03-01", id=contract_id)

@@ -41,7 +41,12 @@ function DrawerHeader({ onPress }) {
   const membership = useMembership();
   return (
     <HeaderBackground>
-      <Touchable style={styles.profile} onPress={onPress}>
+      <Touchable
+        role="menuitem"
+        aria-label={t('profile.title')}
+        style={styles.profile}
+        onPress={onPress}
+      >
         <Avatar name={user.name} size={48} isOnHeader />
         <View style={styles.fill}>
           <Text variant="section" tone="onBrand" numberOfLines={1}>
@@ -74,7 +79,7 @@ export function DrawerContent({ state, navigation }) {
 
   return (
     <>
-      <DrawerHeader onPress={() => selectRoute('Settings')} />
+      <DrawerHeader onPress={() => selectRoute('Profile')} />
       <ScrollView contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + GAP }]}>
         {groups.map((group) => (
           <Card key={group} style={styles.group}>

@@ -15,12 +15,14 @@ import {
 } from '../../components';
 import { parsePayValues, PayFields } from './components/PayFields';
 import { RoleField } from './components/RoleField';
-import { useCreateInvite, useInviteDefaultsQuery } from './hooks';
+import { useCreateInvite } from './hooks';
 import { getLanguage, LANGUAGE_OPTIONS } from '../../i18n/language';
-import { getToday, getWeekStart } from '../../utils/dates';
+import { getToday, getWeekStart, shiftDay } from '../../utils/dates';
 import { parseHours } from '../../utils/hours';
 import { useClientId } from '../../utils/useClientId';
 import { LocationsField } from '../entities/components/LocationsField';
+import { ModelField } from '../workingTime/components/ModelField';
+import { useWorkingTimeModelsQuery } from '../workingTime/hooks';
 
 function buildInvite({
   email,
@@ -30,6 +32,7 @@ function buildInvite({
   last_name,
   location_ids,
   start_date,
+  working_time_model_id,
   ...payValues
 }) {
   if (role === 'trustee') return { email, role, language };
@@ -41,27 +44,53 @@ function buildInvite({
     last_name,
     location_ids,
     start_date,
+    working_time_model_id,
     ...parsePayValues(payValues),
   };
 }
 
-function InviteForm({ defaults }) {
+function getDefaultValues(model) {
+  return {
+    email: '',
+    role: 'employee',
+    language: getLanguage(),
+    first_name: '',
+    last_name: '',
+    location_ids: [],
+    start_date: getWeekStart(getToday()),
+    working_time_model_id: model.id,
+    pay_type: 'monthly',
+    weekly_hours: parseHours(model.weekly_hours),
+    workload_pct: '100',
+  };
+}
+
+function getLeaverValues(leaver) {
+  const contract = leaver.contracts.at(-1);
+  const weekStart = getWeekStart(getToday());
+  return {
+    email: leaver.email,
+    role: leaver.role,
+    first_name: leaver.first_name,
+    last_name: leaver.last_name,
+    location_ids: leaver.location_ids,
+    start_date: leaver.end_date < weekStart ? weekStart : shiftDay(leaver.end_date, 1),
+    working_time_model_id: contract.working_time_model_id,
+    pay_type: contract.pay_type,
+    weekly_hours: parseHours(contract.weekly_hours),
+    workload_pct: String(contract.workload_pct),
+  };
+}
+
+function InviteForm({ models, leaver }) {
   const { t } = useTranslation();
   const { entity } = useMembership();
   const id = useClientId();
   const createInvite = useCreateInvite();
   const form = useForm({
     defaultValues: {
-      email: '',
-      role: 'employee',
-      language: getLanguage(),
-      first_name: '',
-      last_name: '',
-      location_ids: [],
-      start_date: getWeekStart(getToday()),
-      pay_type: 'monthly',
-      weekly_hours: parseHours(defaults.weekly_hours),
-      workload_pct: '100',
+      ...getDefaultValues(models.find((model) => model.is_default)),
+      ...(leaver && getLeaverValues(leaver)),
     },
   });
   const role = useWatch({ control: form.control, name: 'role' });
@@ -90,6 +119,7 @@ function InviteForm({ defaults }) {
             </FieldRow>
             <LocationsField isRequired={role === 'manager'} />
             <DateField name="start_date" label={t('employees.startDate')} icon="calendar-outline" />
+            <ModelField models={models} />
             <PayFields />
           </Card>
         </>
@@ -98,11 +128,11 @@ function InviteForm({ defaults }) {
   );
 }
 
-export function InviteScreen() {
+export function InviteScreen({ route }) {
   const { t } = useTranslation();
   return (
-    <QueryScreen title={t('invites.title')} query={useInviteDefaultsQuery()}>
-      {(defaults) => <InviteForm defaults={defaults} />}
+    <QueryScreen title={t('invites.title')} query={useWorkingTimeModelsQuery()}>
+      {(models) => <InviteForm models={models} leaver={route.params?.leaver} />}
     </QueryScreen>
   );
 }

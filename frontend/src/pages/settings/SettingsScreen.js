@@ -44,6 +44,11 @@ export function SettingsScreen({ navigation }) {
       <SectionHeader title={t('settings.account')} caption={user.email} />
       <RowGroup>
         <Row
+          icon="account-outline"
+          title={t('profile.title')}
+          onPress={() => navigation.navigate('Profile')}
+        />
+        <Row
           icon="lock-outline"
           title={t('auth.changePassword')}
           onPress={() => navigation.navigate('ChangePassword')}

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
-import { Avatar, Pill, Row } from '../../../components';
+import { EmployeePills, hasEmployeePills } from './EmployeePills';
+import { Avatar, Row } from '../../../components';
 import { openRoute } from '../../../navigation/navigationRef';
-import { getIsoWeek, getToday } from '../../../utils/dates';
 import { joinParts } from '../../../utils/text';
 import { useLocationNames } from '../../entities/hooks';
 import { formatWorkload } from '../formatWorkload';
@@ -16,12 +16,9 @@ export function EmployeeRow({ employee }) {
       leading={<Avatar name={employee.name} />}
       title={employee.name}
       subtitle={joinParts(roleName, locationNames, formatWorkload(employee))}
-      trailing={
-        employee.status === 'active' ? undefined : (
-          <Pill label={t(`employees.statuses.${employee.status}`)} />
-        )
-      }
-      onPress={() => openRoute('Week', { employee_id: employee.id, week: getIsoWeek(getToday()) })}
-    />
+      onPress={() => openRoute('Employee', { id: employee.id })}
+    >
+      {hasEmployeePills(employee) && <EmployeePills employee={employee} />}
+    </Row>
   );
 }

@@ -1,7 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ActionButton, BottomSheet, Row, Text } from '../../../components';
+import { ActionButton, BottomSheet, Button, Row, Text } from '../../../components';
+import { openRoute } from '../../../navigation/navigationRef';
 import { getLocalDay } from '../../../utils/dates';
 import { joinParts } from '../../../utils/text';
 import { useResendInvite, useRevokeInvite } from '../hooks';
@@ -10,9 +11,23 @@ function InviteSheet({ invite, onDismiss }) {
   const { t } = useTranslation();
   const resendInvite = useResendInvite();
   const revokeInvite = useRevokeInvite();
+
+  function openEmployee() {
+    onDismiss();
+    openRoute('Employee', { id: invite.employee_id, tab: 'employment' });
+  }
+
   return (
     <BottomSheet title={invite.email} onDismiss={onDismiss}>
       <Text tone="neutral">{t('invites.resendHint')}</Text>
+      {invite.employee_id && (
+        <Button
+          variant="neutral"
+          icon="file-document-outline"
+          label={t('invites.openEmployee')}
+          onPress={openEmployee}
+        />
+      )}
       <ActionButton
         variant="tonal"
         icon="email-fast-outline"

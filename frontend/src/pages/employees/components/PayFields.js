@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { FieldRow, HoursField, IntegerField, Notice, SegmentedField } from '../../../components';
 import { parseHours } from '../../../utils/hours';
 import { parseInteger } from '../../../utils/numbers';
+import { calculateTargetMinutes } from '../calculateTargetMinutes';
 
 const PAY_TYPES = ['monthly', 'hourly'];
 
@@ -21,7 +22,7 @@ export function parsePayValues({ pay_type, weekly_hours, workload_pct }) {
 export function PayFields() {
   const { t } = useTranslation();
   const terms = parsePayValues(useWatch());
-  const targetMinutes = Math.round((terms.weekly_hours * 60 * terms.workload_pct) / 100);
+  const targetMinutes = calculateTargetMinutes(terms);
   const options = PAY_TYPES.map((value) => ({ value, label: t(`payTypes.${value}`) }));
   return (
     <>
@@ -34,7 +35,7 @@ export function PayFields() {
           <IntegerField name="workload_pct" label={t('employees.workload')} isRequired />
         </FieldRow>
       )}
-      {targetMinutes > 0 && (
+      {targetMinutes > 0 && terms.workload_pct <= 100 && (
         <Notice
           tone="primary"
           icon="target"

@@ -9,13 +9,15 @@ const ROLE_ICONS = {
   trustee: 'briefcase-outline',
 };
 
-export function RoleField() {
+export function RoleField({ isStaffOnly = false, ...props }) {
   const { t } = useTranslation();
-  const options = Object.entries(ROLE_ICONS).map(([value, icon]) => ({
-    value,
-    icon,
-    label: t(`roles.${value}`),
-    description: t(`employees.roleDescriptions.${value}`),
-  }));
-  return <SelectField name="role" label={t('employees.role')} options={options} />;
+  const options = Object.entries(ROLE_ICONS)
+    .filter(([value]) => !isStaffOnly || value !== 'trustee')
+    .map(([value, icon]) => ({
+      value,
+      icon,
+      label: t(`roles.${value}`),
+      description: t(`employees.roleDescriptions.${value}`),
+    }));
+  return <SelectField name="role" label={t('employees.role')} options={options} {...props} />;
 }

@@ -1,0 +1,12 @@
+from marshmallow import Schema, fields
+
+from rappo.absences.kinds import AbsenceKind
+from rappo.core.fields import Choice
+from rappo.overview.presence.services import PresenceStatus
+
+
+class PresenceSchema(Schema):
+    employee_id = fields.UUID()
+    status = Choice(PresenceStatus)
+    clocked_in_at = fields.DateTime(allow_none=True)
+    absence_kind = Choice(AbsenceKind, allow_none=True)

@@ -1,0 +1,37 @@
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { EndDateField } from './EndDateField';
+import { FormSheet } from '../../../components/forms/FormSheet';
+import { getToday } from '../../../utils/dates';
+import { useRemoveEmployee } from '../hooks';
+
+/** Sets the end date of `employee`, or moves it. */
+export function RemovalSheet({ employee, onDismiss }) {
+  const { t } = useTranslation();
+  const removeEmployee = useRemoveEmployee();
+  const form = useForm({ defaultValues: { end_date: employee.end_date ?? getToday() } });
+  const labelProps = employee.end_date
+    ? { title: employee.name }
+    : {
+        title: t('leavers.title', { name: employee.name }),
+        submitLabel: t('leavers.remove'),
+        submitVariant: 'danger',
+      };
+  return (
+    <FormSheet
+      form={form}
+      message={t('leavers.message')}
+      successMessage={t('leavers.saved')}
+      onSubmit={(removal) => removeEmployee(employee.id, removal)}
+      onDismiss={onDismiss}
+      {...labelProps}
+    >
+      <EndDateField
+        name="end_date"
+        label={t('leavers.endDate')}
+        hasAccess={employee.status !== 'removed'}
+      />
+    </FormSheet>
+  );
+}

@@ -1,0 +1,15 @@
+import { t } from 'i18next';
+
+import { formatDay } from '../../utils/dateFormats';
+
+const FORMATTERS = {
+  birth_date: (day) => formatDay(day),
+  iban: (iban) => iban.replace(/.{4}(?!$)/g, '$& '),
+  marital_status: (status) => t(`profile.maritalStatuses.${status}`),
+};
+
+/** Returns the text for a value of the employee's `field`, or null if the value is missing. */
+export function formatProfileValue(field, value) {
+  if (value === null || value === '') return null;
+  return (FORMATTERS[field] ?? String)(value);
+}

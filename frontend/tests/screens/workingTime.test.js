@@ -1,0 +1,40 @@
+import { createAdmin, expectText, fill, openModule, pick, press, renderApp } from '../support';
+
+async function openSetting(admin, label) {
+  await renderApp(admin);
+  await openModule('Settings');
+  await press(label);
+}
+
+it('creates a model with a season from a preset', async () => {
+  const admin = await createAdmin();
+  await openSetting(admin, 'Working-time models');
+
+  await press('New model');
+  await press('Construction');
+  await press('Saturday');
+  await press('Add season');
+  await pick('From', '2027-05-01');
+  await pick('To', '2027-09-30');
+  await fill('Hours at 100%', '43:30');
+  await press('Save');
+
+  await expectText('Saved');
+  expect((await admin.api.get('/working-time-models')).items[0]).toMatchObject({
+    name: 'Construction',
+    weekly_hours: '40.50',
+    workdays: [1, 2, 3, 4, 5, 6],
+    seasons: [{ first_day: '2027-05-01', last_day: '2027-09-30', weekly_hours: '43.50' }],
+  });
+});
+
+it('strikes a holiday in later years too', async () => {
+  await openSetting(await createAdmin(), 'Public holidays');
+
+  await press('Good Friday');
+  await press(/^Strike from/);
+  await expectText('Saved');
+  await press('Next year');
+
+  await expectText('No day off');
+});
