@@ -60,11 +60,12 @@ def load_employees(demo: Demo) -> None:
 
 
 def _fill_profiles(company: DemoCompany) -> None:
-    for first_name, actor in company.members.items():
-        index = list(PROFILES).index(first_name)
-        address, birth_date, marital_status, child_count, contact_name = PROFILES[first_name]
+    for index, (first_name, profile) in enumerate(PROFILES.items()):
+        if first_name not in company.members:
+            continue
+        address, birth_date, marital_status, child_count, contact_name = profile
         _update_own_profile(
-            actor,
+            company.members[first_name],
             address=address,
             phone=f"079 555 01 2{index}",
             emergency_contact=f"{contact_name}, 078 555 02 4{index}",

@@ -26,7 +26,7 @@ export function deleteWorkingTimeModel(api, modelId) {
 
 /** @returns {Promise<import('../../api/schema').Holiday[]>} */
 export async function fetchHolidays(api, canton, year) {
-  return (await api.get('/holidays', { params: { canton, year } })).items;
+  return (await api.get('/holidays', { canton, year })).items;
 }
 
 /** @param {import('../../api/schema').HolidayUpdate} holiday */
