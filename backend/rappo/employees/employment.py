@@ -15,7 +15,7 @@ from rappo.employees.queries import find_employee_by_membership, get_working_tim
 from rappo.employees.schedule_changes import mark_schedule_changed
 from rappo.entities.models import Membership
 
-DEFAULT_TERMS = {"pay_type": PayType.MONTHLY, "workload_pct": 100}
+DEFAULT_TERMS: dict[str, Any] = {"pay_type": PayType.MONTHLY, "workload_pct": 100}
 
 
 def start_employment(

@@ -37,7 +37,7 @@ class Workdays(List):
     def __init__(self, **options: Any) -> None:
         super().__init__(Integer(1, 7), 7, min_length=1, **options)
 
-    def _deserialize(self, value: Any, *args: Any, **kwargs: Any) -> list[int]:
+    def _deserialize(self, value: Any, *args: Any, **kwargs: Any) -> list[Any]:
         return sorted(set(super()._deserialize(value, *args, **kwargs)))
 
 

@@ -108,6 +108,18 @@ it('explains why the last admin cannot be demoted', async () => {
   await expectText('A company needs at least one admin. Make someone else an admin first.');
 });
 
+it('closes the entity for an admin who removes themselves', async () => {
+  const admin = await createAdmin();
+  await createMember(admin, { role: 'admin' });
+  await openContractTab(admin, admin);
+
+  await press('Remove employee');
+  await press('Remove');
+
+  await expectText('Sign out');
+  await expectNoText('Muster AG');
+});
+
 it('sends no event of the entity to the open socket of a removed member', async () => {
   const admin = await createAdmin();
   const member = await createMember(admin);

@@ -45,6 +45,9 @@ function ContractForm({ title, employee, contract, models }) {
     control: form.control,
     name: ['valid_from', 'pay_type'],
   });
+  const replacesOtherContract = employee.contracts.some(
+    (other) => other.valid_from === validFrom && other.id !== contract?.id,
+  );
   return (
     <FormScreen
       form={form}
@@ -64,6 +67,7 @@ function ContractForm({ title, employee, contract, models }) {
           name="valid_from"
           label={t('contracts.validFrom')}
           icon="calendar-outline"
+          warning={replacesOtherContract && t('contracts.replacementWarning')}
           hint={
             validFrom < getToday() ? t('contracts.recalculationHint') : t('contracts.validFromHint')
           }

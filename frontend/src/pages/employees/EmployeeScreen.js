@@ -10,6 +10,7 @@ import { useEmployeeAnnotator, useEmployeeQuery } from './hooks';
 import { useMembership } from '../../api/memberships';
 import { EmployeeAbsencesSection } from '../absences/components/EmployeeAbsencesSection';
 import { TimeBalanceSection } from '../balances/components/TimeBalanceSection';
+import { useMarkRecordRead } from '../notifications/hooks';
 import { IdentityCard } from '../profile/components/IdentityCard';
 import { PersonalDataSection } from '../profile/components/PersonalDataSection';
 
@@ -17,6 +18,7 @@ function EmployeeDetail({ employee, initialTab = 'time', onRefresh }) {
   const { t } = useTranslation();
   const membership = useMembership();
   const [tab, setTab] = useState(initialTab);
+  useMarkRecordRead(employee.id);
   // The server leaves the contracts out for a manager.
   const tabOptions = ['time', 'personal', employee.contracts && 'employment']
     .filter(Boolean)
@@ -24,7 +26,7 @@ function EmployeeDetail({ employee, initialTab = 'time', onRefresh }) {
   return (
     <Screen
       hasOverlap
-      header={<DetailHeader title={employee.name} subtitle={membership.entity.name} />}
+      header={<DetailHeader title={t('employees.record')} subtitle={membership.entity.name} />}
       onRefresh={onRefresh}
     >
       <IdentityCard name={employee.name} role={employee.role} locationIds={employee.location_ids}>
@@ -50,7 +52,7 @@ export function EmployeeScreen({ route }) {
   const employeeQuery = useEmployeeQuery(route.params.id);
   const annotateEmployee = useEmployeeAnnotator();
   return (
-    <QueryScreen title={t('roles.employee')} query={employeeQuery}>
+    <QueryScreen title={t('employees.record')} query={employeeQuery}>
       {(employee) => (
         <EmployeeDetail
           employee={annotateEmployee(employee)}

@@ -16,7 +16,12 @@ import { useLocationsQuery, useMembersQuery } from '../entities/hooks';
 import { EmployeeRow } from './components/EmployeeRow';
 import { InviteRow } from './components/InviteRow';
 import { TrusteeRow } from './components/TrusteeRow';
-import { useEmployeeAnnotator, useEmployeesQuery, useInvitesQuery } from './hooks';
+import {
+  useEmployeeAnnotator,
+  useEmployeesQuery,
+  useInvitesQuery,
+  usePresenceQuery,
+} from './hooks';
 import { searchMembers, STATUS_FILTERS } from './memberFilters';
 
 const ALL_LOCATIONS = 'all';
@@ -72,8 +77,10 @@ export function EmployeesScreen({ navigation, route }) {
   const { t } = useTranslation();
   const canInvite = usePermission('manage_entity');
   const employeesQuery = useEmployeesQuery();
+  const presenceQuery = usePresenceQuery();
   const members = useListedMembers(employeesQuery.data ?? []);
   const filter = route.params?.filter ?? 'current';
+  const isPresenceFilter = filter === 'working' || filter === 'absent';
   const [locationId, setLocationId] = useState(ALL_LOCATIONS);
   const [searchText, setSearchText] = useState('');
   const locationMembers = members.filter(
@@ -102,7 +109,7 @@ export function EmployeesScreen({ navigation, route }) {
     <ListScreen
       hasOverlap
       header={<ModuleHeader title={t('menu.Employees')} />}
-      query={employeesQuery}
+      query={isPresenceFilter && employeesQuery.data ? presenceQuery : employeesQuery}
       buildSections={() => sections}
       listHeader={
         <>
@@ -117,7 +124,7 @@ export function EmployeesScreen({ navigation, route }) {
             onChange={(newFilter) => navigation.setParams({ filter: newFilter })}
           />
           <LocationFilter value={locationId} onChange={setLocationId} />
-          {canInvite && members.length === 1 && (
+          {canInvite && filter === 'current' && members.length === 1 && (
             <Notice tone="primary" message={t('employees.firstInviteHint')} />
           )}
         </>

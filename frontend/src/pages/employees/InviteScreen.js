@@ -24,29 +24,10 @@ import { LocationsField } from '../entities/components/LocationsField';
 import { ModelField } from '../workingTime/components/ModelField';
 import { useWorkingTimeModelsQuery } from '../workingTime/hooks';
 
-function buildInvite({
-  email,
-  role,
-  language,
-  first_name,
-  last_name,
-  location_ids,
-  start_date,
-  working_time_model_id,
-  ...payValues
-}) {
+function buildInvite({ pay_type, weekly_hours, workload_pct, ...values }) {
+  const { email, role, language } = values;
   if (role === 'trustee') return { email, role, language };
-  return {
-    email,
-    role,
-    language,
-    first_name,
-    last_name,
-    location_ids,
-    start_date,
-    working_time_model_id,
-    ...parsePayValues(payValues),
-  };
+  return { ...values, ...parsePayValues({ pay_type, weekly_hours, workload_pct }) };
 }
 
 function getDefaultValues(model) {

@@ -1,10 +1,11 @@
 import { t } from 'i18next';
 
 import { formatDay } from '../../utils/dateFormats';
+import { formatIban } from '../../utils/iban';
 
 const FORMATTERS = {
   birth_date: (day) => formatDay(day),
-  iban: (iban) => iban.replace(/.{4}(?!$)/g, '$& '),
+  iban: formatIban,
   marital_status: (status) => t(`profile.maritalStatuses.${status}`),
 };
 

@@ -3,13 +3,11 @@ from uuid import UUID
 from rappo.core.api import Blueprint, Payload
 from rappo.core.pagination import Page, PageQuerySchema, build_page_schema, fetch_page
 from rappo.employees import contracts, memberships, profile_changes, profiles, queries, schemas
-from rappo.employees.calendar_routes import blueprint as calendar_blueprint
 from rappo.employees.models import Employee, EmploymentContract, ProfileChange
 from rappo.entities.authorization import get_actor, require_permission
 from rappo.entities.permissions import Permission
 
-blueprint = Blueprint("employees", __name__)
-blueprint.register_blueprint(calendar_blueprint)
+blueprint = Blueprint("staff", __name__)
 
 
 @blueprint.get("/employees")

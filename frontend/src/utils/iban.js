@@ -1,0 +1,4 @@
+/** Groups a compact IBAN in fours. */
+export function formatIban(iban) {
+  return iban.replace(/.{4}(?=.)/g, '$& ');
+}
