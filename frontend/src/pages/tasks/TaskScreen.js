@@ -23,7 +23,7 @@ import { useIsOnline } from '../../stores/connectionStore';
 import { CommentThread } from '../comments/components/CommentThread';
 import { useMarkRecordRead } from '../notifications/hooks';
 
-function TaskHeader({ task }) {
+function TaskHeader({ task, onEdit }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isOnline = useIsOnline();
@@ -53,7 +53,7 @@ function TaskHeader({ task }) {
             icon="pencil-outline"
             label={t('tasks.edit')}
             disabled={!isOnline}
-            onPress={() => navigation.navigate('TaskForm', { id: task.id })}
+            onPress={onEdit}
           />
         </>
       }
@@ -64,15 +64,18 @@ function TaskHeader({ task }) {
 function TaskDetails({ task, onRefresh }) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
+  const navigation = useNavigation();
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   const { movingTasks, moveTask } = useTaskMoves();
   const [isStatusSheetOpen, setIsStatusSheetOpen] = useState(false);
   const isMoving = movingTasks.length > 0;
   const isDone = task.status === 'done';
+  const isEditable = isOnline && !isMoving;
+  const openForm = () => navigation.navigate('TaskForm', { id: task.id });
   useMarkRecordRead(task.id);
   return (
     <Screen
-      header={<TaskHeader task={task} />}
+      header={<TaskHeader task={task} onEdit={openForm} />}
       onRefresh={onRefresh}
       footer={
         // Above the keyboard, the button would pass for the one that sends the comment.
@@ -98,8 +101,8 @@ function TaskDetails({ task, onRefresh }) {
       </Card>
       <TaskProperties
         task={task}
-        isStatusDisabled={!isOnline || isMoving}
-        onChooseStatus={() => setIsStatusSheetOpen(true)}
+        onChooseStatus={isEditable ? () => setIsStatusSheetOpen(true) : undefined}
+        onEdit={isEditable ? openForm : undefined}
       />
       <TaskDocuments task={task} />
       <CommentThread parentPath={getTaskPath(task.id)} resource="tasks" />

@@ -107,7 +107,7 @@ export function TasksScreen({ navigation, route }) {
   ) : (
     <NoMatchState />
   );
-  const frameProps = { header, floatingAction: !isFirstUse && createButton };
+  const frameProps = { header, floatingAction: !isFirstUse && !isSearchOpen && createButton };
 
   return (
     <>

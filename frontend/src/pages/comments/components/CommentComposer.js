@@ -70,6 +70,9 @@ const useStyles = createStyles((palette) => ({
     paddingTop: 10,
     paddingBottom: 10,
     color: palette.text,
+    // The border already shows the focus.
+    outlineStyle: 'solid',
+    outlineWidth: 0,
   },
   sendButton: {
     width: MIN_TARGET_SIZE,

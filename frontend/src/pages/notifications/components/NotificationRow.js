@@ -9,9 +9,8 @@ import { joinParts } from '../../../utils/text';
 const ICONS_BY_LINK_PURPOSE = {
   approval: 'file-sign',
   'cash-entry': 'wallet-outline',
-  document: 'file-document-outline',
   employee: 'account-outline',
-  invoice: 'receipt-text-outline',
+  invoice: 'file-document-outline',
   leave: 'beach',
   report: 'medical-bag',
   task: 'checkbox-marked-circle-outline',

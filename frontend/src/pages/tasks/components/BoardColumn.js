@@ -1,7 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { ActivityIndicator } from 'react-native-paper';
+import { ActivityIndicator, useTheme } from 'react-native-paper';
 
 import { DraggableTaskCard } from './DraggableTaskCard';
 import { Text } from '../../../components';
@@ -15,6 +15,7 @@ const FLOATING_ACTION_CLEARANCE = 56;
 export function BoardColumn({ column, width, dragControl, onChooseStatus, onRefresh }) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const backgroundOpacity = useTheme().dark ? 0.16 : 0.45;
   const { status, query, tasks } = column;
   const isDropTarget =
     dragControl.targetStatus === status && dragControl.drag?.task.status !== status;
@@ -25,7 +26,13 @@ export function BoardColumn({ column, width, dragControl, onChooseStatus, onRefr
 
   return (
     <View testID={`column-${status}`} style={{ width }}>
-      <View style={[styles.background, isDropTarget && styles.dropTarget]} />
+      <View
+        style={[
+          styles.background,
+          { opacity: backgroundOpacity },
+          isDropTarget && styles.dropTarget,
+        ]}
+      />
       <View style={styles.header}>
         <Text variant="strong" role="heading">
           {t(`tasks.statuses.${status}`)}
@@ -70,7 +77,6 @@ const useStyles = createStyles((palette) => ({
     inset: 0,
     borderRadius: RADII.card,
     backgroundColor: palette.illustration,
-    opacity: 0.45,
   },
   dropTarget: { opacity: 1, borderWidth: 2, borderColor: palette.tones.primary.foreground },
   header: {

@@ -1,10 +1,12 @@
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { StatusButton } from './StatusButton';
 import { TaskBadges } from './TaskBadges';
 import { Avatar, Card, Text } from '../../../components';
+import { createStyles } from '../../../theme';
 
 export function TaskCard({ task, onChooseStatus, ...pressProps }) {
+  const styles = useStyles();
   return (
     <View>
       <Card style={styles.card} {...pressProps}>
@@ -30,9 +32,9 @@ export function TaskCard({ task, onChooseStatus, ...pressProps }) {
   );
 }
 
-const styles = StyleSheet.create({
-  card: { gap: 8, padding: 14 },
+const useStyles = createStyles((palette) => ({
+  card: { gap: 8, padding: 13, borderWidth: 1, borderColor: palette.hairline },
   title: { marginRight: 30 },
   assignee: { marginLeft: 'auto' },
   statusButton: { position: 'absolute', top: 2, right: 6 },
-});
+}));
