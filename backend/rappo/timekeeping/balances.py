@@ -3,59 +3,131 @@
 from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import date
-from uuid import UUID
+from typing import Any
 
-from sqlalchemy import func, select
+from sqlalchemy import func, select, true
 
 from rappo.core.database import session
-from rappo.core.dates import ONE_WEEK, get_current_week_start, get_local_date, get_week_start
-from rappo.timekeeping.figures import get_week_figures
-from rappo.timekeeping.models import TimeEntry, Week, WeekStatus
-from rappo.timekeeping.queries import build_empty_week
+from rappo.core.dates import ONE_WEEK, get_local_date, get_today
+from rappo.employees.models import Employee
+from rappo.timekeeping.calculations.weeks import get_week_end, list_week_starts
+from rappo.timekeeping.figures import FigureCalculator
+from rappo.timekeeping.models import (
+    AdjustmentKind,
+    BalanceAdjustment,
+    BalanceCheckpoint,
+    TimeEntry,
+    WeekStatus,
+)
+from rappo.timekeeping.queries import KEY_ROWS, EmployeeDate, build_key_parameters
+
+FINAL_STATUSES = (WeekStatus.SUBMITTED, WeekStatus.APPROVED)
+
+LATEST_CHECKPOINT = (
+    select(BalanceCheckpoint)
+    .where(
+        BalanceCheckpoint.employee_id == KEY_ROWS.c.employee_id,
+        BalanceCheckpoint.week_start <= KEY_ROWS.c.day,
+    )
+    .order_by(BalanceCheckpoint.week_start.desc())
+    .limit(1)
+    .lateral()
+)
+BASIS_STATEMENT = (
+    select(
+        *LATEST_CHECKPOINT.c["week_start", "overtime_minutes", "start_date", "schedule_version"],
+        select(func.min(TimeEntry.start))
+        .where(TimeEntry.employee_id == KEY_ROWS.c.employee_id)
+        .label("first_entry_start"),
+        select(BalanceAdjustment.day)
+        .where(
+            BalanceAdjustment.employee_id == KEY_ROWS.c.employee_id,
+            BalanceAdjustment.kind == AdjustmentKind.OPENING,
+        )
+        .label("opening_date"),
+        select(func.coalesce(func.sum(BalanceAdjustment.minutes), 0))
+        .where(
+            BalanceAdjustment.employee_id == KEY_ROWS.c.employee_id,
+            BalanceAdjustment.day <= KEY_ROWS.c.day,
+        )
+        .label("adjustment_minutes"),
+    )
+    .select_from(KEY_ROWS.outerjoin(LATEST_CHECKPOINT, true()))
+    .order_by(KEY_ROWS.c.position)
+)
 
 
 @dataclass(frozen=True)
 class Balance:
     minutes: int
     start_date: date | None
+    has_opening_balance: bool
 
 
-def calculate_balances(weeks: Sequence[Week]) -> list[Balance]:
-    """Return the balance at the end of each of `weeks`."""
-    employee_ids = {week.employee_id for week in weeks}
-    first_entry_starts = session.execute(
-        select(TimeEntry.employee_id, func.min(TimeEntry.start))
-        .where(TimeEntry.employee_id.in_(employee_ids))
-        .group_by(TimeEntry.employee_id)
+@dataclass(frozen=True)
+class BalanceBasis:
+    """The stored part of the balance at the end of `day`, and the weeks that are left to add."""
+
+    employee: Employee
+    day: date
+    start_date: date | None
+    has_opening_balance: bool
+    adjustment_minutes: int
+    # None and 0 without a valid checkpoint.
+    checkpoint_date: date | None
+    checkpoint_minutes: int
+    remaining_weeks: list[EmployeeDate]
+
+
+def load_balance_bases(keys: Sequence[EmployeeDate]) -> list[BalanceBasis]:
+    rows = session.execute(BASIS_STATEMENT, build_key_parameters(keys))
+    today = get_today()
+    return [_build_basis(*key, row, today) for key, row in zip(keys, rows, strict=True)]
+
+
+def calculate_balance(basis: BalanceBasis, calculator: FigureCalculator) -> Balance:
+    overtime_minutes = basis.checkpoint_minutes + sum(list_remaining_overtime(basis, calculator))
+    return Balance(
+        basis.adjustment_minutes + overtime_minutes, basis.start_date, basis.has_opening_balance
     )
-    start_dates = {employee_id: get_local_date(start) for employee_id, start in first_entry_starts}
-    stored_weeks = {
-        (week.employee_id, week.start_date): week
-        for week in session.scalars(select(Week).where(Week.employee_id.in_(employee_ids)))
-    }
-    return [
-        _calculate_balance(week, start_dates.get(week.employee_id), stored_weeks) for week in weeks
-    ]
 
 
-def _calculate_balance(
-    last_week: Week, start_date: date | None, stored_weeks: dict[tuple[UUID, date], Week]
-) -> Balance:
-    if start_date is None:
-        return Balance(0, None)
-    employee = last_week.employee
-    minutes = 0
-    week_start = get_week_start(start_date)
-    while week_start <= min(last_week.start_date, get_current_week_start()):
-        week = stored_weeks.get((employee.id, week_start)) or build_empty_week(employee, week_start)
-        minutes += _count_overtime(week, start_date)
-        week_start += ONE_WEEK
-    return Balance(minutes, start_date)
+def list_remaining_overtime(basis: BalanceBasis, calculator: FigureCalculator) -> list[int]:
+    """Return the minutes that each of `basis.remaining_weeks` adds to the balance."""
+    if basis.start_date is None:
+        return []
+    today = get_today()
+    weekly_minutes = []
+    for key in basis.remaining_weeks:
+        week = calculator.weeks[key]
+        first_index = max(0, (basis.start_date - week.start_date).days)
+        last_index = (basis.day - week.start_date).days
+        daily_minutes = calculator.get_figures(week).daily_overtime_minutes
+        minutes = sum(daily_minutes[first_index : last_index + 1])
+        # A balance on a past day is final, also at a month end that lies in the current week.
+        is_in_progress = basis.day >= today and today < week.start_date + ONE_WEEK
+        if is_in_progress and week.status not in FINAL_STATUSES:
+            minutes = max(0, minutes)
+        weekly_minutes.append(minutes)
+    return weekly_minutes
 
 
-def _count_overtime(week: Week, balance_start_date: date) -> int:
-    first_day_index = max(0, (balance_start_date - week.start_date).days)
-    minutes = sum(get_week_figures(week).daily_overtime_minutes[first_day_index:])
-    is_final = week.status in (WeekStatus.SUBMITTED, WeekStatus.APPROVED)
-    is_in_progress = week.start_date == get_current_week_start() and not is_final
-    return max(0, minutes) if is_in_progress else minutes
+def _build_basis(employee: Employee, day: date, row: Any, today: date) -> BalanceBasis:
+    start_date = row.opening_date or (
+        row.first_entry_start and get_local_date(row.first_entry_start)
+    )
+    is_valid = (row.start_date, row.schedule_version) == (start_date, employee.schedule_version)
+    week_starts = []
+    if start_date:
+        first_day = max(start_date, row.week_start) if is_valid else start_date
+        week_starts = list_week_starts(first_day, min(day, get_week_end(today)))
+    return BalanceBasis(
+        employee=employee,
+        day=day,
+        start_date=start_date,
+        has_opening_balance=row.opening_date is not None,
+        adjustment_minutes=row.adjustment_minutes,
+        checkpoint_date=row.week_start if is_valid else None,
+        checkpoint_minutes=row.overtime_minutes if is_valid else 0,
+        remaining_weeks=[(employee, week_start) for week_start in week_starts],
+    )

@@ -3,12 +3,13 @@
 from datetime import datetime, timedelta
 from uuid import UUID
 
+from sqlalchemy import bindparam, select
+
 from rappo.core.database import session
 from rappo.core.dates import ONE_MINUTE, get_local_date, get_now, truncate_to_minute
 from rappo.core.errors import ConflictError, UnprocessableError
 from rappo.employees.live import publish_employee_change
 from rappo.employees.models import Employee
-from rappo.employees.queries import get_employee
 from rappo.entities.actor import Actor
 from rappo.timekeeping.calculations.intervals import Shift, truncate_interval
 from rappo.timekeeping.entry_times import check_shift, set_entry_times
@@ -30,6 +31,16 @@ from rappo.timekeeping.week_totals import (
 # An event may be this far ahead of the server's clock, and counts as late beyond this delay.
 CLOCK_TOLERANCE = timedelta(minutes=5)
 
+# Takes the same lock as `get_employee`, without the contracts, which only a start event needs.
+LOCK_EMPLOYEE_STATEMENT = (
+    select(Employee)
+    .where(Employee.membership_id == bindparam("membership_id"))
+    .with_for_update(key_share=True)
+)
+EVENT_EMPLOYEE_STATEMENT = select(ClockEvent.employee_id).where(
+    ClockEvent.id == bindparam("event_id")
+)
+
 
 def record_clock_event(
     actor: Actor,
@@ -44,11 +55,12 @@ def record_clock_event(
     A start event creates an entry with the event's `id`. Other events apply to the running entry,
     which must be `time_entry_id` if that is given.
     """
-    employee = get_employee(actor, None, lock=True)
+    employee = session.scalars(
+        LOCK_EMPLOYEE_STATEMENT, {"membership_id": actor.membership.id}
+    ).one()
     running_entry = find_running_entry(employee)
-    recorded_event = session.get(ClockEvent, id)
-    if recorded_event:
-        if recorded_event.employee_id != employee.id:
+    if recorded_employee_id := session.scalar(EVENT_EMPLOYEE_STATEMENT, {"event_id": id}):
+        if recorded_employee_id != employee.id:
             raise ConflictError("id_conflict", f"clock event id {id} is in use")
         return running_entry
     if occurred_at > get_now() + CLOCK_TOLERANCE:

@@ -26,6 +26,10 @@ def check_shift(employee: Employee, shift: Shift, entry_id: UUID | None) -> None
 def set_entry_times(entry: TimeEntry, shift: Shift) -> None:
     entry.start = shift.start
     entry.end = shift.end
-    entry.pauses = [
-        Pause(start=pause.start, end=pause.end) for pause in shift.pauses if pause.minutes
-    ]
+    intervals = [interval for interval in shift.pauses if interval.minutes]
+    # Reusing the stored rows saves a DELETE and an INSERT.
+    pauses = entry.pauses[: len(intervals)]
+    pauses += [Pause() for _ in intervals[len(pauses) :]]
+    for pause, interval in zip(pauses, intervals, strict=True):
+        pause.start, pause.end = interval.start, interval.end
+    entry.pauses = pauses

@@ -1,53 +1,65 @@
-"""Figures of a week, from the employee's contracts and the week's stored totals."""
+"""Figures of many weeks, from their stored totals and the employees' schedules."""
 
-from datetime import date
-from fractions import Fraction
+from collections.abc import Collection
+from functools import cached_property
+from uuid import UUID
 
-from rappo.core.dates import list_week_dates
-from rappo.employees.models import Employee, EmploymentContract, PayType
+from rappo.absences.kinds import AbsencePeriod
+from rappo.absences.periods import load_absence_periods
+from rappo.employees.work_calendar import WorkCalendar, load_work_calendar
+from rappo.entities.models import Entity
 from rappo.timekeeping.calculations.week_figures import (
-    DaySchedule,
     WeekFigures,
-    WeekSchedule,
     calculate_week_figures,
+    parse_week_figures,
 )
+from rappo.timekeeping.calculations.weeks import get_week_end
 from rappo.timekeeping.models import Week
+from rappo.timekeeping.queries import EmployeeDate, load_weeks
+from rappo.timekeeping.schedules import build_week_schedule
 
 
-def get_week_figures(week: Week) -> WeekFigures:
-    if week.approved_figures:
-        return WeekFigures(**week.approved_figures)
-    schedule = _build_week_schedule(week.employee, week.start_date)
-    return calculate_week_figures(schedule, week.daily_worked_minutes)
+class FigureCalculator:
+    """Calculates figures of the weeks that start at `keys`, with at most three queries in all."""
 
+    def __init__(self, entity: Entity, keys: Collection[EmployeeDate]) -> None:
+        self._entity = entity
+        self._keys = keys
+        self._figures: dict[Week, WeekFigures] = {}
 
-def list_employed_dates(employee: Employee, week_start: date) -> list[date]:
-    return [day for day in list_week_dates(week_start) if employee.find_contract(day)]
+    @cached_property
+    def weeks(self) -> dict[EmployeeDate, Week]:
+        return load_weeks(self._keys)
 
+    @cached_property
+    def calendar(self) -> WorkCalendar:
+        return load_work_calendar(self._entity)
 
-def _build_week_schedule(employee: Employee, week_start: date) -> WeekSchedule:
-    dates = list_week_dates(week_start)
-    employed_dates = list_employed_dates(employee, week_start)
-    return WeekSchedule(
-        days=[_build_day_schedule(employee, day, employed_dates) for day in dates],
-        max_weekly_minutes=employee.get_nearest_contract(dates[-1]).max_weekly_hours * 60,
-    )
+    @cached_property
+    def _absences(self) -> dict[UUID, list[AbsencePeriod]]:
+        employee_ids = {employee.id for employee, _ in self._keys}
+        week_starts = [week_start for _, week_start in self._keys]
+        return load_absence_periods(employee_ids, min(week_starts), get_week_end(max(week_starts)))
 
+    def get_figures(self, week: Week) -> WeekFigures:
+        """Return the figures that count: the frozen ones if `week` is approved."""
+        if week not in self._figures:
+            frozen_values = week.approved_figures
+            self._figures[week] = (
+                parse_week_figures(frozen_values)
+                if frozen_values
+                else self._calculate_figures(week)
+            )
+        return self._figures[week]
 
-def _build_day_schedule(employee: Employee, day: date, employed_dates: list[date]) -> DaySchedule:
-    if not employed_dates:
-        return DaySchedule()
-    contract = employee.get_nearest_contract(max(day, employed_dates[0]))
-    return DaySchedule(
-        share=_calculate_share(contract, day),
-        is_hourly=contract.pay_type is PayType.HOURLY,
-        is_before_employment=day < employed_dates[0],
-        is_after_employment=day > employed_dates[0] and day not in employed_dates,
-    )
+    def find_changed_figures(self, week: Week) -> WeekFigures | None:
+        """Return the figures that an approved week would have if reopened, where they differ."""
+        if not week.approved_figures:
+            return None
+        figures = self._calculate_figures(week)
+        return figures if figures.differs_from(self.get_figures(week)) else None
 
-
-def _calculate_share(contract: EmploymentContract, day: date) -> Fraction:
-    if contract.pay_type is PayType.HOURLY or day.isoweekday() not in contract.workdays:
-        return Fraction(0)
-    weekly_minutes = Fraction(contract.weekly_hours) * 60 * contract.workload_pct / 100
-    return weekly_minutes / len(contract.workdays)
+    def _calculate_figures(self, week: Week) -> WeekFigures:
+        absences = self._absences[week.employee_id]
+        schedule = build_week_schedule(self.calendar, week.employee, week.start_date, absences)
+        return calculate_week_figures(schedule, week.daily_worked_minutes)

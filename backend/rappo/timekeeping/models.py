@@ -3,7 +3,15 @@ from enum import StrEnum, auto
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ForeignKey, ForeignKeyConstraint, Index, Integer, text
+from sqlalchemy import (
+    CheckConstraint,
+    ForeignKey,
+    ForeignKeyConstraint,
+    Index,
+    Integer,
+    false,
+    text,
+)
 from sqlalchemy.dialects.postgresql import ARRAY, JSONB, ExcludeConstraint
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
@@ -25,7 +33,16 @@ class Week(Versioned, Base):
     """The status and stored totals of an employee's ISO week. An untouched week has no row."""
 
     __tablename__ = "week"
-    __table_args__ = (Index(None, "entity_id", "status", "start_date", "employee_id"),)
+    __table_args__ = (
+        Index(None, "entity_id", "status", "start_date", "employee_id"),
+        Index(
+            "ix_week_outdated",
+            "entity_id",
+            "start_date",
+            "employee_id",
+            postgresql_where=text("is_outdated"),
+        ),
+    )
 
     employee_id: Mapped[UUID] = mapped_column(ForeignKey("employee.id"), primary_key=True)
     start_date: Mapped[date] = mapped_column(primary_key=True)
@@ -37,6 +54,8 @@ class Week(Versioned, Base):
     late_entry_count: Mapped[int]
     # The serialized `WeekFigures` at the time of approval.
     approved_figures: Mapped[dict[str, Any] | None] = mapped_column(JSONB(none_as_null=True))
+    # Whether `approved_figures` differed from a recalculation at the last checkpoint refresh.
+    is_outdated: Mapped[bool] = mapped_column(default=False, server_default=false())
     comment: Mapped[str]
     decided_by_id: Mapped[UUID | None] = mapped_column(ForeignKey("user_account.id"))
     decided_at: Mapped[datetime | None]
@@ -133,3 +152,48 @@ class ClockEvent(EntityRecord):
     action: Mapped[ClockAction]
     occurred_at: Mapped[datetime]
     received_at: Mapped[datetime] = mapped_column(default=get_now)
+
+
+class AdjustmentKind(StrEnum):
+    OPENING = auto()
+    PAYOUT = auto()
+    CORRECTION = auto()
+
+
+class BalanceAdjustment(Versioned, EntityRecord):
+    """Signed `minutes` that count from `day`. The balance starts on the day of the opening one."""
+
+    __tablename__ = "balance_adjustment"
+    __table_args__ = (
+        Index(None, "employee_id", "day", "id"),
+        Index(
+            "uq_balance_adjustment_opening",
+            "employee_id",
+            unique=True,
+            postgresql_where=text("kind = 'opening'"),
+            info={"reason_code": "opening_adjustment_exists"},
+        ),
+    )
+
+    employee_id: Mapped[UUID] = mapped_column(ForeignKey("employee.id"))
+    kind: Mapped[AdjustmentKind]
+    day: Mapped[date]
+    minutes: Mapped[int]
+    note: Mapped[str]
+
+
+class BalanceCheckpoint(Base):
+    """The cached overtime from `start_date` to the Sunday before `week_start`.
+
+    It is valid only while `start_date` and `schedule_version` are still the employee's.
+    """
+
+    __tablename__ = "balance_checkpoint"
+
+    employee_id: Mapped[UUID] = mapped_column(
+        ForeignKey("employee.id", ondelete="CASCADE"), primary_key=True
+    )
+    week_start: Mapped[date] = mapped_column(primary_key=True)
+    overtime_minutes: Mapped[int]
+    start_date: Mapped[date | None]
+    schedule_version: Mapped[int]

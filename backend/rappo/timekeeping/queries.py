@@ -1,9 +1,12 @@
-from collections.abc import Sequence
+from collections.abc import Collection, Iterable
 from datetime import date, datetime, timedelta
+from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Select, false, select
+from sqlalchemy import Date, Select, Uuid, bindparam, column, false, func, select
+from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import joinedload
+from sqlalchemy.orm.attributes import set_committed_value
 
 from rappo.core.database import session
 from rappo.core.dates import ONE_DAY, build_timestamp
@@ -14,6 +17,53 @@ from rappo.entities.permissions import Permission, Role
 from rappo.timekeeping.models import TimeEntry, Week, WeekStatus
 
 MAX_ENTRY_DURATION = timedelta(hours=24)
+
+EmployeeDate = tuple[Employee, date]
+
+# Building a statement takes longer than running it, so the most frequent ones are built once.
+# `KEY_ROWS` is a table of `EmployeeDate` values, bound by `build_key_parameters`.
+KEY_ROWS = (
+    func.unnest(bindparam("employee_ids", type_=ARRAY(Uuid)), bindparam("days", type_=ARRAY(Date)))
+    .table_valued(column("employee_id", Uuid), column("day", Date), with_ordinality="position")
+    .render_derived()
+)
+WEEKS_STATEMENT = select(Week).join(
+    KEY_ROWS, (Week.employee_id == KEY_ROWS.c.employee_id) & (Week.start_date == KEY_ROWS.c.day)
+)
+ENTRIES_STATEMENT = (
+    select(TimeEntry)
+    .where(
+        TimeEntry.employee_id.in_(bindparam("employee_ids")),
+        TimeEntry.start >= bindparam("start"),
+        TimeEntry.start < bindparam("end"),
+    )
+    .options(joinedload(TimeEntry.pauses))
+    .order_by(TimeEntry.start)
+)
+ENTRIES_WITH_WEEK = select(TimeEntry).options(
+    joinedload(TimeEntry.pauses), joinedload(TimeEntry.week, innerjoin=True)
+)
+ENTRY_STATEMENT = ENTRIES_WITH_WEEK.where(TimeEntry.id == bindparam("entry_id"))
+RUNNING_ENTRY_STATEMENT = ENTRIES_WITH_WEEK.where(
+    TimeEntry.employee_id == bindparam("employee_id"), TimeEntry.end.is_(None)
+)
+OVERLAPPING_ENTRY_STATEMENT = (
+    select(TimeEntry)
+    .where(
+        TimeEntry.employee_id == bindparam("employee_id"),
+        TimeEntry.id.is_distinct_from(bindparam("ignored_id")),
+        TimeEntry.start > bindparam("earliest_start"),
+        TimeEntry.start < bindparam("end"),
+        TimeEntry.end > bindparam("start"),
+        TimeEntry.end > TimeEntry.start,
+    )
+    .order_by(TimeEntry.start)
+    .limit(1)
+)
+
+
+def build_key_parameters(keys: Collection[EmployeeDate]) -> dict[str, Any]:
+    return {"employee_ids": [employee.id for employee, _ in keys], "days": [day for _, day in keys]}
 
 
 def select_visible_time_entries(actor: Actor) -> Select[TimeEntry]:
@@ -40,14 +90,15 @@ def filter_time_entries(
     return statement
 
 
-def list_entries_between(employee: Employee, first_day: date, last_day: date) -> list[TimeEntry]:
-    statement = select(TimeEntry).where(
-        TimeEntry.employee_id == employee.id,
-        TimeEntry.start >= build_timestamp(first_day),
-        TimeEntry.start < build_timestamp(last_day + ONE_DAY),
-    )
-    statement = statement.options(joinedload(TimeEntry.pauses)).order_by(TimeEntry.start)
-    return list(session.scalars(statement).unique())
+def list_entries_between(
+    employees: Iterable[Employee], first_day: date, last_day: date
+) -> list[TimeEntry]:
+    parameters = {
+        "employee_ids": [employee.id for employee in employees],
+        "start": build_timestamp(first_day),
+        "end": build_timestamp(last_day + ONE_DAY),
+    }
+    return list(session.scalars(ENTRIES_STATEMENT, parameters).unique())
 
 
 def has_entries_since(employee: Employee, day: date) -> bool:
@@ -57,30 +108,27 @@ def has_entries_since(employee: Employee, day: date) -> bool:
     return session.scalars(select(statement.exists())).one()
 
 
+def find_entry(entry_id: UUID) -> TimeEntry | None:
+    return session.scalars(ENTRY_STATEMENT, {"entry_id": entry_id}).unique().one_or_none()
+
+
 def find_running_entry(employee: Employee) -> TimeEntry | None:
-    statement = select(TimeEntry).where(
-        TimeEntry.employee_id == employee.id, TimeEntry.end.is_(None)
-    )
-    return session.scalars(statement.options(joinedload(TimeEntry.pauses))).unique().one_or_none()
+    entries = session.scalars(RUNNING_ENTRY_STATEMENT, {"employee_id": employee.id})
+    return entries.unique().one_or_none()
 
 
 def find_overlapping_entry(
     employee: Employee, start: datetime, end: datetime, ignored_id: UUID | None = None
 ) -> TimeEntry | None:
     """Return the first finished entry that shares at least a minute with `start` to `end`."""
-    return session.scalar(
-        select(TimeEntry)
-        .where(
-            TimeEntry.employee_id == employee.id,
-            TimeEntry.id != ignored_id,
-            TimeEntry.start > start - MAX_ENTRY_DURATION,
-            TimeEntry.start < end,
-            TimeEntry.end > start,
-            TimeEntry.end > TimeEntry.start,
-        )
-        .order_by(TimeEntry.start)
-        .limit(1)
-    )
+    parameters = {
+        "employee_id": employee.id,
+        "ignored_id": ignored_id,
+        "earliest_start": start - MAX_ENTRY_DURATION,
+        "start": start,
+        "end": end,
+    }
+    return session.scalar(OVERLAPPING_ENTRY_STATEMENT, parameters)
 
 
 def select_visible_weeks(actor: Actor) -> Select[Week]:
@@ -96,6 +144,12 @@ def select_weeks_to_approve(actor: Actor) -> Select[Week]:
     if actor.role is Role.ADMIN:
         return statement
     return statement.join(Week.employee).where(Employee.membership_id != actor.membership.id)
+
+
+def select_outdated_weeks(actor: Actor) -> Select[Week]:
+    """Select, for an admin, the approved weeks whose figures would differ if reopened."""
+    is_admin = actor.has_permission(Permission.MANAGE_ENTITY)
+    return select_visible_weeks(actor).where(Week.is_outdated if is_admin else false())
 
 
 def build_empty_week(employee: Employee, week_start: date) -> Week:
@@ -116,15 +170,22 @@ def build_empty_week(employee: Employee, week_start: date) -> Week:
 
 
 def load_week(employee: Employee, week_start: date) -> Week:
-    return session.get(Week, (employee.id, week_start)) or build_empty_week(employee, week_start)
+    week = session.get(Week, (employee.id, week_start))
+    if week is None:
+        return build_empty_week(employee, week_start)
+    # The session holds `employee` only weakly, and would otherwise load it again.
+    set_committed_value(week, "employee", employee)
+    return week
 
 
-def load_team_weeks(employees: Sequence[Employee], week_start: date) -> list[Week]:
-    statement = select(Week).where(
-        Week.start_date == week_start, Week.employee_id.in_([employee.id for employee in employees])
-    )
-    stored_weeks = {week.employee_id: week for week in session.scalars(statement)}
-    return [
-        stored_weeks.get(employee.id) or build_empty_week(employee, week_start)
-        for employee in employees
-    ]
+def load_weeks(keys: Collection[EmployeeDate]) -> dict[EmployeeDate, Week]:
+    """Return the stored or empty week of each employee and Monday in `keys`."""
+    stored_weeks = {
+        (week.employee_id, week.start_date): week
+        for week in session.scalars(WEEKS_STATEMENT, build_key_parameters(keys))
+    }
+    return {
+        (employee, monday): stored_weeks.get((employee.id, monday))
+        or build_empty_week(employee, monday)
+        for employee, monday in keys
+    }

@@ -1,14 +1,25 @@
 from uuid import UUID
 
 from rappo.core.api import Blueprint, Payload
+from rappo.core.fields import parse_path_month
 from rappo.core.pagination import Page, PageQuerySchema, build_page_schema, fetch_page
 from rappo.employees.queries import get_employee
 from rappo.entities.authorization import get_actor, require_permission
 from rappo.entities.permissions import Permission
-from rappo.timekeeping import clock, queries, schemas, time_entries, week_approval
-from rappo.timekeeping.models import TimeEntry, Week
+from rappo.timekeeping import (
+    adjustments,
+    balance_schemas,
+    clock,
+    queries,
+    schemas,
+    time_entries,
+    week_approval,
+)
+from rappo.timekeeping.models import BalanceAdjustment, TimeEntry, Week
+from rappo.timekeeping.month_summaries import build_statement, summarize_month
 from rappo.timekeeping.schemas import parse_week_id
-from rappo.timekeeping.week_summaries import WeekSummary, list_week_summaries, summarize_week
+from rappo.timekeeping.week_lists import list_week_summaries
+from rappo.timekeeping.week_summaries import WeekSummary, summarize_weeks
 
 blueprint = Blueprint("timekeeping", __name__)
 
@@ -64,7 +75,7 @@ def delete_time_entry(entry_id: UUID) -> None:
 @blueprint.arguments(schemas.WeekQuerySchema, location="query")
 @blueprint.response(200, build_page_schema(schemas.WeekSchema))
 def list_weeks(query: Payload) -> Page[WeekSummary]:
-    """List stored weeks by `status`, or else every visible employee's `week`."""
+    """List stored weeks by `status` or `is_outdated`, or else every visible employee's `week`."""
     return list_week_summaries(get_actor(), **query)
 
 
@@ -73,8 +84,8 @@ def list_weeks(query: Payload) -> Page[WeekSummary]:
 def get_week(week_id: str) -> WeekSummary:
     """Get a week with its days and entries. `week_id` is `<employee_id>_<ISO week>`."""
     employee_id, week_start = parse_week_id(week_id)
-    week = queries.load_week(get_employee(get_actor(), employee_id), week_start)
-    return summarize_week(get_actor(), week)
+    employee = get_employee(get_actor(), employee_id)
+    return summarize_weeks(get_actor(), [(employee, week_start)])[0]
 
 
 @blueprint.post("/weeks/<week_id>/submit")
@@ -116,3 +127,51 @@ def return_week(payload: Payload, week_id: str) -> Week:
 @blueprint.response(200, schemas.WeekStateSchema)
 def reopen_week(payload: Payload, week_id: str) -> Week:
     return week_approval.reopen_week(get_actor(), parse_week_id(week_id), **payload)
+
+
+@blueprint.get("/employees/<uuid:employee_id>/months/<month>")
+@blueprint.response(200, balance_schemas.EmployeeMonthSchema)
+def get_employee_month(employee_id: UUID, month: str) -> Payload:
+    """Get the days, totals and balances of a month such as `2027-03`."""
+    employee = get_employee(get_actor(), employee_id)
+    return summarize_month(get_actor(), employee, parse_path_month(month))
+
+
+@blueprint.get("/employees/<uuid:employee_id>/months/<month>/statement")
+@blueprint.response(200, balance_schemas.MonthlyStatementSchema)
+def get_monthly_statement(employee_id: UUID, month: str) -> Payload:
+    employee = get_employee(get_actor(), employee_id)
+    return build_statement(get_actor(), employee, parse_path_month(month))
+
+
+@blueprint.get("/balance-adjustments")
+@blueprint.arguments(balance_schemas.BalanceAdjustmentFilterSchema, location="query")
+@blueprint.arguments(PageQuerySchema, location="query")
+@blueprint.response(200, build_page_schema(balance_schemas.BalanceAdjustmentSchema))
+def list_balance_adjustments(filters: Payload, query: Payload) -> Page[BalanceAdjustment]:
+    statement = adjustments.select_employee_adjustments(get_actor(), **filters)
+    sort_columns = [BalanceAdjustment.day, BalanceAdjustment.id]
+    return fetch_page(statement, sort_columns, descending=True, **query)
+
+
+@blueprint.post("/balance-adjustments")
+@require_permission(Permission.MANAGE_ENTITY)
+@blueprint.arguments(balance_schemas.BalanceAdjustmentCreateSchema)
+@blueprint.response(201, balance_schemas.BalanceAdjustmentSchema)
+def create_balance_adjustment(payload: Payload) -> BalanceAdjustment:
+    return adjustments.create_adjustment(get_actor(), **payload)
+
+
+@blueprint.put("/balance-adjustments/<uuid:adjustment_id>")
+@require_permission(Permission.MANAGE_ENTITY)
+@blueprint.arguments(balance_schemas.BalanceAdjustmentUpdateSchema)
+@blueprint.response(200, balance_schemas.BalanceAdjustmentSchema)
+def update_balance_adjustment(payload: Payload, adjustment_id: UUID) -> BalanceAdjustment:
+    return adjustments.update_adjustment(get_actor(), adjustment_id, **payload)
+
+
+@blueprint.delete("/balance-adjustments/<uuid:adjustment_id>")
+@require_permission(Permission.MANAGE_ENTITY)
+@blueprint.response(204)
+def delete_balance_adjustment(adjustment_id: UUID) -> None:
+    adjustments.delete_adjustment(get_actor(), adjustment_id)

@@ -2,12 +2,23 @@ from uuid import UUID
 
 from marshmallow import Schema, ValidationError, fields
 
+from rappo.absences.schemas import Days
 from rappo.accounts.schemas import UserReferenceSchema
 from rappo.core.errors import NotFoundError
-from rappo.core.fields import Choice, Date, Integer, IsoWeek, List, Text, Timestamp, Version
+from rappo.core.fields import (
+    Choice,
+    Date,
+    Integer,
+    IsoWeek,
+    List,
+    Text,
+    Timestamp,
+    Version,
+)
 from rappo.core.pagination import MAX_PAGE_SIZE, PageQuerySchema
 from rappo.employees.models import PayType
 from rappo.employees.schemas import EmployeeReferenceSchema
+from rappo.timekeeping.calculations.credits import CREDIT_KINDS
 from rappo.timekeeping.calculations.legal_limits import WarningCode
 from rappo.timekeeping.models import ClockAction, TimeEntrySource, WeekStatus
 from rappo.timekeeping.week_approval import WeekKey
@@ -82,6 +93,7 @@ class WeekQuerySchema(PageQuerySchema):
     week = IsoWeek()
     employee_id = fields.UUID()
     status = Choice(WeekStatus)
+    is_outdated = fields.Boolean()
 
 
 class WeekCommentSchema(Schema):
@@ -113,7 +125,28 @@ class WeekWarningSchema(Schema):
     limit_minutes = fields.Integer()
 
 
-class WeekSchema(Schema):
+class CreditSchema(Schema):
+    kind = fields.String(metadata={"enum": list(CREDIT_KINDS)})
+    days = Days()
+    minutes = fields.Integer()
+
+
+class BalanceSchema(Schema):
+    balance_minutes = fields.Integer(attribute="balance.minutes")
+    balance_start_date = fields.Date(attribute="balance.start_date", allow_none=True)
+    has_opening_balance = fields.Boolean(attribute="balance.has_opening_balance")
+
+
+class WeekFiguresSchema(Schema):
+    target_minutes = fields.Integer(attribute="figures.target_minutes")
+    worked_minutes = fields.Integer(attribute="figures.worked_minutes")
+    credited_minutes = fields.Integer(attribute="figures.credited_minutes")
+    overtime_minutes = fields.Integer(attribute="figures.overtime_minutes")
+    statutory_overtime_minutes = fields.Integer(attribute="figures.statutory_overtime_minutes")
+    credits = fields.Nested(CreditSchema, many=True)
+
+
+class WeekSchema(WeekFiguresSchema, BalanceSchema):
     id = fields.String(attribute="week.id")
     iso_week = IsoWeek(attribute="week.start_date", data_key="week")
     employee_id = fields.UUID(attribute="week.employee_id")
@@ -122,18 +155,13 @@ class WeekSchema(Schema):
     version = fields.Integer(attribute="week.version")
     pay_type = Choice(PayType, attribute="contract.pay_type")
     workload_pct = fields.Integer(attribute="contract.workload_pct")
-    target_minutes = fields.Integer(attribute="figures.target_minutes")
-    worked_minutes = fields.Integer(attribute="figures.worked_minutes")
-    credited_minutes = fields.Integer(attribute="figures.credited_minutes")
-    overtime_minutes = fields.Integer(attribute="figures.overtime_minutes")
-    statutory_overtime_minutes = fields.Integer(attribute="figures.statutory_overtime_minutes")
-    balance_minutes = fields.Integer(attribute="balance.minutes")
-    balance_start_date = fields.Date(attribute="balance.start_date", allow_none=True)
+    figures_if_reopened = fields.Nested(WeekFiguresSchema, allow_none=True)
     warnings = fields.Nested(WeekWarningSchema, many=True)
     manual_entry_count = fields.Integer(attribute="week.manual_entry_count")
     late_entry_count = fields.Integer(attribute="week.late_entry_count")
     can_approve = fields.Boolean()
     can_return = fields.Boolean()
+    can_reopen = fields.Boolean()
 
 
 class WeekDaySchema(Schema):
@@ -144,6 +172,8 @@ class WeekDaySchema(Schema):
 
 
 class WeekDetailSchema(WeekSchema):
+    night_minutes = fields.Integer()
+    sunday_minutes = fields.Integer()
     days = fields.Nested(WeekDaySchema, many=True)
     entries = fields.Nested(TimeEntrySchema, many=True)
     comment = fields.String(attribute="week.comment")
@@ -151,4 +181,3 @@ class WeekDetailSchema(WeekSchema):
     decided_at = fields.DateTime(attribute="week.decided_at", allow_none=True)
     can_edit = fields.Boolean()
     can_submit = fields.Boolean()
-    can_reopen = fields.Boolean()

@@ -17,7 +17,7 @@ from rappo.core.dates import (
     truncate_to_minute,
 )
 from rappo.core.errors import FieldError, NotFoundError
-from rappo.core.records import check_version, find_created_record, get_record, insert_record
+from rappo.core.records import check_version, find_created_record, insert_record
 from rappo.employees.access import can_enter_for
 from rappo.employees.live import publish_employee_change
 from rappo.employees.models import Employee
@@ -27,7 +27,7 @@ from rappo.timekeeping.calculations.intervals import Shift, center_pause, trunca
 from rappo.timekeeping.entry_times import check_shift, set_entry_times
 from rappo.timekeeping.errors import OverlapError
 from rappo.timekeeping.models import TimeEntry, TimeEntrySource
-from rappo.timekeeping.queries import find_running_entry, select_visible_time_entries
+from rappo.timekeeping.queries import find_entry, find_running_entry, select_visible_time_entries
 from rappo.timekeeping.week_totals import (
     check_employed_in_week,
     open_week_for_edit,
@@ -97,10 +97,13 @@ def _lock_editable_employee(actor: Actor, employee_id: UUID | None) -> Employee:
 
 
 def _lock_editable_entry(actor: Actor, entry_id: UUID) -> tuple[Employee, TimeEntry]:
-    visible_entries = select_visible_time_entries(actor)
-    employee = _lock_editable_employee(actor, get_record(visible_entries, entry_id).employee_id)
-    # Read the entry again: it may have changed while this request waited for the employee's lock.
-    entry = get_record(visible_entries, entry_id, lock=True)
+    statement = select_visible_time_entries(actor).where(TimeEntry.id == entry_id)
+    employee_id = session.scalar(statement.with_only_columns(TimeEntry.employee_id))
+    employee = _lock_editable_employee(actor, employee_id) if employee_id else None
+    # The entry may have changed while this request waited for the employee's lock.
+    entry = find_entry(entry_id)
+    if employee is None or entry is None:
+        raise NotFoundError(f"time_entry {entry_id} not found")
     open_week_for_edit(employee, entry.week_start_date)
     return employee, entry
 

@@ -8,17 +8,20 @@ from uuid import UUID
 
 from rappo.audit.services import record_audit_event
 from rappo.core.database import session
-from rappo.core.dates import format_week, get_current_week_start, get_now
+from rappo.core.dates import format_week, get_now
 from rappo.core.errors import ConflictError, NotFoundError
 from rappo.core.records import check_version
 from rappo.employees.access import can_approve_for
 from rappo.employees.live import publish_employee_change
 from rappo.employees.queries import get_employee
 from rappo.entities.actor import Actor
+from rappo.timekeeping.checkpoints import invalidate_checkpoints
 from rappo.timekeeping.errors import WeekLockedError
-from rappo.timekeeping.figures import get_week_figures
+from rappo.timekeeping.figures import FigureCalculator
 from rappo.timekeeping.models import Week, WeekStatus
 from rappo.timekeeping.queries import find_running_entry, load_week
+from rappo.timekeeping.week_access import is_transition_allowed
+from rappo.timekeeping.week_notifications import notify_approvers, notify_employee
 
 
 class WeekKey(NamedTuple):
@@ -26,21 +29,12 @@ class WeekKey(NamedTuple):
     start_date: date
 
 
-def is_transition_allowed(week: Week, new_status: WeekStatus) -> bool:
-    if week.status is WeekStatus.APPROVED or new_status is WeekStatus.OPEN:
-        return week.status is WeekStatus.APPROVED and new_status is WeekStatus.OPEN
-    if new_status is week.status:
-        return False
-    if new_status is WeekStatus.SUBMITTED:
-        return week.start_date <= get_current_week_start()
-    return week.status is WeekStatus.SUBMITTED or week.start_date < get_current_week_start()
-
-
 def submit_week(actor: Actor, key: WeekKey) -> Week:
     week = _lock_week(actor, key)
     _check_no_running_entry(week)
     _check_transition(week, WeekStatus.SUBMITTED)
     _change_status(actor, week, WeekStatus.SUBMITTED, "submitted")
+    notify_approvers(actor, week, "week_submitted")
     return week
 
 
@@ -50,7 +44,8 @@ def approve_week(actor: Actor, key: WeekKey, *, version: int | None = None) -> W
     if version is not None:
         check_version(week.version, version)
     _check_no_running_entry(week)
-    week.approved_figures = asdict(get_week_figures(week))
+    calculator = FigureCalculator(actor.entity, [(week.employee, week.start_date)])
+    week.approved_figures = asdict(calculator.get_figures(week))
     _record_decision(actor, week, WeekStatus.APPROVED, "approved")
     return week
 
@@ -64,13 +59,17 @@ def approve_weeks(actor: Actor, versions: Mapping[WeekKey, int | None]) -> None:
 def return_week(actor: Actor, key: WeekKey, *, comment: str) -> Week:
     week = _lock_week_for_decision(actor, key)
     _record_decision(actor, week, WeekStatus.RETURNED, "returned", comment)
+    notify_employee(actor, week, "week_returned")
     return week
 
 
 def reopen_week(actor: Actor, key: WeekKey, *, comment: str) -> Week:
     week = _lock_week_for_decision(actor, key)
     week.approved_figures = None
+    week.is_outdated = False
     _record_decision(actor, week, WeekStatus.OPEN, "reopened", comment)
+    invalidate_checkpoints(week)
+    notify_employee(actor, week, "week_reopened")
     return week
 
 

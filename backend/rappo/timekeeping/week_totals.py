@@ -9,10 +9,11 @@ from rappo.core.serialization import convert_to_json_value
 from rappo.employees.models import Employee
 from rappo.timekeeping.calculations.intervals import Interval, Shift
 from rappo.timekeeping.calculations.legal_limits import find_daily_warnings
+from rappo.timekeeping.checkpoints import invalidate_checkpoints
 from rappo.timekeeping.errors import OutsideEmploymentError, WeekLockedError
-from rappo.timekeeping.figures import list_employed_dates
 from rappo.timekeeping.models import TimeEntry, TimeEntrySource, Week, WeekStatus
 from rappo.timekeeping.queries import list_entries_between, load_week
+from rappo.timekeeping.schedules import is_employed_in_week
 
 # An entry of up to 24 h can affect the rest before a working day that starts two days later.
 WARNING_RANGE = timedelta(days=2)
@@ -30,7 +31,7 @@ def open_week_for_edit(employee: Employee, day: date) -> Week:
 
 
 def check_employed_in_week(employee: Employee, day: date) -> None:
-    if not list_employed_dates(employee, get_week_start(day)):
+    if not is_employed_in_week(employee, get_week_start(day)):
         raise OutsideEmploymentError(employee, get_week_start(day))
 
 
@@ -39,7 +40,7 @@ def refresh_week_totals(employee: Employee, changed_day: date) -> None:
     first_week_start = get_week_start(changed_day - ONE_DAY)
     last_week_start = get_week_start(changed_day + WARNING_RANGE)
     entries = list_entries_between(
-        employee, first_week_start - WARNING_RANGE, last_week_start + ONE_WEEK
+        [employee], first_week_start - WARNING_RANGE, last_week_start + ONE_WEEK
     )
     for week_start in {first_week_start, last_week_start}:
         if week := session.get(Week, (employee.id, week_start)):
@@ -62,12 +63,17 @@ def build_shifts(entries: list[TimeEntry]) -> list[Shift]:
 def _store_totals(week: Week, surrounding_entries: list[TimeEntry]) -> None:
     dates = list_week_dates(week.start_date)
     shifts = build_shifts(surrounding_entries)
-    week.daily_worked_minutes = [
-        sum(shift.worked_minutes for shift in shifts if shift.day == day) for day in dates
-    ]
+    daily_worked_minutes = [0] * len(dates)
+    for shift in shifts:
+        if shift.day in dates:
+            daily_worked_minutes[shift.day.weekday()] += shift.worked_minutes
+    has_changed_minutes = daily_worked_minutes != week.daily_worked_minutes
+    week.daily_worked_minutes = daily_worked_minutes
     week.daily_warnings = convert_to_json_value(
         [asdict(warning) for warning in find_daily_warnings(shifts) if warning.date in dates]
     )
     entries = [entry for entry in surrounding_entries if entry.week_start_date == week.start_date]
     week.manual_entry_count = sum(entry.source is TimeEntrySource.MANUAL for entry in entries)
     week.late_entry_count = sum(entry.is_late for entry in entries)
+    if has_changed_minutes:
+        invalidate_checkpoints(week)

@@ -1,7 +1,8 @@
-from datetime import date, datetime, timedelta
+from datetime import UTC, date, datetime, timedelta
 from uuid import uuid4
 
 from rappo.core.dates import SWISS_TIME_ZONE
+from rappo.timekeeping.calculations.intervals import Interval, Shift, center_pause
 from tests.support.api import get_body
 
 
@@ -12,6 +13,13 @@ def parse_local_time(text):
 
 def format_timestamp(text):
     return parse_local_time(text).isoformat()
+
+
+def build_shift(day_of_march, start, end, pause_minutes=0):
+    start_time = parse_local_time(f"2027-03-{day_of_march:02} {start}").astimezone(UTC)
+    end_time = parse_local_time(f"2027-03-{day_of_march:02} {end}").astimezone(UTC)
+    interval = Interval(start_time, end_time + timedelta(days=end < start))
+    return Shift(interval.start, interval.end, [center_pause(interval, pause_minutes)])
 
 
 def build_entry(day, start="08:00", end="12:00", **overrides):
@@ -53,3 +61,8 @@ def submit_week(employee_client, week):
 
 def approve_week(approver_client, employee_client, week):
     return get_body(approver_client.post(f"{get_week_path(employee_client, week)}/approve"))
+
+
+def reopen_week(admin_client, employee_client, week):
+    path = f"{get_week_path(employee_client, week)}/reopen"
+    return get_body(admin_client.post(path, comment="Late change"))

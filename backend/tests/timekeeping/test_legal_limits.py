@@ -1,17 +1,7 @@
-from datetime import UTC, timedelta
-
 import pytest
 
-from rappo.timekeeping.calculations.intervals import Interval, Shift, center_pause
 from rappo.timekeeping.calculations.legal_limits import find_daily_warnings
-from tests.support.timekeeping import parse_local_time
-
-
-def build_shift(day_of_march, start, end, pause_minutes=0):
-    start_time = parse_local_time(f"2027-03-{day_of_march:02} {start}").astimezone(UTC)
-    end_time = parse_local_time(f"2027-03-{day_of_march:02} {end}").astimezone(UTC)
-    interval = Interval(start_time, end_time + timedelta(days=end < start))
-    return Shift(interval.start, interval.end, [center_pause(interval, pause_minutes)])
+from tests.support.timekeeping import build_shift
 
 
 @pytest.mark.parametrize(

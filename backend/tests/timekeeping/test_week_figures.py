@@ -1,6 +1,7 @@
 import pytest
 
 from tests.support.api import get_items
+from tests.support.balances import change_contract
 from tests.support.timekeeping import create_entry, get_week, parse_local_time, submit_week
 
 WEEK_9_WORKDAYS = [f"2027-03-0{day}" for day in range(1, 6)]
@@ -131,3 +132,25 @@ def test_sunday_entry_adds_rest_warning_to_next_week(company):
     create_entry(company.employee, "2027-03-07", "19:00", "23:00")
 
     assert list_warning_codes(company.employee, "2027-W10") == ["rest_below_minimum"]
+
+
+def test_workload_change_leaves_earlier_week_unchanged(company):
+    client = company.create_member(workload_pct=60)
+
+    change_contract(company.admin, client, "2027-03-01", workload_pct=80)
+
+    targets = [get_week(client, week)["target_minutes"] for week in ("2027-W08", "2027-W09")]
+    assert targets == [1512, 2016]
+
+
+@pytest.mark.parametrize("week", ["2026-W43", "2027-W12"])
+def test_daylight_saving_change_leaves_target_unchanged(company, week):
+    assert get_week(company.create_member(start_date="2025-01-01"), week)["target_minutes"] == 2520
+
+
+def test_week_reports_night_and_sunday_minutes(company):
+    create_entry(company.employee, "2027-03-07", "20:00", "00:30")
+
+    week = get_week(company.employee, "2027-W09")
+
+    assert (week["night_minutes"], week["sunday_minutes"]) == (90, 180)

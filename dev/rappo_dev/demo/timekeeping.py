@@ -6,10 +6,16 @@ from random import Random
 from uuid import uuid4
 
 import time_machine
+from sqlalchemy import update
 
-from rappo.core.dates import ONE_WEEK, build_timestamp, get_week_start, list_week_dates
+from rappo.absences.periods import load_absence_periods
+from rappo.core.database import session
+from rappo.core.dates import ONE_WEEK, build_timestamp, get_week_start, list_dates, list_week_dates
+from rappo.employees.models import Employee
 from rappo.employees.queries import get_employee
+from rappo.employees.work_calendar import load_work_calendar
 from rappo.entities.actor import Actor
+from rappo.notifications.models import Notification
 from rappo.timekeeping.clock import record_clock_event
 from rappo.timekeeping.models import ClockAction
 from rappo.timekeeping.time_entries import create_time_entry
@@ -37,6 +43,8 @@ SHIFT_PATTERNS = {
     "Tiago": ShiftPattern([1, 2, 3, 4, 5], time(7), 486, 60),
     "Simon": ShiftPattern([1, 2, 3, 4, 5], time(7), 486, 60),
 }
+# Days on which someone forgot to clock, which the month calendar marks as missing.
+FORGOTTEN_DAYS = {"Jonas": LAST_WEEK_START + timedelta(days=3)}
 
 
 def load_timekeeping(demo: Demo) -> None:
@@ -44,6 +52,7 @@ def load_timekeeping(demo: Demo) -> None:
     for company in (demo.restaurant, demo.builder):
         for first_name in sorted(company.members.keys() & SHIFT_PATTERNS.keys()):
             _load_weeks(company.admin, company.members[first_name], SHIFT_PATTERNS[first_name])
+    _mark_approved_submissions_read()
 
 
 def _add_manual_entries(restaurant: DemoCompany) -> None:
@@ -62,10 +71,11 @@ def _add_manual_entries(restaurant: DemoCompany) -> None:
 
 def _load_weeks(admin: Actor, actor: Actor, pattern: ShiftPattern) -> None:
     employee = get_employee(actor, None)
+    skipped_days = [*_list_days_off(employee), FORGOTTEN_DAYS.get(employee.first_name)]
     week_start = FIRST_DAY
     while week_start <= TODAY:
         for day in list_week_dates(week_start):
-            if day.isoweekday() in pattern.weekdays:
+            if day.isoweekday() in pattern.weekdays and day not in skipped_days:
                 _clock_shift(actor, day, pattern)
         key = WeekKey(employee.id, week_start)
         with travel_to(week_start + ONE_WEEK, "08:15"):
@@ -74,6 +84,28 @@ def _load_weeks(admin: Actor, actor: Actor, pattern: ShiftPattern) -> None:
             if week_start < LAST_WEEK_START:
                 approve_week(admin, key)
         week_start += ONE_WEEK
+
+
+def _list_days_off(employee: Employee) -> list[date]:
+    calendar = load_work_calendar(employee.membership.entity)
+    absences = load_absence_periods([employee.id], FIRST_DAY, TODAY)[employee.id]
+    return [
+        day
+        for day in list_dates(FIRST_DAY, TODAY)
+        if calendar.is_holiday(employee, day)
+        or any(absence.contains_day(day) for absence in absences)
+    ]
+
+
+def _mark_approved_submissions_read() -> None:
+    session.execute(
+        update(Notification)
+        .where(
+            Notification.kind == "week_submitted",
+            Notification.created_at < build_timestamp(get_week_start(TODAY)),
+        )
+        .values(read_at=Notification.created_at, is_digest_pending=False)
+    )
 
 
 def _clock_shift(actor: Actor, day: date, pattern: ShiftPattern) -> None:

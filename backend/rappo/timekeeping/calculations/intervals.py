@@ -3,6 +3,7 @@
 from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import date, datetime, timedelta
+from functools import cached_property
 from itertools import pairwise
 
 from rappo.core.dates import count_minutes, get_local_date, truncate_to_minute
@@ -24,11 +25,11 @@ class Shift(Interval):
 
     pauses: Sequence[Interval] = ()
 
-    @property
+    @cached_property
     def day(self) -> date:
         return get_local_date(self.start)
 
-    @property
+    @cached_property
     def worked_minutes(self) -> int:
         return self.minutes - sum(pause.minutes for pause in self.pauses)
 

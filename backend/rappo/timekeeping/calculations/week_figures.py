@@ -1,35 +1,23 @@
-"""Target, credit and overtime of a week."""
+"""Target, credits and overtime of a week."""
 
-import math
-from collections.abc import Sequence
 from dataclasses import dataclass
-from fractions import Fraction
+from itertools import accumulate, pairwise
+from typing import Any
 
-
-@dataclass(frozen=True)
-class DaySchedule:
-    """What the contract asks of one day. `share` is its exact part of the weekly target."""
-
-    share: Fraction = Fraction(0)
-    is_hourly: bool = False
-    is_before_employment: bool = False
-    is_after_employment: bool = False
-
-
-@dataclass(frozen=True)
-class WeekSchedule:
-    days: Sequence[DaySchedule]
-    max_weekly_minutes: int
+from rappo.timekeeping.calculations.credits import CREDIT_KINDS, Credit, calculate_credits
+from rappo.timekeeping.calculations.rounding import round_weekly_minutes
+from rappo.timekeeping.calculations.schedule import WeekSchedule
 
 
 @dataclass(frozen=True)
 class WeekFigures:
-    """Each list holds the minutes of Monday to Sunday."""
+    """Each `daily_` list holds the minutes of Monday to Sunday."""
 
     daily_target_minutes: list[int]
     daily_worked_minutes: list[int]
     daily_credited_minutes: list[int]
     daily_overtime_minutes: list[int]
+    credits: list[Credit]
     max_weekly_minutes: int
 
     @property
@@ -52,39 +40,43 @@ class WeekFigures:
     def statutory_overtime_minutes(self) -> int:
         return max(0, self.worked_minutes - self.max_weekly_minutes)
 
+    @property
+    def daily_statutory_overtime_minutes(self) -> list[int]:
+        """The minutes of each day that were worked after the weekly maximum had been reached."""
+        running_totals = accumulate(self.daily_worked_minutes, initial=0)
+        excess_minutes = [max(0, total - self.max_weekly_minutes) for total in running_totals]
+        return [current - previous for previous, current in pairwise(excess_minutes)]
+
+    def differs_from(self, other: "WeekFigures") -> bool:
+        """Compare the results. A changed maximum matters only if it changes statutory overtime."""
+        return (
+            self.daily_target_minutes != other.daily_target_minutes
+            or self.daily_overtime_minutes != other.daily_overtime_minutes
+            or self.credits != other.credits
+            or self.statutory_overtime_minutes != other.statutory_overtime_minutes
+        )
+
 
 def calculate_week_figures(schedule: WeekSchedule, daily_worked_minutes: list[int]) -> WeekFigures:
-    targets = round_daily_minutes([day.share for day in schedule.days])
-    credited = round_daily_minutes(_calculate_employment_credits(schedule, daily_worked_minutes))
+    targets = round_weekly_minutes([day.share for day in schedule.days])
+    week_credits = calculate_credits(schedule, daily_worked_minutes)
+    credited = [0] * len(schedule.days)
+    for credit in week_credits:
+        credited[credit.day_index] += credit.minutes
     overtime = [
         0 if day.is_hourly else daily_worked_minutes[index] + credited[index] - targets[index]
         for index, day in enumerate(schedule.days)
     ]
     return WeekFigures(
-        targets, daily_worked_minutes, credited, overtime, schedule.max_weekly_minutes
+        targets, daily_worked_minutes, credited, overtime, week_credits, schedule.max_weekly_minutes
     )
 
 
-def round_daily_minutes(exact_minutes: Sequence[Fraction]) -> list[int]:
-    """Round the week's total once. The last non-zero day takes the remainder."""
-    rounded_minutes = [math.floor(minutes) for minutes in exact_minutes]
-    non_zero_indexes = [index for index, minutes in enumerate(exact_minutes) if minutes]
-    if non_zero_indexes:
-        total_minutes = math.floor(sum(exact_minutes) + Fraction(1, 2))
-        rounded_minutes[non_zero_indexes[-1]] += total_minutes - sum(rounded_minutes)
-    return rounded_minutes
-
-
-def _calculate_employment_credits(
-    schedule: WeekSchedule, daily_worked_minutes: list[int]
-) -> list[Fraction]:
-    has_early_work = any(
-        day.is_before_employment and worked_minutes
-        for day, worked_minutes in zip(schedule.days, daily_worked_minutes, strict=True)
-    )
-    return [
-        day.share
-        if day.is_after_employment or (day.is_before_employment and not has_early_work)
-        else Fraction(0)
-        for day in schedule.days
+def parse_week_figures(values: dict[str, Any]) -> WeekFigures:
+    """Restore figures from the JSON form of their `dataclasses.asdict`."""
+    week_credits = [
+        Credit(day_index, CREDIT_KINDS[kind], day_pct, minutes)
+        for day_index, kind, day_pct, minutes in values["credits"]
     ]
+    arguments: dict[str, Any] = {**values, "credits": week_credits}
+    return WeekFigures(**arguments)

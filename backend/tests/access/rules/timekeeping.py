@@ -2,6 +2,7 @@ from uuid import uuid4
 
 from tests.access.table import ALL_ROLES, STAFF_ROLES, ExampleRequest, allow_roles
 from tests.support import timekeeping
+from tests.support.balances import build_adjustment, create_adjustment, get_month_path
 from tests.support.timekeeping import build_entry, create_entry, format_timestamp, get_week_path
 
 WEEK = "2027-W09"
@@ -77,3 +78,35 @@ def return_week(company):
 def reopen_week(company):
     timekeeping.approve_week(company.admin, company.employee, WEEK)
     return ExampleRequest(f"{get_week_path(company.employee, WEEK)}/reopen", {"comment": "Check"})
+
+
+@allow_roles(*ALL_ROLES)
+def get_employee_month(company):
+    return ExampleRequest(get_month_path(company.employee, "2027-03"))
+
+
+@allow_roles(*ALL_ROLES)
+def get_monthly_statement(company):
+    return ExampleRequest(f"{get_month_path(company.employee, '2027-03')}/statement")
+
+
+@allow_roles(*ALL_ROLES)
+def list_balance_adjustments(company):
+    return ExampleRequest(f"/balance-adjustments?employee_id={company.employee.employee_id}")
+
+
+@allow_roles("admin")
+def create_balance_adjustment(company):
+    body = build_adjustment(employee_id=company.employee.employee_id)
+    return ExampleRequest("/balance-adjustments", body)
+
+
+@allow_roles("admin")
+def update_balance_adjustment(company):
+    path = f"/balance-adjustments/{create_adjustment(company)['id']}"
+    return ExampleRequest(path, build_adjustment(minutes=60, version=1))
+
+
+@allow_roles("admin")
+def delete_balance_adjustment(company):
+    return ExampleRequest(f"/balance-adjustments/{create_adjustment(company)['id']}")
