@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { addHours } from 'date-fns';
+import * as Notifications from 'expo-notifications';
 
 import { enqueueClockEvent } from '../../src/pages/time/clockQueue';
 import { buildTimestamp, getLocalTime } from '../../src/utils/dates';
@@ -18,6 +19,7 @@ import {
   restartApp,
   setConnected,
   setRequestInterceptor,
+  waitForScreen,
 } from '../support';
 import { getWeekPath, LAST_MONDAY, listEntries, THIS_MONDAY } from '../support/timeEntries';
 
@@ -78,6 +80,48 @@ it('replaces a rejected shift with its edited entry', async () => {
 
   await expectText('Manual: Correction');
   await expectNoText('Rejected');
+});
+
+it('moves a rejected shift into a task for the admin', async () => {
+  await queueShiftInWeekApprovedMeanwhile();
+
+  await press('Send to an admin');
+
+  await expectNoText('Rejected');
+  expect((await admin.api.get('/tasks')).items).toMatchObject([
+    {
+      title: expect.stringContaining('shift of Marta Silva'),
+      description: expect.stringContaining('08:00 – 12:00'),
+      assignee_id: admin.user.id,
+    },
+  ]);
+});
+
+it('schedules a reminder for 12 hours after clocking in', async () => {
+  const { clocked_in_at: start } = (await clockInHoursAgo(1)).running_entry;
+
+  await renderApp(employee);
+
+  await waitForScreen(() =>
+    expect(Notifications.scheduleNotificationAsync.mock.lastCall).toMatchObject([
+      { identifier: employee.membership.id, trigger: { date: addHours(start, 12) } },
+    ]),
+  );
+});
+
+it('cancels the reminder on clocking out', async () => {
+  await clockInHoursAgo(1);
+  await renderApp(employee);
+  await expectText(/^Working since/);
+  Notifications.cancelScheduledNotificationAsync.mockClear();
+
+  await press('Stop');
+
+  await waitForScreen(() =>
+    expect(Notifications.cancelScheduledNotificationAsync).toHaveBeenCalledWith(
+      employee.membership.id,
+    ),
+  );
 });
 
 it('leaves one entry when a clock event is replayed after a lost response', async () => {

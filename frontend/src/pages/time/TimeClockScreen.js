@@ -12,6 +12,7 @@ import { WeekCard } from './components/WeekCard';
 import { useWeekQuery } from './hooks';
 import { ModuleHeader } from '../../navigation/ModuleHeader';
 import { getIsoWeek, getLocalDay, getToday } from '../../utils/dates';
+import { MonthButton } from '../balances/components/MonthButton';
 
 export function TimeClockScreen() {
   const { t } = useTranslation();
@@ -30,7 +31,12 @@ export function TimeClockScreen() {
   return (
     <Screen
       hasOverlap
-      header={<ModuleHeader title={t('menu.TimeClock')} />}
+      header={
+        <ModuleHeader
+          title={t('menu.TimeClock')}
+          actions={<MonthButton employeeId={membership.employee_id} isoWeek={isoWeek} />}
+        />
+      }
       offlineMessage={t('clock.offlineBanner')}
       onRefresh={weekQuery.refetch}
     >

@@ -4,7 +4,7 @@ import { usePermission } from '../../api/memberships';
 
 export const CLOCK_QUERY_KEY = ['clock'];
 /** The resource kinds on which the figures of a week depend. */
-export const WEEK_RESOURCES = ['time', 'employees'];
+export const WEEK_RESOURCES = ['time', 'employees', 'absences'];
 
 export function useClockQuery() {
   return useEntityQuery({

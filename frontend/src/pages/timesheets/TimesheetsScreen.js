@@ -12,8 +12,16 @@ import { getIsoWeek, getToday, parseIsoWeek } from '../../utils/dates';
 import { useHomeQuery } from '../home/hooks';
 import { WeekSwitcher } from '../time/components/WeekSwitcher';
 
-/** `team` shows every employee in one week. The others are week statuses. */
-const FILTERS = ['submitted', 'team', 'open', 'approved', 'returned'];
+const FILTERS = ['submitted', 'outdated', 'team', 'open', 'approved', 'returned'];
+
+function buildApiFilters(filter, teamWeek) {
+  if (filter === 'team') return { week: teamWeek };
+  return filter === 'outdated' ? { is_outdated: true } : { status: filter };
+}
+
+function hasWarnings(week) {
+  return week.warnings.length > 0 || Boolean(week.figures_if_reopened);
+}
 
 export function TimesheetsScreen({ navigation, route }) {
   const { t } = useTranslation();
@@ -21,18 +29,21 @@ export function TimesheetsScreen({ navigation, route }) {
   const filter = route.params?.filter ?? defaultFilter;
   const setFilter = (newFilter) => navigation.setParams({ filter: newFilter });
   const [teamWeek, setTeamWeek] = useState(() => getIsoWeek(getToday()));
-  const weeksQuery = useWeeksQuery(filter === 'team' ? { week: teamWeek } : { status: filter });
-  const submittedCount = useHomeQuery().data?.counts.weeks_to_approve;
-  const filterOptions = FILTERS.map((value) => ({
-    value,
-    label: t(`timesheets.filters.${value}`),
-    count: value === 'submitted' && submittedCount,
-  }));
+  const weeksQuery = useWeeksQuery(buildApiFilters(filter, teamWeek));
+  const isAdmin = usePermission('manage_entity');
+  const counts = {
+    submitted: useHomeQuery().data?.counts.weeks_to_approve,
+    outdated: useWeeksQuery(buildApiFilters('outdated'), { enabled: isAdmin }).data?.length,
+  };
+  const hasOutdatedFilter = counts.outdated > 0 || filter === 'outdated';
+  const filterOptions = FILTERS.filter((value) => value !== 'outdated' || hasOutdatedFilter).map(
+    (value) => ({ value, label: t(`timesheets.filters.${value}`), count: counts[value] }),
+  );
 
   function buildWeekSections(isoWeek, weeks) {
     const weekTitle = filter === 'team' ? undefined : formatWeek(parseIsoWeek(isoWeek));
-    const warnedWeeks = weeks.filter((week) => week.warnings.length > 0);
-    const cleanWeeks = weeks.filter((week) => week.warnings.length === 0);
+    const warnedWeeks = weeks.filter(hasWarnings);
+    const cleanWeeks = weeks.filter((week) => !hasWarnings(week));
     const approvableWeeks = cleanWeeks.filter((week) => week.can_approve);
     return [
       {

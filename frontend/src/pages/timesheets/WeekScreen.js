@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { DetailHeader, QueryView, Screen } from '../../components';
 import { joinParts } from '../../utils/text';
+import { MonthButton } from '../balances/components/MonthButton';
 import { formatWorkload } from '../employees/formatWorkload';
 import { useLocationNames } from '../entities/hooks';
 import { DayList } from '../time/components/DayList';
@@ -20,6 +21,7 @@ export function WeekScreen({ navigation, route }) {
         <DetailHeader
           title={week?.employee.name ?? t('menu.Timesheets')}
           subtitle={week && joinParts(locationNames, formatWorkload(week))}
+          actions={week && <MonthButton employeeId={week.employee_id} isoWeek={week.week} />}
         />
       }
       footer={week && hasWeekDecisions(week) && <WeekDecisions week={week} />}

@@ -2,11 +2,12 @@ import * as services from './services';
 import { useEntityListQuery, useEntityMutation } from '../../api/hooks';
 import { WEEK_RESOURCES } from '../time/hooks';
 
-export function useWeeksQuery(filters) {
+export function useWeeksQuery(filters, { enabled } = {}) {
   return useEntityListQuery({
     key: ['weeks', filters],
     resources: WEEK_RESOURCES,
     fetchPage: (api, cursor) => services.fetchWeeks(api, filters, cursor),
+    enabled,
   });
 }
 

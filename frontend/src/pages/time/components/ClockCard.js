@@ -6,6 +6,7 @@ import { openRoute } from '../../../navigation/navigationRef';
 import { createStyles, RADII } from '../../../theme';
 import { findOpenPause } from '../shifts';
 import { useClock } from '../useClock';
+import { useShiftReminder } from '../useShiftReminder';
 import { OverlongShiftPrompt } from './OverlongShiftPrompt';
 import { Timer } from './Timer';
 
@@ -53,10 +54,12 @@ export function ClockCard() {
   );
 }
 
+/** The clock on Home. That screen stays mounted, so this card also maintains the reminder. */
 export function CompactClockCard() {
   const { t } = useTranslation();
   const styles = useStyles();
   const clock = useClock();
+  useShiftReminder(clock.shift);
   return (
     <Card>
       <View style={styles.compactRow}>

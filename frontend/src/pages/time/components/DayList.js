@@ -2,19 +2,11 @@ import { useTranslation } from 'react-i18next';
 
 import { EntryRow, PendingShiftRow } from './EntryRow';
 import { EmptyState, OnlineButton, RowGroup, SectionHeader, TextLink } from '../../../components';
-import { openRoute } from '../../../navigation/navigationRef';
 import { useIsOnline } from '../../../stores/connectionStore';
 import { formatDayTitle } from '../../../utils/dateFormats';
 import { getLocalDay, getToday } from '../../../utils/dates';
 import { formatHours } from '../../../utils/hours';
-
-function openEntryForm(week, params) {
-  openRoute('TimeEntryForm', {
-    employee: week.employee,
-    balanceStartDate: week.balance_start_date,
-    ...params,
-  });
-}
+import { openEntryForm } from '../openEntryForm';
 
 function DaySection({ week, day, trailing }) {
   const { t } = useTranslation();

@@ -16,7 +16,7 @@ export function PendingShiftRow({ shift }) {
   );
 }
 
-export function EntryRow({ entry, onPress }) {
+export function EntryRow({ entry, ...rowProps }) {
   const { t } = useTranslation();
   const isManual = entry.source === 'manual';
   return (
@@ -31,7 +31,7 @@ export function EntryRow({ entry, onPress }) {
           <Pill tone="success" label={t('entries.running')} />
         )
       }
-      onPress={onPress}
+      {...rowProps}
     >
       {(isManual || entry.is_late) && (
         <PillRow>

@@ -21,6 +21,7 @@ import { joinParts } from '../../../utils/text';
 import { useQueuedShifts } from '../clockQueue';
 import { formatPauses, formatTimeRange } from '../entryTexts';
 import { useClockQuery } from '../hooks';
+import { SendShiftButton } from './SendShiftButton';
 
 function RejectedShiftCard({ shift }) {
   const { t } = useTranslation();
@@ -59,6 +60,7 @@ function RejectedShiftCard({ shift }) {
         trailing={<Pill tone="error" label={t('clock.rejected.status')} />}
       />
       <Notice tone="error" message={getErrorMessage(shift.error)} />
+      {isInActiveEntity && shift.end && <SendShiftButton shift={shift} />}
       <ButtonRow>
         <ActionButton
           variant="neutral"

@@ -11,10 +11,14 @@ const MIN_SCALE_MINUTES = 9 * 60;
 
 export function WeekBars({ days }) {
   const styles = useStyles();
-  const scaleMinutes = Math.max(MIN_SCALE_MINUTES, ...days.map((day) => day.worked_minutes));
+  const scaleMinutes = Math.max(
+    MIN_SCALE_MINUTES,
+    ...days.map((day) => day.worked_minutes + day.credited_minutes),
+  );
+  const getBarSize = (minutes) => ({ height: (BAR_HEIGHT * minutes) / scaleMinutes });
   return (
     <View style={styles.chart}>
-      {days.map(({ date, worked_minutes: minutes }) => {
+      {days.map(({ date, worked_minutes: minutes, credited_minutes: creditedMinutes }) => {
         const isToday = date === getToday();
         return (
           <View
@@ -24,13 +28,8 @@ export function WeekBars({ days }) {
             style={styles.column}
           >
             <View style={styles.track}>
-              <View
-                style={[
-                  styles.bar,
-                  isToday && styles.todayBar,
-                  { height: (BAR_HEIGHT * minutes) / scaleMinutes },
-                ]}
-              />
+              <View style={[styles.bar, styles.creditBar, getBarSize(minutes + creditedMinutes)]} />
+              <View style={[styles.bar, isToday && styles.todayBar, getBarSize(minutes)]} />
             </View>
             <Text variant={isToday ? 'pill' : 'small'} tone={isToday ? 'primary' : 'neutral'}>
               {formatDayTitle(date, 'weekdayShort')}
@@ -48,11 +47,17 @@ const useStyles = createStyles((palette) => ({
   track: {
     width: 22,
     height: BAR_HEIGHT,
-    justifyContent: 'flex-end',
     overflow: 'hidden',
     borderRadius: 7,
     backgroundColor: palette.inset,
   },
-  bar: { borderRadius: 7, backgroundColor: palette.brand },
+  bar: {
+    position: 'absolute',
+    bottom: 0,
+    width: '100%',
+    borderRadius: 7,
+    backgroundColor: palette.brand,
+  },
+  creditBar: { opacity: 0.35, backgroundColor: palette.brandAccent },
   todayBar: { backgroundColor: palette.brandAccent },
 }));

@@ -1,8 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
-import { ActionButton, Card, Text } from '../../../components';
+import { ActionButton, Card, PillRow, Text } from '../../../components';
 import { joinParts } from '../../../utils/text';
 import { useSubmitWeek } from '../hooks';
+import { listSupplements } from '../supplements';
+import { CreditPills } from './CreditPills';
+import { OutdatedWeekNotice } from './OutdatedWeekNotice';
 import { WeekBars } from './WeekBars';
 import { WeekStats } from './WeekStats';
 import { WeekStatusNotice } from './WeekStatus';
@@ -14,9 +17,9 @@ function WeekSummary({ week, hasPendingShifts }) {
   const submitWeek = useSubmitWeek();
   const isComplete = !hasPendingShifts && week.entries.every((entry) => entry.end);
   const hasContent =
-    week.entries.length > 0 || week.credited_minutes > 0 || week.status === 'returned';
+    week.entries.length > 0 || week.credits.length > 0 || week.status === 'returned';
   const footnote = joinParts(
-    week.credited_minutes > 0 && t('weeks.credited', { minutes: week.credited_minutes }),
+    ...listSupplements(week).map(({ label, value, minutes }) => minutes > 0 && `${label} ${value}`),
     week.pay_type === 'monthly' &&
       week.balance_start_date &&
       t('weeks.balanceSince', { date: week.balance_start_date }),
@@ -25,6 +28,16 @@ function WeekSummary({ week, hasPendingShifts }) {
     <>
       <WeekBars days={week.days} />
       <WeekStats week={week} />
+      {week.credits.length > 0 && (
+        <PillRow>
+          {week.credited_minutes > 0 && (
+            <Text variant="small" tone="neutral">
+              {t('weeks.credited')}
+            </Text>
+          )}
+          <CreditPills credits={week.credits} />
+        </PillRow>
+      )}
       {footnote ? (
         <Text variant="small" tone="neutral" align="center">
           {footnote}
@@ -32,6 +45,7 @@ function WeekSummary({ week, hasPendingShifts }) {
       ) : null}
       <WeekWarnings warnings={week.warnings} />
       <WeekStatusNotice week={week} />
+      <OutdatedWeekNotice week={week} />
       {week.can_submit && isComplete && hasContent && (
         <ActionButton
           variant="tonal"

@@ -7,6 +7,8 @@ import { formatHours, formatSignedHours } from '../../../utils/hours';
 import { joinParts } from '../../../utils/text';
 import { formatWorkload } from '../../employees/formatWorkload';
 import { useLocationNames } from '../../entities/hooks';
+import { CreditPills } from '../../time/components/CreditPills';
+import { OutdatedWeekNotice } from '../../time/components/OutdatedWeekNotice';
 import { WeekStats } from '../../time/components/WeekStats';
 import { WeekStatusPill } from '../../time/components/WeekStatus';
 import { WeekWarnings } from '../../time/components/WeekWarnings';
@@ -23,9 +25,10 @@ function EmployeeWeekRow({ week, hasStatus = false, ...rowProps }) {
       onPress={() => openRoute('Week', { employee_id: employee.id, week: week.week })}
       {...rowProps}
     >
-      {(hasStatus || manualCount + lateCount > 0) && (
+      {(hasStatus || manualCount + lateCount + week.credits.length > 0) && (
         <PillRow>
           {hasStatus && <WeekStatusPill status={week.status} />}
+          <CreditPills credits={week.credits} />
           {manualCount > 0 && <Pill label={t('timesheets.manualCount', { count: manualCount })} />}
           {lateCount > 0 && <Pill label={t('timesheets.lateCount', { count: lateCount })} />}
         </PillRow>
@@ -51,6 +54,7 @@ export function WeekWarningCard({ week }) {
       <EmployeeWeekRow isFlush week={week} trailing={<WeekStatusPill status={week.status} />} />
       <WeekStats week={week} />
       <WeekWarnings warnings={week.warnings} />
+      <OutdatedWeekNotice week={week} />
       {hasWeekDecisions(week) && <WeekDecisions week={week} approveVariant="tonal" />}
     </Card>
   );

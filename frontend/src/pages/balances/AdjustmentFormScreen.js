@@ -1,0 +1,117 @@
+import { useForm, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { useCreateAdjustment, useDeleteAdjustment, useUpdateAdjustment } from './hooks';
+import { ADJUSTMENT_ICONS } from './monthFigures';
+import {
+  Card,
+  DateField,
+  FormScreen,
+  HeaderButton,
+  HoursField,
+  Notice,
+  SegmentedField,
+  SelectField,
+  TextField,
+  useAction,
+} from '../../components';
+import { getToday } from '../../utils/dates';
+import { formatHours, parseHours } from '../../utils/hours';
+import { useClientId } from '../../utils/useClientId';
+
+const ERROR_FIELDS = { minutes: 'hours', opening_adjustment_exists: 'kind' };
+
+function buildFormValues({ kind, date = getToday(), minutes, note = '', version }) {
+  const hours = minutes === undefined ? '' : parseHours(formatHours(Math.abs(minutes)));
+  return { kind, date, hours, sign: minutes < 0 ? 'minus' : 'plus', note, version };
+}
+
+function buildAdjustment({ hours, sign, ...values }) {
+  const minutes = Math.round(parseHours(hours) * 60);
+  const isNegative = values.kind === 'payout' || sign === 'minus';
+  return { ...values, minutes: isNegative ? -minutes : minutes };
+}
+
+function AdjustmentFields() {
+  const { t } = useTranslation();
+  const kind = useWatch({ name: 'kind' });
+  const kindOptions = Object.entries(ADJUSTMENT_ICONS).map(([value, icon]) => ({
+    value,
+    icon,
+    label: t(`balances.kinds.${value}`),
+  }));
+  const signOptions = ['plus', 'minus'].map((value) => ({
+    value,
+    label: t(`balances.signs.${value}`),
+  }));
+  return (
+    <>
+      <Card>
+        <SelectField name="kind" label={t('balances.kind')} options={kindOptions} />
+        <Notice tone="primary" message={t(`balances.kindHints.${kind}`)} />
+      </Card>
+      <Card>
+        {kind !== 'payout' && (
+          <SegmentedField name="sign" label={t('balances.sign')} options={signOptions} />
+        )}
+        <HoursField name="hours" label={t('balances.hours')} isRequired />
+        <DateField name="date" label={t('entries.date')} icon="calendar-outline" />
+        <TextField name="note" label={t('balances.note')} hint={t('balances.noteHint')} />
+      </Card>
+    </>
+  );
+}
+
+/** Edits `adjustment` of `employee`. Without an `id`, it holds the initial values of a new one. */
+export function AdjustmentFormScreen({ navigation, route }) {
+  const { t } = useTranslation();
+  const { employee, adjustment } = route.params;
+  const id = useClientId();
+  const createAdjustment = useCreateAdjustment();
+  const updateAdjustment = useUpdateAdjustment();
+  const deleteAdjustment = useDeleteAdjustment();
+  const form = useForm({ defaultValues: buildFormValues(adjustment) });
+
+  function saveAdjustment(values) {
+    if (adjustment.id) return updateAdjustment(adjustment.id, buildAdjustment(values));
+    return createAdjustment({ ...buildAdjustment(values), id, employee_id: employee.id });
+  }
+
+  async function deleteAndClose() {
+    form.reset(undefined, { keepValues: true });
+    await deleteAdjustment(adjustment.id);
+    navigation.goBack();
+  }
+  const deleteAction = useAction(deleteAndClose, {
+    confirmation: {
+      title: t('balances.deleteTitle'),
+      message: t('balances.deleteMessage'),
+      confirmLabel: t('common.delete'),
+      isDestructive: true,
+    },
+    successMessage: t('balances.deleted'),
+  });
+
+  return (
+    <FormScreen
+      form={form}
+      title={t('balances.adjust')}
+      subtitle={employee.name}
+      headerActions={
+        adjustment.id && (
+          <HeaderButton
+            icon="trash-can-outline"
+            label={t('common.delete')}
+            disabled={deleteAction.isDisabled}
+            onPress={deleteAction.run}
+          />
+        )
+      }
+      successMessage={t('balances.saved')}
+      errorFields={ERROR_FIELDS}
+      onSubmit={saveAdjustment}
+    >
+      <AdjustmentFields />
+    </FormScreen>
+  );
+}

@@ -1,0 +1,39 @@
+import { addHours, isFuture } from 'date-fns';
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { adapters } from '../../adapters/registry';
+import { useMembership } from '../../api/memberships';
+import { getUserId } from '../../stores/sessionStore';
+
+const REMINDER_DELAY_HOURS = 12;
+
+/** Keeps a reminder scheduled for the running `shift` of the active entity, and none without it. */
+export function useShiftReminder(shift) {
+  const { t } = useTranslation();
+  const { id, user_id: userId, entity } = useMembership();
+  const start = shift?.start;
+
+  useEffect(() => {
+    if (!start) {
+      adapters.reminders.cancelReminder(id);
+      return undefined;
+    }
+    let isCurrent = true;
+    async function scheduleReminder(date) {
+      if (!isFuture(date) || !(await adapters.reminders.requestPermission()) || !isCurrent) return;
+      await adapters.reminders.scheduleReminder({
+        id,
+        date,
+        title: t('clock.reminder.title'),
+        body: t('clock.reminder.body', { name: entity.name, start }),
+      });
+    }
+    scheduleReminder(addHours(start, REMINDER_DELAY_HOURS));
+    return () => {
+      isCurrent = false;
+      // The reminder outlasts a switch to another entity, but not the user's session.
+      if (getUserId() !== userId) adapters.reminders.cancelReminder(id);
+    };
+  }, [id, userId, entity.name, start, t]);
+}
