@@ -89,17 +89,17 @@ def upgrade() -> None:
         op.f("ix_approval_document_document_id"), "approval_document", ["document_id"], unique=False
     )
     op.create_index(
-        op.f("ix_audit_event_entity_id_actor_id_sequence"),
+        op.f("ix_audit_event_entity_id_actor_id_at"),
         "audit_event",
-        ["entity_id", "actor_id", "sequence"],
+        ["entity_id", "actor_id", "at"],
         unique=False,
     )
     op.create_index(
         op.f("ix_audit_event_entity_id_at"), "audit_event", ["entity_id", "at"], unique=False
     )
     op.create_index(
-        op.f("ix_audit_event_entity_id_object_type_sequence"),
+        op.f("ix_audit_event_entity_id_object_type_at"),
         "audit_event",
-        ["entity_id", "object_type", "sequence"],
+        ["entity_id", "object_type", "at"],
         unique=False,
     )

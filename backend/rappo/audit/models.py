@@ -16,8 +16,8 @@ class AuditEvent(EntityRecord):
     __table_args__ = (
         UniqueConstraint("entity_id", "sequence"),
         Index(None, "entity_id", "object_id", "sequence"),
-        Index(None, "entity_id", "object_type", "sequence"),
-        Index(None, "entity_id", "actor_id", "sequence"),
+        Index(None, "entity_id", "object_type", "at"),
+        Index(None, "entity_id", "actor_id", "at"),
         Index(None, "entity_id", "at"),
     )
 

@@ -3,9 +3,10 @@
 from dataclasses import dataclass
 from uuid import UUID
 
-from sqlalchemy import delete
+from sqlalchemy import delete, select
 from sqlalchemy.orm import contains_eager
 
+from rappo.audit.models import AuditEvent
 from rappo.audit.services import record_audit_event
 from rappo.core.database import session
 from rappo.core.errors import NotFoundError
@@ -13,8 +14,10 @@ from rappo.core.pagination import Page, fetch_page
 from rappo.creditors.events import publish_creditors_change
 from rappo.creditors.matching import InvoiceIdentity, find_duplicates, select_other_invoices
 from rappo.creditors.queries import select_unconfirmed_extractions
+from rappo.documents.models import Document
 from rappo.documents.services import purge_document
 from rappo.entities.actor import Actor
+from rappo.entities.permissions import Role
 from rappo.extraction.models import AiStatus, Extraction
 
 
@@ -50,8 +53,10 @@ def get_unconfirmed_extraction(actor: Actor, document_id: UUID) -> Extraction:
 
 
 def discard_proposal(actor: Actor, document_id: UUID) -> None:
-    """Delete an unconfirmed upload with its file."""
+    """Delete an unconfirmed upload with its file. One from the folder tree needs an admin."""
     document = get_unconfirmed_extraction(actor, document_id).document
+    if actor.role is not Role.ADMIN and _was_in_folder_tree(document):
+        raise NotFoundError(f"document {document_id} not found")
     purge_document(document)
     record_audit_event(actor, document, "deleted", name=document.name, sha256=document.sha256)
     publish_creditors_change(actor)
@@ -65,3 +70,11 @@ def consume_proposal(document_id: UUID) -> AiStatus:
         .returning(Extraction.ai_status)
     )
     return AiStatus.NONE if ai_status is None or ai_status is AiStatus.PENDING else ai_status
+
+
+def _was_in_folder_tree(document: Document) -> bool:
+    """Only an upload to the folder tree writes an audit event."""
+    statement = select(AuditEvent.id).filter_by(
+        entity_id=document.entity_id, object_id=str(document.id)
+    )
+    return session.scalar(statement.limit(1)) is not None

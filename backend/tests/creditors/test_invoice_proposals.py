@@ -45,6 +45,13 @@ def test_discarding_deletes_file(company):
     assert company.admin.get(f"/documents/{document['id']}/file").status_code == 404
 
 
+def test_trustee_cannot_delete_shared_document_by_discarding_it(company):
+    document = upload_document(company.admin, data=INVOICE_PDF, visible_roles="trustee")
+    get_body(company.trustee.post("/extractions", document_id=document["id"], kind="invoice"))
+
+    assert company.trustee.delete(f"/creditors/proposals/{document['id']}").status_code == 404
+
+
 def test_confirmed_invoice_cannot_be_discarded(company):
     invoice = create_invoice(company.admin, create_proposal(company.admin))
 

@@ -19,7 +19,7 @@ blueprint.cli.add_command(verify_audit_chains)
 @blueprint.response(200, build_page_schema(schemas.AuditLogEventSchema))
 def list_audit_events(filters: Payload, query: Payload) -> Page[AuditEventDetails]:
     statement = queries.filter_audit_events(get_actor(), **filters)
-    page = fetch_page(statement, [AuditEvent.sequence], descending=True, **query)
+    page = fetch_page(statement, [AuditEvent.at, AuditEvent.sequence], descending=True, **query)
     return Page(describe_audit_events(get_actor(), page.items), page.next_cursor)
 
 

@@ -1,3 +1,4 @@
+import { AuditLogScreen } from './AuditLogScreen';
 import * as translations from './locales';
 
-export const auditFeature = { translations, moduleScreens: { AuditLog: () => null } };
+export const auditFeature = { translations, moduleScreens: { AuditLog: AuditLogScreen } };
