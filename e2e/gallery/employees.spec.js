@@ -13,6 +13,7 @@ test('employees and invites', async ({ app, t }) => {
   await app.press(t('common.close'));
   await app.fill(t('employees.search'), 'xyz');
   await app.capture('employees-no-match');
+  await app.fill(t('employees.search'), '');
   await app.press(t('invites.title'));
   await app.fill(t('employees.workload'), '80');
   await app.capture('employees-invite');

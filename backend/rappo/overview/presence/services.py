@@ -5,14 +5,18 @@ from datetime import datetime
 from enum import StrEnum, auto
 from uuid import UUID
 
+from sqlalchemy import select
+
 from rappo.absences.kinds import AbsenceKind
 from rappo.absences.periods import load_absence_periods, mask_absence_kind
 from rappo.core.database import session
 from rappo.core.dates import get_today
 from rappo.employees.models import Employee
-from rappo.employees.queries import select_visible_employees
+from rappo.employees.queries import select_visible_employee_ids
 from rappo.entities.actor import Actor
-from rappo.entities.models import Membership, MembershipStatus
+from rappo.entities.models import Membership
+from rappo.entities.permissions import Role
+from rappo.entities.queries import build_active_membership_filter
 from rappo.timekeeping.models import Pause, TimeEntry
 
 
@@ -32,22 +36,36 @@ class Presence:
 
 def list_presence(actor: Actor) -> list[Presence]:
     """List the visible employees who are clocked in, or else absent today."""
-    today = get_today()
     rows = session.execute(
-        select_visible_employees(actor)
+        select_visible_employee_ids(actor)
         .outerjoin(TimeEntry, (TimeEntry.employee_id == Employee.id) & TimeEntry.end.is_(None))
         .add_columns(TimeEntry.start, TimeEntry.pauses.any(Pause.end.is_(None)))
-        .where(Membership.status != MembershipStatus.REMOVED)
-    ).all()
-    periods_by_employee_id = load_absence_periods([row[0].id for row in rows], today, today)
+        .where(build_active_membership_filter(), Membership.role != Role.TRUSTEE)
+    )
     presence_list = []
-    for employee, clocked_in_at, is_paused in rows:
-        if employee.status is MembershipStatus.REMOVED:
-            continue
+    clocked_out_ids = []
+    for employee_id, clocked_in_at, is_paused in rows:
         if clocked_in_at:
             status = PresenceStatus.PAUSED if is_paused else PresenceStatus.WORKING
-            presence_list.append(Presence(employee.id, status, clocked_in_at))
-        elif periods := periods_by_employee_id[employee.id]:
-            kind = mask_absence_kind(actor, employee, periods[-1].kind)
-            presence_list.append(Presence(employee.id, PresenceStatus.ABSENT, absence_kind=kind))
-    return presence_list
+            presence_list.append(Presence(employee_id, status, clocked_in_at))
+        else:
+            clocked_out_ids.append(employee_id)
+    return presence_list + _list_absences(actor, clocked_out_ids)
+
+
+def _list_absences(actor: Actor, employee_ids: list[UUID]) -> list[Presence]:
+    today = get_today()
+    kinds_by_employee_id = {
+        employee_id: periods[-1].kind
+        for employee_id, periods in load_absence_periods(employee_ids, today, today).items()
+        if periods
+    }
+    employees = session.scalars(select(Employee).where(Employee.id.in_(kinds_by_employee_id)))
+    return [
+        Presence(
+            employee.id,
+            PresenceStatus.ABSENT,
+            absence_kind=mask_absence_kind(actor, employee, kinds_by_employee_id[employee.id]),
+        )
+        for employee in employees
+    ]

@@ -87,7 +87,8 @@ export function EmployeesScreen({ navigation, route }) {
     (member) => locationId === ALL_LOCATIONS || member.location_ids.includes(locationId),
   );
   const matches = searchMembers(locationMembers.filter(STATUS_FILTERS[filter]), searchText);
-  const isNarrowed = searchText.trim() !== '' || locationId !== ALL_LOCATIONS;
+  const hasNoMatch =
+    matches.length === 0 && (searchText.trim() !== '' || locationId !== ALL_LOCATIONS);
   const sections = [
     { key: 'staff', renderItem: (employee) => <EmployeeRow employee={employee} /> },
     {
@@ -130,7 +131,7 @@ export function EmployeesScreen({ navigation, route }) {
         </>
       }
       emptyState={
-        isNarrowed ? (
+        hasNoMatch ? (
           <NoMatchState />
         ) : (
           <EmptyState
@@ -141,7 +142,8 @@ export function EmployeesScreen({ navigation, route }) {
         )
       }
       floatingAction={
-        canInvite && (
+        canInvite &&
+        !hasNoMatch && (
           <OnlineButton
             icon="account-plus-outline"
             label={t('invites.title')}
