@@ -134,6 +134,8 @@ def _build_vat_lines(lines: Sequence[dict[str, Decimal]], amount: Decimal) -> li
     if total != amount:
         message = f"amounts add up to {total}, expected amount {amount}"
         raise FieldError("vat_lines", "vat_total_mismatch", message, total=total, amount=amount)
+    if len({line["rate"] for line in lines}) < len(lines):
+        raise FieldError("vat_lines", "invalid", "a rate is repeated, expected one line per rate")
     if not any(line["rate"] for line in lines):
         return []
     return [

@@ -91,6 +91,7 @@ class CashEntry(Versioned, EntityRecord):
             "ix_cash_entry_count",
             "cash_book_id",
             "date",
+            "number",
             postgresql_where=text("source = 'count' AND voided_at IS NULL"),
         ),
         Index(
@@ -173,12 +174,12 @@ def build_amount_values(signed_amount: Decimal) -> dict[str, Direction | Decimal
 DERIVED_FIELDS = "derived_fields"
 
 
-def _derive(expression: ColumnElement[Any]) -> MappedSQLExpression[Any]:
+def _define_derived_field(expression: ColumnElement[Any]) -> MappedSQLExpression[Any]:
     return column_property(expression, deferred=True, group=DERIVED_FIELDS)
 
 
-CashEntry.comment_count = _derive(build_comment_count(CommentParentType.CASH_ENTRY, CashEntry.id))
-CashEntry.month_locked = _derive(
+CashEntry.comment_count = _define_derived_field(build_comment_count(CommentParentType.CASH_ENTRY, CashEntry.id))
+CashEntry.month_locked = _define_derived_field(
     select(MonthClose.id)
     .where(
         MonthClose.entity_id == CashEntry.entity_id,
@@ -186,16 +187,21 @@ CashEntry.month_locked = _derive(
     )
     .exists()
 )
-CashBook.balance = _derive(
+CashBook.balance = _define_derived_field(
     CashBook.opening_balance
     + select(func.coalesce(func.sum(CashMonth.net_change), 0))
     .where(CashMonth.cash_book_id == CashBook.id)
     .scalar_subquery()
 )
-_last_entry_date = select(func.max(CashEntry.date)).where(
-    CashEntry.cash_book_id == CashBook.id, CashEntry.voided_at.is_(None)
+_last_entry = (
+    select(CashEntry.date)
+    .where(CashEntry.cash_book_id == CashBook.id, CashEntry.voided_at.is_(None))
+    .order_by(CashEntry.date.desc(), CashEntry.number.desc())
+    .limit(1)
 )
-CashBook.last_entry_date = _derive(_last_entry_date.scalar_subquery())
-CashBook.last_count_date = _derive(
-    _last_entry_date.where(CashEntry.source == CashEntrySource.COUNT).scalar_subquery()
+_last_count = _last_entry.where(CashEntry.source == CashEntrySource.COUNT)
+CashBook.last_entry_date = _define_derived_field(_last_entry.scalar_subquery())
+CashBook.last_count_date = _define_derived_field(_last_count.scalar_subquery())
+CashBook.last_count_number = _define_derived_field(
+    _last_count.with_only_columns(CashEntry.number).scalar_subquery()
 )

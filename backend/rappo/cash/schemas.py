@@ -28,6 +28,7 @@ class CashBookSchema(ListItemSchema):
     balance = Amount()
     last_entry_date = fields.Date(allow_none=True)
     last_count_date = fields.Date(allow_none=True)
+    last_count_number = fields.Integer(allow_none=True)
 
 
 class CashOpeningBalanceSchema(Schema):

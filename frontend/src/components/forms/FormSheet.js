@@ -18,6 +18,7 @@ export function FormSheet({
   submitVariant,
   successMessage,
   errorFields,
+  isSubmitDisabled = false,
   onSubmit,
   onDismiss,
   children,
@@ -45,6 +46,7 @@ export function FormSheet({
           label={submitLabel ?? t('common.save')}
           variant={submitVariant}
           isLoading={isSubmitting}
+          disabled={isSubmitDisabled}
           onPress={submitForm}
         />
       }

@@ -1,11 +1,22 @@
 import { Decimal } from 'decimal.js';
 import { t } from 'i18next';
 
+/** In the order of `getVatRates`, followed by a selected rate that does not apply on the day. */
+const RATE_KINDS = ['standard', 'reduced', 'accommodation', 'none', 'otherPeriod'];
+
 /** Returns the standard, reduced, accommodation and zero rate that apply on `day`. */
 export function getVatRates(day) {
   if (day >= '2024-01-01') return ['8.1', '2.6', '3.8', '0'];
   if (day >= '2018-01-01') return ['7.7', '2.5', '3.7', '0'];
   return ['8', '2.5', '3.8', '0'];
+}
+
+export function buildVatRateOptions(day, selectedRate) {
+  return [...new Set([...getVatRates(day), selectedRate])].map((rate, index) => ({
+    value: rate,
+    label: rate === '0' ? t('accounting.noVat') : `${rate}%`,
+    description: t(`accounting.vatKinds.${RATE_KINDS[index]}`),
+  }));
 }
 
 export function calculateIncludedVat(grossAmount, rate) {

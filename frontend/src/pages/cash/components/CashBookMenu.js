@@ -1,0 +1,110 @@
+import { useTranslation } from 'react-i18next';
+
+import { CountSheet } from './CountSheet';
+import { OpeningBalanceSheet } from './OpeningBalanceSheet';
+import { usePermission } from '../../../api/memberships';
+import { CommentSheet, useAction } from '../../../components';
+import { openRoute } from '../../../navigation/navigationRef';
+import { useIsOnline } from '../../../stores/connectionStore';
+import { getMonth, getToday } from '../../../utils/dates';
+import { formatMonth } from '../../../utils/dateFormats';
+import { joinParts } from '../../../utils/text';
+import { useCloseMonth, useReopenMonth } from '../../accounting/hooks';
+import { HeaderMenu } from '../../documents/components/HeaderMenu';
+import { useShareMonthPdf } from '../hooks';
+
+/** Returns the menu action that closes or reopens the month, if the user may do either. */
+function useMonthLockAction(month, cashMonth) {
+  const { t } = useTranslation();
+  const isAdmin = usePermission('manage_entity');
+  const canManage = usePermission('manage_accounting');
+  const reopenMonth = useReopenMonth();
+  const currentMonth = getMonth(getToday());
+  const missingReceiptCount = cashMonth?.books.reduce(
+    (count, figures) => count + figures.missing_receipt_count,
+    0,
+  );
+  const closeMessages = [
+    month === currentMonth && t('cash.month.closeEarly'),
+    t('cash.month.closeMessage'),
+    missingReceiptCount > 0 && t('cash.month.missingReceipts', { count: missingReceiptCount }),
+  ];
+  const closeAction = useAction(useCloseMonth(), {
+    confirmation: {
+      title: t('cash.month.closeTitle', { month }),
+      message: closeMessages.filter(Boolean).join('\n\n'),
+      confirmLabel: t('cash.month.close'),
+      isDestructive: month === currentMonth,
+    },
+    successMessage: t('cash.month.closed'),
+  });
+
+  if (cashMonth?.is_last_closed && isAdmin) {
+    return {
+      value: 'reopen',
+      icon: 'lock-open-outline',
+      label: t('cash.month.reopen'),
+      renderSheet: (onDismiss) => (
+        <CommentSheet
+          title={t('cash.month.reopen')}
+          message={t('cash.month.reopenMessage', { month })}
+          submitLabel={t('cash.month.reopen')}
+          successMessage={t('cash.month.reopened')}
+          onSubmit={(comment) => reopenMonth(month, comment)}
+          onDismiss={onDismiss}
+        />
+      ),
+    };
+  }
+  const canClose = month < currentMonth ? canManage : month === currentMonth && isAdmin;
+  if (!cashMonth || cashMonth.close || !canClose) return null;
+  return {
+    value: 'close',
+    icon: 'lock-outline',
+    label: t('cash.month.close'),
+    run: () => closeAction.run(month),
+  };
+}
+
+export function CashBookMenu({ book, month, cashMonth }) {
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+  const canManage = usePermission('manage_accounting');
+  const pdfAction = useAction(useShareMonthPdf());
+  const monthLockAction = useMonthLockAction(month, cashMonth);
+  const canSetOpeningBalance = !book.is_archived && (canManage || !book.opening_date);
+  const actions = [
+    !book.is_archived && {
+      value: 'count',
+      icon: 'scale-balance',
+      label: t('cash.count.title'),
+      description: book.last_count_date && t('cash.count.last', { date: book.last_count_date }),
+      renderSheet: (onDismiss) => <CountSheet book={book} onDismiss={onDismiss} />,
+    },
+    {
+      value: 'pdf',
+      icon: 'file-pdf-box',
+      label: t('common.exportPdf'),
+      run: () => pdfAction.run(book, month),
+    },
+    monthLockAction,
+    canSetOpeningBalance && {
+      value: 'opening',
+      icon: 'flag-outline',
+      label: t('cash.openingBalance.title'),
+      renderSheet: (onDismiss) => <OpeningBalanceSheet book={book} onDismiss={onDismiss} />,
+    },
+    canManage && {
+      value: 'books',
+      icon: 'cash-register',
+      label: t('cashBooks.manage'),
+      run: () => openRoute('CashBooks'),
+    },
+  ];
+  return (
+    <HeaderMenu
+      title={joinParts(formatMonth(month), book.name)}
+      actions={actions.map((action) => action && { ...action, disabled: !isOnline })}
+    />
+  );
+}
