@@ -131,7 +131,7 @@ def upgrade() -> None:
     op.create_index(
         "ix_cash_entry_count",
         "cash_entry",
-        ["cash_book_id", "date"],
+        ["cash_book_id", "date", "number"],
         unique=False,
         postgresql_where=sa.text("source = 'count' AND voided_at IS NULL"),
     )

@@ -33,6 +33,7 @@ from rappo.core.database import Base
 from rappo.core.dates import get_now
 from rappo.core.money import ZERO_AMOUNT, calculate_included_vat, round_cash_amount
 from rappo.core.records import EntityRecord, Versioned
+from rappo.extraction.models import AiStatus, Extraction
 
 CASH_ACCOUNT_NUMBER = "1000"
 
@@ -178,7 +179,17 @@ def _define_derived_field(expression: ColumnElement[Any]) -> MappedSQLExpression
     return column_property(expression, deferred=True, group=DERIVED_FIELDS)
 
 
-CashEntry.comment_count = _define_derived_field(build_comment_count(CommentParentType.CASH_ENTRY, CashEntry.id))
+CashEntry.comment_count = _define_derived_field(
+    build_comment_count(CommentParentType.CASH_ENTRY, CashEntry.id)
+)
+CashEntry.ai_status = _define_derived_field(
+    func.coalesce(
+        select(Extraction.ai_status)
+        .where(Extraction.document_id == CashEntry.document_id)
+        .scalar_subquery(),
+        AiStatus.NONE.value,
+    )
+)
 CashEntry.month_locked = _define_derived_field(
     select(MonthClose.id)
     .where(

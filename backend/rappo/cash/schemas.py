@@ -11,6 +11,7 @@ from rappo.accounts.schemas import UserReferenceSchema
 from rappo.cash.models import CashEntrySource, Direction
 from rappo.cash.queries import EntryFilter
 from rappo.core.fields import Amount, Choice, Date, List, Month, Text, Version
+from rappo.extraction.models import AiStatus
 
 
 class CashBookCreateSchema(ListItemCreateSchema):
@@ -131,6 +132,7 @@ class CashEntrySchema(Schema):
     category_id = fields.UUID(allow_none=True)
     category = fields.String()
     document_id = fields.UUID(allow_none=True)
+    ai_status = Choice(AiStatus)
     source = Choice(CashEntrySource)
     source_id = fields.UUID(allow_none=True)
     counted_amount = Amount(allow_none=True)

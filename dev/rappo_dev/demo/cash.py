@@ -1,8 +1,10 @@
 """A till per location, with its opening balance and the small purchases paid from it."""
 
 from dataclasses import dataclass
-from datetime import timedelta
+from datetime import date, timedelta
 from decimal import Decimal
+from io import BytesIO
+from uuid import UUID
 
 from rappo.accounting.suggested_categories import add_suggested_categories
 from rappo.cash.books import create_cash_book, set_opening_balance, update_cash_book
@@ -10,8 +12,11 @@ from rappo.cash.entries import create_cash_entry
 from rappo.cash.models import CashBook, CashEntry, Direction
 from rappo.cash.queries import fetch_cash_books
 from rappo.cash.reviews import comment_on_cash_entry, review_cash_entry
+from rappo.documents.models import DocumentPurpose
+from rappo.documents.uploads import create_document
 from rappo_dev.demo.clock import FIRST_DAY, TODAY, travel_to
 from rappo_dev.demo.companies import Demo, DemoCompany
+from rappo_dev.demo.scans import build_receipt_photo
 
 OPENING_BALANCE = Decimal("1500.00")
 LAST_REVIEW_DAY = TODAY - timedelta(days=3)
@@ -22,29 +27,30 @@ class Purchase:
     days_ago: int
     shop: str
     category_key: str
-    # Each item is a name, a gross amount and a VAT rate.
-    items: list[tuple[str, str, str]]
+    item: str
+    amount: str
+    vat_rate: str
     has_receipt: bool = True
 
 
 PURCHASES_BY_LOCATION = {
     "Lakeside": [
-        Purchase(38, "Papeterie Huber", "office", [("Bonrollen", "34.80", "8.1")]),
-        Purchase(24, "Hofladen Egli", "goods", [("Eier", "46.20", "2.6")]),
-        Purchase(13, "Blumen Seefeld", "other", [("Tischschmuck", "65.00", "2.6")]),
-        Purchase(5, "Bäckerei Steiner", "goods", [("Zopf", "28.50", "2.6")]),
-        Purchase(1, "Drogerie am See", "cleaning", [("Entkalker", "42.90", "8.1")]),
-        Purchase(1, "Briefmarken", "postage", [("A-Post", "24.00", "0")], has_receipt=False),
-        Purchase(0, "Frischmarkt", "goods", [("Gemüse", "51.30", "2.6"), ("Wein", "32.43", "8.1")]),
+        Purchase(38, "Papeterie Huber", "office", "Bonrollen", "34.80", "8.1"),
+        Purchase(24, "Hofladen Egli", "goods", "Eier", "46.20", "2.6"),
+        Purchase(13, "Blumen Seefeld", "other", "Tischschmuck", "65.00", "2.6"),
+        Purchase(5, "Bäckerei Steiner", "goods", "Zopf", "28.50", "2.6"),
+        Purchase(1, "Drogerie am See", "cleaning", "Entkalker", "42.90", "8.1"),
+        Purchase(1, "Briefmarken", "postage", "A-Post", "24.00", "0", has_receipt=False),
+        Purchase(0, "Frischmarkt", "goods", "Gemüse", "83.73", "2.6"),
     ],
     "Old Town": [
-        Purchase(31, "Haushalt Kunz", "material", [("Kerzen", "39.60", "8.1")]),
-        Purchase(9, "Taxi Limmat", "staff", [("Fahrt", "32.00", "8.1")], has_receipt=False),
-        Purchase(0, "Frischmarkt", "goods", [("Zitronen", "18.45", "2.6")]),
+        Purchase(31, "Haushalt Kunz", "material", "Kerzen", "39.60", "8.1"),
+        Purchase(9, "Taxi Limmat", "staff", "Fahrt", "32.00", "8.1", has_receipt=False),
+        Purchase(0, "Frischmarkt", "goods", "Zitronen", "18.45", "2.6"),
     ],
     "Werkhof Thun": [
-        Purchase(17, "Eisenwaren Gerber", "material", [("Schrauben", "87.20", "8.1")]),
-        Purchase(0, "Tankstelle Allmend", "fuel", [("Diesel", "96.35", "8.1")]),
+        Purchase(17, "Eisenwaren Gerber", "material", "Schrauben", "87.20", "8.1"),
+        Purchase(0, "Tankstelle Allmend", "fuel", "Diesel", "96.35", "8.1"),
     ],
 }
 
@@ -78,18 +84,31 @@ def _open_cash_books(company: DemoCompany) -> list[CashBook]:
 
 def _enter_purchase(company: DemoCompany, book: CashBook, purchase: Purchase) -> CashEntry:
     day = TODAY - timedelta(days=purchase.days_ago)
-    lines = [{"rate": Decimal(rate), "amount": Decimal(price)} for _, price, rate in purchase.items]
     with travel_to(day, "10:15"):
         return create_cash_entry(
             company.admin,
             cash_book_id=book.id,
             date=day,
             direction=Direction.OUT,
-            amount=sum(line["amount"] for line in lines),
-            vat_lines=lines,
+            amount=Decimal(purchase.amount),
+            vat_rate=Decimal(purchase.vat_rate),
             description=purchase.shop,
             category=purchase.category_key,
+            document_id=_upload_receipt(company, purchase, day) if purchase.has_receipt else None,
         )
+
+
+def _upload_receipt(company: DemoCompany, purchase: Purchase, day: date) -> UUID:
+    photo = build_receipt_photo(
+        purchase.shop, day, [(purchase.item, purchase.amount)], Decimal(purchase.vat_rate)
+    )
+    document = create_document(
+        company.admin,
+        name=f"{purchase.shop} {day}.jpg",
+        stream=BytesIO(photo),
+        purpose=DocumentPurpose.RECEIPT,
+    )
+    return document.id
 
 
 def _review_entry(company: DemoCompany, entry: CashEntry) -> None:

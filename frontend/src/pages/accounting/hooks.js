@@ -28,6 +28,10 @@ export function useListItemsQuery(list, options) {
   });
 }
 
+export function useListItem(list, itemId) {
+  return useListItemsQuery(list).data?.find((item) => item.id === itemId);
+}
+
 export function selectActiveItems(items) {
   return items.filter((item) => !item.is_archived);
 }

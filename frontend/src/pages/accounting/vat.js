@@ -1,6 +1,8 @@
 import { Decimal } from 'decimal.js';
 import { t } from 'i18next';
 
+import { getToday } from '../../utils/dates';
+
 /** In the order of `getVatRates`, followed by a selected rate that does not apply on the day. */
 const RATE_KINDS = ['standard', 'reduced', 'accommodation', 'none', 'otherPeriod'];
 
@@ -25,4 +27,22 @@ export function calculateIncludedVat(grossAmount, rate) {
 
 export function formatVatRate(rate) {
   return Number(rate) === 0 ? t('accounting.noVat') : t('accounting.vatAtRate', { rate });
+}
+
+/**
+ * Returns the VAT lines that a form's `lines` stand for. One line covers the whole `amount`.
+ * Without any, the rate is that of `category`, in the version that applies on `day`.
+ */
+export function resolveVatLines({ lines, amount, day, category }) {
+  if (lines.length > 1) return lines;
+  const categoryRate = category?.vat_rate ?? '0';
+  const datedRate = getVatRates(day)[getVatRates(getToday()).indexOf(categoryRate)];
+  return [{ rate: lines[0]?.rate ?? datedRate ?? categoryRate, amount }];
+}
+
+/** Returns the form value for the VAT of `extraction`, or null if it found none. */
+export function getProposedVatLines({ vat_lines: lines, vat_rate: rate }) {
+  const normalizeRate = (line) => ({ ...line, rate: new Decimal(line.rate).toString() });
+  if (lines.length > 1) return lines.map(normalizeRate);
+  return rate && [normalizeRate({ rate })];
 }

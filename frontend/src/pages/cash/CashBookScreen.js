@@ -88,7 +88,12 @@ export function CashBookScreen({ navigation, route: { params = {} } }) {
   );
   const searchHeader = (
     <>
-      <SearchBar placeholder={t('cash.search')} value={searchText} onChange={setSearchText} />
+      <SearchBar
+        autoFocus
+        placeholder={t('cash.search')}
+        value={searchText}
+        onChange={setSearchText}
+      />
       <Text variant="caption" tone="neutral" align="center">
         {t('cash.searchPeriod', { first: firstSearchMonth, last: month })}
       </Text>
@@ -119,7 +124,12 @@ export function CashBookScreen({ navigation, route: { params = {} } }) {
       query={{ ...entriesQuery, refetch }}
       buildSections={buildSections}
       listHeader={isSearching ? searchHeader : monthHeader}
-      floatingAction={!book.is_archived && !isSearching && <AddEntryButton book={book} month={month} isMonthClosed={Boolean(cashMonth?.close)} />}
+      floatingAction={
+        !book.is_archived &&
+        !isSearching && (
+          <AddEntryButton book={book} month={month} isMonthClosed={Boolean(cashMonth?.close)} />
+        )
+      }
       emptyState={
         search ? <NoMatchState /> : <EmptyMonthState book={book} month={month} filter={filter} />
       }

@@ -2,22 +2,37 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Card, DetailHeader, FormScreen, QueryScreen, Screen, useAction } from '../../components';
+import {
+  Card,
+  DetailHeader,
+  FormScreen,
+  Notice,
+  QueryScreen,
+  Screen,
+  useAction,
+} from '../../components';
 import { BOOKING_ERROR_FIELDS, BookingErrorNotice } from './components/BookingErrorNotice';
 import { CountCorrectionField } from './components/CountCorrectionField';
 import { NoCashBookState } from './components/emptyStates';
 import { EntryFields } from './components/EntryFields';
 import { ReceiptSection } from './components/ReceiptSection';
-import { VatField } from './components/VatField';
-import { buildEditValues, buildEntryInput, buildNewValues, isBeforeLastCount } from './entryForm';
+import {
+  buildEditValues,
+  buildEntryInput,
+  buildNewValues,
+  isBeforeLastCount,
+  isForeignCurrency,
+} from './entryForm';
 import { useCashBooksQuery, useCreateCashEntry, useUpdateCashEntry } from './hooks';
 import { useEntryProposals } from './useEntryProposals';
 import { useReceiptUpload } from './useReceiptUpload';
 import { openRoute } from '../../navigation/navigationRef';
 import { getMonth } from '../../utils/dates';
+import { parseAmount } from '../../utils/money';
 import { useClientId } from '../../utils/useClientId';
 import { CATEGORY_LIST } from '../accounting/categoryList';
-import { useListItemsQuery } from '../accounting/hooks';
+import { VatField } from '../accounting/components/VatField';
+import { useListItem } from '../accounting/hooks';
 import { pickFiles } from '../documents/filePicking';
 import { ExtractionNotice } from '../extraction/components/ExtractionNotice';
 
@@ -32,11 +47,11 @@ function CashEntryForm({ books, params: { entry, source, cash_book_id: bookId, d
   const id = useClientId();
   const createCashEntry = useCreateCashEntry();
   const updateCashEntry = useUpdateCashEntry();
-  const categories = useListItemsQuery(CATEGORY_LIST).data;
   const form = useForm({
     defaultValues: entry ? buildEditValues(entry) : buildNewValues(bookId ?? books[0].id, date),
   });
   const draft = useWatch({ control: form.control });
+  const category = useListItem(CATEGORY_LIST, draft.category_id);
   const [bookingError, setBookingError] = useState(null);
   const book = books.find((item) => item.id === draft.cash_book_id) ?? books[0];
   const earliestDate = entry && entry.date < draft.date ? entry.date : draft.date;
@@ -58,7 +73,7 @@ function CashEntryForm({ books, params: { entry, source, cash_book_id: bookId, d
   function sendEntry(values) {
     const { cash_book_id, document_id, version } = values;
     const input = {
-      ...buildEntryInput(values, categories),
+      ...buildEntryInput(values, category),
       correct_count: affectsCount && values.correct_count,
     };
     if (entry) return updateCashEntry(entry.id, { ...input, version });
@@ -110,8 +125,15 @@ function CashEntryForm({ books, params: { entry, source, cash_book_id: bookId, d
       {extraction && extraction.ai_status !== 'done' && (
         <ExtractionNotice status={extraction.ai_status} failureReason={extraction.failure_reason} />
       )}
+      {extraction && isForeignCurrency(extraction) && (
+        <Notice message={t('cash.form.foreignCurrency', { currency: extraction.currency })} />
+      )}
       <EntryFields selectableBooks={entry || bookId ? [] : books} getWarning={getWarning} />
-      <VatField categories={categories} warning={getWarning('vat_lines')} />
+      <VatField
+        day={draft.date}
+        amount={parseAmount(draft.amount)}
+        warning={getWarning('vat_lines')}
+      />
       {affectsCount && (
         <Card>
           <CountCorrectionField />

@@ -1,22 +1,19 @@
 import { useTranslation } from 'react-i18next';
 
+import { CASH_BOOK_LIST } from './cashBookList';
 import { usePermission } from '../../api/memberships';
 import { ActionButton, DetailHeader, QueryScreen, Screen, useAction } from '../../components';
 import { EntryHistory } from './components/EntryHistory';
 import { EntrySummary } from './components/EntrySummary';
 import { ReceiptSection } from './components/ReceiptSection';
-import { VatRows } from './components/VatRows';
 import { VoidSheet } from './components/VoidSheet';
 import { isReceiptMissing } from './formatting';
-import {
-  useAllCashBooksQuery,
-  useAttachReceipt,
-  useCashEntryQuery,
-  useReviewCashEntry,
-} from './hooks';
+import { useAttachReceipt, useCashEntryQuery, useReviewCashEntry } from './hooks';
 import { getEntryPath } from './services';
 import { useReceiptUpload } from './useReceiptUpload';
 import { openRoute } from '../../navigation/navigationRef';
+import { VatRows } from '../accounting/components/VatRows';
+import { useListItem } from '../accounting/hooks';
 import { CommentThread } from '../comments/components/CommentThread';
 import { HeaderMenu } from '../documents/components/HeaderMenu';
 
@@ -57,7 +54,7 @@ function EntryMenu({ entry, book, canReview, canChange }) {
 
 function CashEntryDetail({ entry, onRefresh }) {
   const { t } = useTranslation();
-  const book = useAllCashBooksQuery().data?.find(({ id }) => id === entry.cash_book_id);
+  const book = useListItem(CASH_BOOK_LIST, entry.cash_book_id);
   const reviewCashEntry = useReviewCashEntry();
   const attachReceipt = useAttachReceipt();
   const receiptUpload = useReceiptUpload((documentId) => attachReceipt(entry.id, documentId), {

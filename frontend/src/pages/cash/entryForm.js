@@ -1,7 +1,7 @@
 /** Conversions between the values of the entry form, entries and extractions. */
 import { getToday } from '../../utils/dates';
 import { parseAmount } from '../../utils/money';
-import { getVatRates } from '../accounting/vat';
+import { getProposedVatLines, resolveVatLines } from '../accounting/vat';
 
 export function buildNewValues(bookId, date = getToday()) {
   return {
@@ -26,36 +26,30 @@ export function buildEditValues(entry) {
   };
 }
 
+export function isForeignCurrency({ currency }) {
+  return Boolean(currency) && currency !== 'CHF';
+}
+
 /** Returns the arguments of `applyProposal` for the result of `readReceipt`. */
 export function buildProposal(extraction) {
-  const { amount, date, description, category_id, vat_rate: rate, confidence } = extraction;
-  const singleLine = rate && [{ rate }];
-  const lines = extraction.vat_lines?.length > 1 ? extraction.vat_lines : singleLine;
-  const vatLines = lines?.map((line) => ({ ...line, rate: String(Number(line.rate)) }));
+  const { amount, date, description, category_id, confidence } = extraction;
+  const figures = isForeignCurrency(extraction)
+    ? { amount: null, vat_lines: [{ rate: '0' }] }
+    : { amount: amount?.replace('-', ''), vat_lines: getProposedVatLines(extraction) };
+  const isRefund = amount?.startsWith('-');
   return [
-    { amount, date, description, category_id, vat_lines: vatLines },
+    { ...figures, date, description, category_id, ...(isRefund && { direction: 'in' }) },
     { ...confidence, category_id: confidence.category, vat_lines: confidence.vat_rate },
   ];
 }
 
-/**
- * Returns the VAT lines that the form stands for. One line covers the whole amount. Without any,
- * the rate is the category's, in the version that applies on the entry's date.
- */
-export function resolveVatLines(values, categories = []) {
-  if (values.vat_lines.length > 1) return values.vat_lines;
-  const categoryRate = categories.find(({ id }) => id === values.category_id)?.vat_rate ?? '0';
-  const datedRate = getVatRates(values.date)[getVatRates(getToday()).indexOf(categoryRate)];
-  const rate = values.vat_lines[0]?.rate ?? datedRate ?? categoryRate;
-  return [{ rate, amount: parseAmount(values.amount) }];
-}
-
 /** Returns the fields that creating and editing have in common. */
-export function buildEntryInput(values, categories) {
+export function buildEntryInput(values, category) {
   const { direction, date, description, category_id } = values;
-  const lines = resolveVatLines(values, categories);
+  const amount = parseAmount(values.amount);
+  const lines = resolveVatLines({ lines: values.vat_lines, amount, day: date, category });
   const vat = lines.length > 1 ? { vat_lines: lines } : { vat_rate: lines[0].rate };
-  return { direction, date, description, category_id, amount: parseAmount(values.amount), ...vat };
+  return { direction, date, description, category_id, amount, ...vat };
 }
 
 /** A new entry has no `number` yet, and follows all others of its day. */

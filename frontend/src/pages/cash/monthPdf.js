@@ -64,7 +64,7 @@ function renderEntryTable(entries, figures) {
         <th class="number">${t('cash.pdf.number')}</th>
         <th>${t('cash.date')}</th>
         <th>${t('cash.description')}</th>
-        <th class="number">${t('cash.vat.title')}</th>
+        <th class="number">${t('accounting.vat.title')}</th>
         <th class="number">${t('cash.income')}</th>
         <th class="number">${t('cash.expenses')}</th>
         <th class="number">${t('cash.pdf.balance')}</th>
@@ -87,7 +87,10 @@ function renderEntryTable(entries, figures) {
 
 /** Returns the `title`, `subtitle` and `body` for `sharePdf`. */
 export function buildMonthDocument(book, { month, close, figures, entries }) {
-  const closingStat = { label: t('cash.closingBalance'), value: formatAmount(figures.closing_balance) };
+  const closingStat = {
+    label: t('cash.closingBalance'),
+    value: formatAmount(figures.closing_balance),
+  };
   const status = joinParts(
     book.account_number && t('accounting.account', { number: book.account_number }),
     close ? describeMonthClose(close) : t('cash.pdf.provisional'),

@@ -48,7 +48,11 @@ export async function readReceipt(api, documentId) {
   const { supplier, category: key, confidence } = extraction;
   const lastCategoryId = supplier && (await fetchLastCategoryId(api, supplier));
   if (lastCategoryId) {
-    return { ...extraction, category_id: lastCategoryId, confidence: { ...confidence, category: 1 } };
+    return {
+      ...extraction,
+      category_id: lastCategoryId,
+      confidence: { ...confidence, category: 1 },
+    };
   }
   const category = key && categories.find((item) => item.key === key && !item.is_archived);
   return { ...extraction, category_id: category?.id };

@@ -15,11 +15,8 @@ import {
 import { CATEGORY_LIST } from '../categoryList';
 import { selectActiveItems, useListItemsQuery } from '../hooks';
 
-/**
- * Chooses a category id or null, and creates missing categories without leaving the form.
- * `onSelect` receives the category that the user chose.
- */
-export function CategoryField({ name = 'category_id', onSelect, ...buttonProps }) {
+/** Chooses a category id or null, and creates missing categories without leaving the form. */
+export function CategoryField({ name = 'category_id', ...buttonProps }) {
   const { t } = useTranslation();
   const { value, onChange, errorMessage } = useField({ name });
   const canManage = usePermission(CATEGORY_LIST.permission);
@@ -36,7 +33,6 @@ export function CategoryField({ name = 'category_id', onSelect, ...buttonProps }
 
   function selectCategory(category) {
     onChange(category.id);
-    onSelect?.(category);
     closeSheet();
   }
 

@@ -17,7 +17,10 @@ import { CategoryField } from '../../accounting/components/CategoryField';
 export function EntryFields({ selectableBooks, getWarning }) {
   const { t } = useTranslation();
   const isFutureDate = useWatch({ name: 'date' }) > getToday();
-  const directions = ['out', 'in'].map((value) => ({ value, label: t(`cash.directions.${value}`) }));
+  const directions = ['out', 'in'].map((value) => ({
+    value,
+    label: t(`cash.directions.${value}`),
+  }));
   return (
     <Card>
       <SegmentedField name="direction" label={t('cash.direction')} options={directions} />

@@ -6,7 +6,7 @@ import { openRoute } from '../../../navigation/navigationRef';
 import { formatAmount, formatSignedAmount } from '../../../utils/money';
 import { joinParts } from '../../../utils/text';
 import { CATEGORY_LIST } from '../../accounting/categoryList';
-import { useListItemsQuery } from '../../accounting/hooks';
+import { useListItem } from '../../accounting/hooks';
 import { describeEntryKind, getAmountTone, getEntryTitle, isReceiptMissing } from '../formatting';
 
 const SOURCE_ICONS = {
@@ -45,7 +45,7 @@ function EntrySubtitle({ entry }) {
 
 export function EntryRow({ entry }) {
   const { t } = useTranslation();
-  const category = useListItemsQuery(CATEGORY_LIST).data?.find(({ id }) => id === entry.category_id);
+  const category = useListItem(CATEGORY_LIST, entry.category_id);
   const isVoided = Boolean(entry.voided_at);
   const tone = isVoided ? 'neutral' : getAmountTone(entry.cash_amount);
   const voidedTitle = (

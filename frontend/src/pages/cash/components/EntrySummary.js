@@ -18,7 +18,9 @@ function MonthLockNotice({ month }) {
 function OutdatedCountNotice({ entry }) {
   const { t } = useTranslation();
   const canCorrect = usePermission('manage_accounting') && !entry.month_locked;
-  const correction = useAction(useCorrectCashCount(), { successMessage: t('cash.count.corrected') });
+  const correction = useAction(useCorrectCashCount(), {
+    successMessage: t('cash.count.corrected'),
+  });
   const action = canCorrect && {
     label: t('cash.count.correct'),
     isLoading: correction.isRunning,
@@ -53,7 +55,11 @@ export function EntrySummary({ entry }) {
       </Text>
       <StatStrip stats={stats.filter(Boolean)} />
       {entry.voided_at && (
-        <Notice tone="error" icon="cancel" message={joinParts(t('cash.voided'), entry.void_reason)} />
+        <Notice
+          tone="error"
+          icon="cancel"
+          message={joinParts(t('cash.voided'), entry.void_reason)}
+        />
       )}
       {isCount && entry.balance && entry.balance !== entry.counted_amount && (
         <OutdatedCountNotice entry={entry} />

@@ -4,22 +4,29 @@ import { useTranslation } from 'react-i18next';
 
 import { VatRows } from './VatRows';
 import { VatSplitSheet } from './VatSplitSheet';
-import { Card, FieldButton, FieldFrame, OptionSheet, TextLink, useField } from '../../../components';
-import { parseAmount } from '../../../utils/money';
-import { buildVatRateOptions, calculateIncludedVat } from '../../accounting/vat';
-import { resolveVatLines } from '../entryForm';
+import {
+  Card,
+  FieldButton,
+  FieldFrame,
+  OptionSheet,
+  TextLink,
+  useField,
+} from '../../../components';
+import { CATEGORY_LIST } from '../categoryList';
+import { useListItem } from '../hooks';
+import { buildVatRateOptions, calculateIncludedVat, resolveVatLines } from '../vat';
 
-/** Shows `vat_lines` as one rate until the user or the receipt splits it. */
-export function VatField({ categories, warning }) {
+/** Edits `vat_lines` (see `resolveVatLines`) for a gross `amount`, which may still be null. */
+export function VatField({ day, amount, warning }) {
   const { t } = useTranslation();
   const { value, onChange, errorMessage } = useField({ name: 'vat_lines' });
-  const values = useWatch();
+  const category = useListItem(CATEGORY_LIST, useWatch({ name: 'category_id' }));
   const [sheet, setSheet] = useState(null);
   const closeSheet = () => setSheet(null);
   const openSplitSheet = () => setSheet('split');
-  const lines = resolveVatLines({ ...values, vat_lines: value }, categories);
-  const [{ rate, amount }] = lines;
-  const rateOptions = buildVatRateOptions(values.date, rate);
+  const lines = resolveVatLines({ lines: value, amount, day, category });
+  const [{ rate }] = lines;
+  const rateOptions = buildVatRateOptions(day, rate);
 
   function selectRate(newRate) {
     onChange([{ rate: newRate }]);
@@ -29,7 +36,11 @@ export function VatField({ categories, warning }) {
   return (
     <>
       {lines.length > 1 ? (
-        <FieldFrame errorMessage={errorMessage} warning={warning} hint={t('cash.vat.splitHint')}>
+        <FieldFrame
+          errorMessage={errorMessage}
+          warning={warning}
+          hint={t('accounting.vat.splitHint')}
+        >
           <VatRows lines={lines} onPress={openSplitSheet} />
         </FieldFrame>
       ) : (
@@ -43,11 +54,11 @@ export function VatField({ categories, warning }) {
             hint={
               amount &&
               rate !== '0' &&
-              t('cash.vat.included', { amount: calculateIncludedVat(amount, rate) })
+              t('accounting.vat.included', { amount: calculateIncludedVat(amount, rate) })
             }
             onPress={() => setSheet('rates')}
           />
-          <TextLink icon="call-split" label={t('cash.vat.split')} onPress={openSplitSheet} />
+          <TextLink icon="call-split" label={t('accounting.vat.split')} onPress={openSplitSheet} />
         </Card>
       )}
       {sheet === 'rates' && (
@@ -61,8 +72,8 @@ export function VatField({ categories, warning }) {
       )}
       {sheet === 'split' && (
         <VatSplitSheet
-          day={values.date}
-          amount={parseAmount(values.amount)}
+          day={day}
+          amount={amount}
           lines={lines.length > 1 ? lines : []}
           onSubmit={onChange}
           onDismiss={closeSheet}

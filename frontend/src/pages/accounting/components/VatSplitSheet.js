@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { AmountField, FieldRow, StatStrip } from '../../../components';
 import { FormSheet } from '../../../components/forms/FormSheet';
 import { formatAmount, parseAmount, sumAmounts } from '../../../utils/money';
-import { formatVatRate, getVatRates } from '../../accounting/vat';
+import { formatVatRate, getVatRates } from '../vat';
 
 function parseLines(lines) {
   return lines
@@ -25,9 +25,9 @@ export function VatSplitSheet({ day, amount, lines, onSubmit, onDismiss }) {
   const total = amount ?? linesTotal;
   const remainder = linesTotal.negated().plus(total);
   const stats = [
-    { label: t('cash.amount'), value: formatAmount(total) },
+    { label: t('accounting.vat.total'), value: formatAmount(total) },
     {
-      label: t('cash.vat.remainder'),
+      label: t('accounting.vat.remainder'),
       value: formatAmount(remainder),
       tone: remainder.isZero() ? 'success' : 'warning',
     },
@@ -35,8 +35,8 @@ export function VatSplitSheet({ day, amount, lines, onSubmit, onDismiss }) {
   return (
     <FormSheet
       form={form}
-      title={t('cash.vat.split')}
-      message={t('cash.vat.splitMessage')}
+      title={t('accounting.vat.split')}
+      message={t('accounting.vat.splitMessage')}
       submitLabel={t('common.done')}
       isSubmitDisabled={!remainder.isZero()}
       onSubmit={(values) => onSubmit(parseLines(values.lines))}

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Row, RowGroup, RowValue } from '../../../components';
 import { formatAmount } from '../../../utils/money';
-import { calculateIncludedVat, formatVatRate } from '../../accounting/vat';
+import { calculateIncludedVat, formatVatRate } from '../vat';
 
 export function VatRows({ lines, onPress }) {
   const { t } = useTranslation();
@@ -12,7 +12,7 @@ export function VatRows({ lines, onPress }) {
         <Row
           key={rate}
           title={formatVatRate(rate)}
-          subtitle={t('cash.vat.onAmount', { amount })}
+          subtitle={t('accounting.vat.onAmount', { amount })}
           trailing={<RowValue value={formatAmount(calculateIncludedVat(amount, rate))} />}
           onPress={onPress}
         />

@@ -1,0 +1,132 @@
+const { createCashEntry, setOpeningBalance } = require('../../dev/scripts/testCash');
+const { createAdmin } = require('../../dev/scripts/testCompany');
+const { buildReceiptPhoto } = require('../../dev/scripts/testScans');
+const { expect, test } = require('../support/fixtures');
+
+async function openEmptyCashBook(app) {
+  const admin = await createAdmin();
+  await app.open(admin);
+  await app.openModule('CashBook');
+  return admin;
+}
+
+async function pickReceipt(app, label, name, buffer) {
+  const fileChooser = app.page.waitForEvent('filechooser');
+  await app.press(label);
+  await (await fileChooser).setFiles({ name, buffer, mimeType: 'image/jpeg' });
+}
+
+test('month, search and PDF', async ({ app, t }) => {
+  await app.openDemo('admin');
+  await app.openModule('CashBook');
+  await app.expectText('Frischmarkt');
+  await app.capture('cash-month');
+  await app.press('Lakeside');
+  await app.capture('cash-book-sheet');
+  await app.press(t('common.close'));
+  await app.press(t('cash.add.title'));
+  await app.capture('cash-add-sheet');
+  await app.press(t('common.close'));
+  await app.press(t('common.more'));
+  await app.capture('cash-menu');
+  await app.capturePdf('cash-pdf', () => app.press(t('common.exportPdf')));
+  await app.select(t('common.more'), t('cash.month.close'));
+  await app.capture('cash-close-dialog');
+  await app.press(t('common.cancel'));
+  await app.press(t('common.search'));
+  await app.fill(t('cash.search'), 'see');
+  await expect(app.getText('Frischmarkt')).toBeHidden();
+  await app.capture('cash-search');
+  await app.press(/Blumen Seefeld/);
+  await app.capture('cash-entry');
+});
+
+test('empty book', async ({ app, t }) => {
+  await openEmptyCashBook(app);
+  await app.expectText(t('cash.empty.book.title'));
+  await app.capture('cash-empty');
+  await app.select(t('cash.add.title'), t('cash.add.manual'));
+  await app.fill(t('cash.amount'), '83.73');
+  await app.fill(t('cash.description'), 'Frischmarkt');
+  await app.capture('cash-form');
+  await app.press(t('categories.field'));
+  await app.capture('cash-category-sheet-empty');
+  await app.press(t('categories.new'));
+  await app.capture('cash-category-sheet-new');
+  await app.press(t('common.close'));
+  await app.press(t('accounting.vat.split'));
+  await app.fill(t('accounting.vatAtRate', { rate: '2.6' }), '51.30');
+  await app.fill(t('accounting.vatAtRate', { rate: '8.1' }), '32.43');
+  await app.capture('cash-vat-split');
+  await app.press(t('common.done'));
+  await app.press(t('cash.form.save'));
+  await app.expectText(t('cash.form.negative_balance'));
+  await app.capture('cash-form-negative-balance');
+  await app.press(t('cash.openingBalance.enter'));
+  await app.capture('cash-opening-balance');
+});
+
+test('receipt', async ({ app, t }) => {
+  const photo = buildReceiptPhoto();
+  const admin = await openEmptyCashBook(app);
+  await admin.api.post('/categories/suggestions');
+  await app.press(t('cash.add.title'));
+  await pickReceipt(app, t('cash.add.camera'), 'stub-failure.jpg', photo);
+  await app.expectText(t('extraction.failed', { reason: t('extraction.failureReasons.error') }));
+  await app.capture('cash-receipt-failed');
+  await app.press(t('cash.receipt.replace'));
+  await pickReceipt(app, t('documents.sources.files'), 'stub-low-confidence.jpg', photo);
+  await app.expectText(t('extraction.warnings.uncertain'));
+  await app.capture('cash-receipt');
+  await app.press(t('categories.field'));
+  await app.capture('cash-category-sheet');
+});
+
+test('count, void and closed month', async ({ app, t }) => {
+  const admin = await createAdmin();
+  const book = await setOpeningBalance(admin, '812.40');
+  const count = await admin.api.post(`/cash/books/${book.id}/counts`, { counted_amount: '810' });
+  await createCashEntry(admin, count.date);
+  await app.open(admin);
+  await app.openModule('CashBook');
+  await app.select(t('common.more'), t('cash.count.title'));
+  await app.fill(t('cash.count.amount'), '785');
+  await app.capture('cash-count');
+  await app.press(t('common.close'));
+  await app.press(t('common.discard'));
+  await app.press(/Stamps/);
+  await app.capture('cash-entry-missing-receipt');
+  await app.select(t('common.more'), t('cash.void.title'));
+  await app.fill(t('cash.void.reason'), 'Paid by card');
+  await app.capture('cash-void');
+  await app.press(t('cash.void.title'));
+  await app.expectText(t('cash.void.success'));
+  await admin.api.post(`/cash/months/${count.date.slice(0, 7)}/close`);
+  await expect(app.getText(t('cash.void.success'))).toBeHidden();
+  await app.capture('cash-entry-voided');
+  await app.press(t('common.back'));
+  await app.capture('cash-month-closed');
+  await app.setOffline(true);
+  await app.expectText(t('states.offlineBanner'));
+  await app.capture('cash-offline');
+});
+
+test('categories and tills', async ({ app, t }) => {
+  await app.open(await createAdmin());
+  await app.openModule('Settings');
+  await app.press(new RegExp(t('settings.categories')));
+  await app.capture('categories-empty');
+  await app.press(t('accounting.useSuggestions'));
+  await app.press(t('accounting.reorder'));
+  await app.capture('categories-order');
+  await app.press(t('common.close'));
+  await app.capture('categories');
+  await app.press(/4000/);
+  await app.capture('categories-form');
+  await app.press(t('common.close'));
+  await app.press(t('common.back'));
+  await app.press(new RegExp(t('settings.cashBooks')));
+  await app.capture('cash-books');
+  await app.press(t('cashBooks.new'));
+  await app.capture('cash-book-form');
+});
