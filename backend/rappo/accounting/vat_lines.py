@@ -14,6 +14,8 @@ def build_vat_lines(lines: Sequence[dict[str, Decimal]], amount: Decimal) -> lis
     if total != amount:
         message = f"amounts add up to {total}, expected amount {amount}"
         raise FieldError("vat_lines", "vat_total_mismatch", message, total=total, amount=amount)
+    if len({line["rate"] for line in lines}) < len(lines):
+        raise FieldError("vat_lines", "invalid", "a rate is repeated, expected one line per rate")
     if not any(line["rate"] for line in lines):
         return []
     return [

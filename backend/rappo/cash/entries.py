@@ -11,7 +11,7 @@ from sqlalchemy import func
 from rappo.accounting.models import Category
 from rappo.accounting.month_locks import check_month_open
 from rappo.accounting.queries import select_visible_categories
-from rappo.accounting.vat import format_vat_rate
+from rappo.accounting.vat_lines import build_vat_lines
 from rappo.cash import ledger
 from rappo.cash.counts import correct_next_counts
 from rappo.cash.models import CashEntry, CashEntrySource, Direction, build_amount_values
@@ -124,23 +124,9 @@ def _build_values(
     return {
         "date": date,
         "description": description,
-        "vat_lines": _build_vat_lines(lines, amount),
+        "vat_lines": build_vat_lines(lines, amount),
         **build_amount_values(amount if direction is Direction.IN else -amount),
     }
-
-
-def _build_vat_lines(lines: Sequence[dict[str, Decimal]], amount: Decimal) -> list[dict[str, str]]:
-    total = sum(line["amount"] for line in lines)
-    if total != amount:
-        message = f"amounts add up to {total}, expected amount {amount}"
-        raise FieldError("vat_lines", "vat_total_mismatch", message, total=total, amount=amount)
-    if len({line["rate"] for line in lines}) < len(lines):
-        raise FieldError("vat_lines", "invalid", "a rate is repeated, expected one line per rate")
-    if not any(line["rate"] for line in lines):
-        return []
-    return [
-        {"rate": format_vat_rate(line["rate"]), "amount": f"{line['amount']:.2f}"} for line in lines
-    ]
 
 
 def _resolve_category(actor: Actor, category_id: UUID | None, text: str | None) -> dict[str, Any]:

@@ -26,12 +26,13 @@ from sqlalchemy.orm import (
 )
 
 from rappo.accounting.models import ListItem, MonthClose
+from rappo.accounting.vat_lines import sum_included_vat
 from rappo.accounts.models import User
 from rappo.comments.models import CommentParentType
 from rappo.comments.queries import build_comment_count
 from rappo.core.database import Base
 from rappo.core.dates import get_now
-from rappo.core.money import ZERO_AMOUNT, calculate_included_vat, round_cash_amount
+from rappo.core.money import ZERO_AMOUNT, round_cash_amount
 from rappo.core.records import EntityRecord, Versioned
 from rappo.extraction.models import AiStatus, Extraction
 
@@ -155,11 +156,7 @@ class CashEntry(Versioned, EntityRecord):
 
     @property
     def vat_amount(self) -> Decimal:
-        amounts = (
-            calculate_included_vat(Decimal(line["amount"]), Decimal(line["rate"]))
-            for line in self.vat_lines
-        )
-        return sum(amounts, ZERO_AMOUNT)
+        return sum_included_vat(self.vat_lines)
 
 
 def build_amount_values(signed_amount: Decimal) -> dict[str, Direction | Decimal]:

@@ -16,6 +16,7 @@ import { VatRows } from '../accounting/components/VatRows';
 import { useListItem } from '../accounting/hooks';
 import { CommentThread } from '../comments/components/CommentThread';
 import { HeaderMenu } from '../documents/components/HeaderMenu';
+import { useMarkRecordRead } from '../notifications/hooks';
 
 function EntryMenu({ entry, book, canReview, canChange }) {
   const { t } = useTranslation();
@@ -60,6 +61,7 @@ function CashEntryDetail({ entry, onRefresh }) {
   const receiptUpload = useReceiptUpload((documentId) => attachReceipt(entry.id, documentId), {
     successMessage: t('cash.receipt.attached'),
   });
+  useMarkRecordRead(entry.id);
   const canReview = usePermission('manage_accounting') && !entry.voided_at && !entry.source_id;
   const canChange = canReview && !entry.month_locked && book?.is_archived === false;
 
