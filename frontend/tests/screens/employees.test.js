@@ -116,7 +116,7 @@ it('closes the entity for an admin who removes themselves', async () => {
   await press('Remove employee');
   await press('Remove');
 
-  await expectText('Sign out');
+  await expectText('Set up your company');
   await expectNoText('Muster AG');
 });
 
