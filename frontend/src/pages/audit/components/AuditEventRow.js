@@ -1,7 +1,6 @@
 import { Row, Text } from '../../../components';
 import { openLink } from '../../../navigation/links';
 import { getLocalTime } from '../../../utils/dates';
-import { joinParts } from '../../../utils/text';
 import { AREA_ICONS } from '../areas';
 import { formatEventTitle, listEventDetails } from '../eventTexts';
 
@@ -15,13 +14,19 @@ const LINK_PURPOSES_BY_OBJECT_TYPE = {
 };
 
 export function AuditEventRow({ event }) {
-  const purpose = !event.action.endsWith('deleted') && LINK_PURPOSES_BY_OBJECT_TYPE[event.object_type];
+  const purpose =
+    !event.action.endsWith('deleted') && LINK_PURPOSES_BY_OBJECT_TYPE[event.object_type];
   const details = listEventDetails(event);
   return (
     <Row
       icon={AREA_ICONS[event.area]}
-      title={formatEventTitle(event)}
-      subtitle={joinParts(event.actor.name, getLocalTime(event.at))}
+      title={event.actor.name}
+      subtitle={formatEventTitle(event)}
+      trailing={
+        <Text variant="caption" tone="neutral" isNumeric>
+          {getLocalTime(event.at)}
+        </Text>
+      }
       onPress={purpose ? () => openLink({ purpose, params: { id: event.object_id } }) : undefined}
     >
       {details.length > 0 && <Text variant="caption">{details.join('\n')}</Text>}

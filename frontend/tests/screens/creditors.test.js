@@ -1,0 +1,99 @@
+import { screen } from '@testing-library/react-native';
+
+import { buildInvoicePdf } from '../../../dev/scripts/testScans';
+import { createAdmin, expectText, fill, press, pressInDialog, select } from '../support';
+import {
+  createInvoice,
+  listInvoices,
+  openCreditors,
+  uploadPickedInvoices,
+} from '../support/creditors';
+import { buildPdfFile } from '../support/files';
+
+let admin;
+
+beforeEach(async () => {
+  admin = await createAdmin();
+});
+
+it('confirms the values that were read from a QR-bill', async () => {
+  await openCreditors(admin, [
+    { name: 'invoice.pdf', type: 'application/pdf', data: buildInvoicePdf() },
+  ]);
+  await uploadPickedInvoices();
+  await screen.findByDisplayValue('729.20');
+
+  await press('Confirm invoice');
+
+  await expectText('CHF 729.20');
+  expect(await listInvoices(admin)).toMatchObject([
+    {
+      invoice_no: '1001',
+      vat_lines: [{ rate: '8.1', amount: '729.20' }],
+      iban: 'CH2231999000000012345',
+      qr_reference: expect.stringMatching(/^\d{27}$/),
+      supplier_address: { town: 'Luzern' },
+    },
+  ]);
+});
+
+it('lists several uploads as proposals that can be deleted', async () => {
+  await openCreditors(admin, [buildPdfFile('stub-failure.pdf'), buildPdfFile('stub-fixed.pdf')]);
+  await uploadPickedInvoices();
+
+  await press('To confirm');
+  await fill('Supplier', 'Not an invoice');
+  await press('Delete upload');
+  await pressInDialog('Delete');
+
+  await expectText('Extracted 1');
+});
+
+it('flags a duplicate that is saved anyway', async () => {
+  await createInvoice(admin);
+  await openCreditors(admin, [buildPdfFile('stub-failure.pdf')]);
+  await uploadPickedInvoices();
+  await fill('Supplier', 'Alpina AG');
+  await fill('Amount CHF', '10');
+
+  await press('Confirm invoice');
+  await pressInDialog('Save anyway');
+
+  await expectText('Duplicate');
+});
+
+it('turns an invoice into a credit note', async () => {
+  await createInvoice(admin);
+  await openCreditors(admin);
+
+  await press('Alpina AG');
+  await press('Edit');
+  await press('Credit note');
+  await press('Save');
+
+  await expectText('CHF −216.20');
+});
+
+it('approves an invoice and records its payment', async () => {
+  await createInvoice(admin);
+  await openCreditors(admin);
+  await press('Alpina AG');
+
+  await press('Approve');
+  await press('Mark as paid');
+  await press('Save payment');
+
+  await expectText('Marked as paid');
+});
+
+it('voids an invoice with a comment', async () => {
+  await createInvoice(admin);
+  await openCreditors(admin);
+  await press('Alpina AG');
+
+  await select('More', 'Void invoice');
+  await fill('Comment', 'Not our order');
+  await press('Void invoice');
+
+  await expectText(/^Voided by Anna Keller/);
+});
