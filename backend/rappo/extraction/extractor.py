@@ -1,6 +1,8 @@
 """The extractor. It trusts a QR code first, then a PDF's text layer, then OCR."""
 
+import math
 import re
+import time
 from collections.abc import Iterable, Iterator
 from contextlib import closing
 from itertools import zip_longest
@@ -23,11 +25,12 @@ from rappo.extraction.proposal import (
 )
 from rappo.extraction.reading.ocr import read_transcripts
 from rappo.extraction.reading.pdf_text import read_text_layer
-from rappo.extraction.reading.preparation import limit_pixel_count
 from rappo.extraction.reading.qr_codes import read_qr_bill, read_qr_bill_from_photo
 
 MAX_PAGE_COUNT = 50
 MAX_IMAGE_PIXEL_COUNT = 16_000_000
+# No OCR pass starts later, so that a dense page yields a result while the request still waits.
+OCR_TIME_BUDGET_SECONDS = 6
 RENDER_SCALE = 200 / 72
 # A scanner's stamp or a font without a character map yields fewer words.
 MIN_TEXT_LAYER_WORD_COUNT = 30
@@ -45,8 +48,15 @@ def extract_proposal(file: SourceFile) -> Proposal:
 
 
 def _extract_image(file: SourceFile) -> Proposal:
-    gray = limit_pixel_count(np.asarray(open_image(file.data).convert("L")), MAX_IMAGE_PIXEL_COUNT)
-    return _parse_until_trusted(file, read_transcripts(gray), read_qr_bill_from_photo(gray))
+    photo = _decode_photo(file.data)
+    return _parse_until_trusted(file, read_transcripts(photo), read_qr_bill_from_photo(photo))
+
+
+def _decode_photo(data: bytes) -> MatLike:
+    image = open_image(data)
+    divisor = math.ceil(math.sqrt(image.width * image.height / MAX_IMAGE_PIXEL_COUNT))
+    image = image.reduce(divisor)
+    return np.asarray(image)
 
 
 def _extract_pdf(file: SourceFile) -> Proposal:
@@ -67,11 +77,12 @@ def _parse_until_trusted(
 ) -> Proposal:
     """Consume `ocr_passes` only until the main fields are certain."""
     transcripts: list[Transcript] = []
+    deadline = time.monotonic() + OCR_TIME_BUDGET_SECONDS
     remaining_passes = iter(ocr_passes)
     while True:
         proposal = parse_document(transcripts, qr_bill, get_today(), file.recipient_name)
         field_names = ["amount", "date", *(["vat_lines"] if has_vat_rate(transcripts) else [])]
-        if all(is_trusted(proposal, name) for name in field_names):
+        if all(is_trusted(proposal, name) for name in field_names) or time.monotonic() > deadline:
             return proposal
         transcript = next(remaining_passes, None)
         if transcript is None:
@@ -107,7 +118,7 @@ def _render_page(pdf: pypdfium2.PdfDocument, index: int) -> MatLike:
     with closing(pdf[index]) as page:
         width, height = page.get_size()
         scale = min(RENDER_SCALE, (MAX_IMAGE_PIXEL_COUNT / (width * height)) ** 0.5)
-        return np.array(page.render(scale=scale, grayscale=True).to_pil())
+        return np.array(page.render(scale=scale, rev_byteorder=True).to_numpy())
 
 
 def _read_scanned_pages(pages: list[MatLike]) -> Iterator[Transcript]:

@@ -72,8 +72,8 @@ LABEL_PATTERNS = [
         (Label.CASH, r"gegeben|\bgeg\b|tender|erhalten|\bpaid\b|received|\brecu\b|bezahlt"),
         (
             Label.CARD,
-            r"\beft\b|master ?card|maestro|\bvisa\b|v.?pay|\bamex|american express|twint|post(card|finance)"
-            r"|karte|\bcart[ae]\b|card\b|\b(debit|credit|ec)\b",
+            r"\beft\b|master ?card|maestro|\bvisa\b|v.?pay|\bamex|american express|twint"
+            r"|postfinance|karte|\bcart[ae]\b|card\b|\b(debit|credit|ec)\b",
         ),
         (Label.TOTAL, TOTAL_WORD),
         (Label.CASH, r"\bbar(zahlung|geld)?\b|\bcash\b|especes|comptant|contant[ei]|payment"),

@@ -3,6 +3,8 @@
 import re
 from collections import Counter
 
+from rappo.extraction.parsing.text import Transcript, join_normalized_lines
+
 SYMBOLS_BY_CURRENCY = {
     "CHF": r"chf|s?frs?(?=\.?\s?\d+[.,]|\.(?!\s?\d))|franken",
     "EUR": r"euros?|eur|€",
@@ -19,11 +21,14 @@ CURRENCY_PATTERN = re.compile(
 )
 SWISS_ORIGIN_PATTERN = re.compile(
     r"\bche\W{0,2}\d{3}|\+41|\bch-\d{4}|[a-z] ?\.ch\b|\bch\d\d ?\d{4}"
+    r"|\b(7[.,]7|8[.,]1|2[.,]6|3[.,][78])0? ?%"
 )
+# A Swiss receipt names the euro for a converted total, its exchange rate and a payment.
+MAX_CONVERSION_SYMBOL_COUNT = 3
 
 
 def is_swiss(text: str) -> bool:
-    """Return whether the normalized `text` has a Swiss UID, phone number, address or IBAN."""
+    """Return whether the normalized `text` has a Swiss UID, phone, address, IBAN or VAT rate."""
     return SWISS_ORIGIN_PATTERN.search(text) is not None
 
 
@@ -37,12 +42,27 @@ def find_adjacent_currency(text: str, start: int, end: int) -> str | None:
     return None
 
 
-def find_main_currency(text: str) -> str | None:
+def find_main_currency(transcripts: list[Transcript]) -> str | None:
     """Return the currency of the amounts that have no symbol of their own."""
-    counts = Counter(match.lastgroup for match in CURRENCY_PATTERN.finditer(text))
-    if is_swiss(text) and (counts["CHF"] or not _has_currency_heading(text)):
+    counts: Counter[str | None] = Counter()
+    for transcript in transcripts:
+        counts |= _count_currencies(transcript)
+    text = join_normalized_lines(transcripts)
+    is_foreign = counts.total() > MAX_CONVERSION_SYMBOL_COUNT or _has_currency_heading(text)
+    if is_swiss(text) and (counts["CHF"] or not is_foreign):
         return "CHF"
     return max(counts, key=lambda code: (counts[code], code == "CHF"), default=None)
+
+
+def _count_currencies(transcript: Transcript) -> Counter[str | None]:
+    matches = list(CURRENCY_PATTERN.finditer(join_normalized_lines([transcript])))
+    symbol_counts = Counter(match[0] for match in matches)
+    # OCR now and then reads a 5 or an S as $, and an E as £.
+    return Counter(
+        match.lastgroup
+        for match in matches
+        if transcript[0].is_exact or match[0] not in "$£" or symbol_counts[match[0]] >= 3
+    )
 
 
 def _has_currency_heading(text: str) -> bool:

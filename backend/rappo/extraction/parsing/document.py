@@ -27,7 +27,7 @@ def parse_document(
     text = join_normalized_lines(transcripts)
     tables = [list_amount_rows(transcript) for transcript in transcripts]
     vat_evidence = collect_vat_evidence(tables)
-    main_currency = find_main_currency(text)
+    main_currency = find_main_currency(transcripts)
     date_mentions = list_date_mentions(transcripts, is_month_first=main_currency == "USD")
     issued = qr_bill.get("date") or choose_document_date(date_mentions, today)
 
@@ -37,7 +37,7 @@ def parse_document(
         invoice_no=find_invoice_number(transcripts),
         category=find_category(text),
     )
-    proposal |= propose_total(tables, vat_evidence, main_currency)
+    proposal |= propose_total(tables, vat_evidence.breakdowns, main_currency)
     proposal |= qr_bill or propose_supplier(transcripts, recipient_name) | _propose_account(text)
     if (total := proposal.get("amount")) and "vat_lines" not in proposal:
         vat = propose_vat(vat_evidence, total.value, issued.value if issued else None)

@@ -8,8 +8,8 @@ from datetime import date, timedelta
 from rappo.extraction.parsing.dates import find_dates
 from rappo.extraction.parsing.ocr_errors import correct_digits
 from rappo.extraction.parsing.text import (
+    Bounds,
     Transcript,
-    get_adjacent_cell,
     join_normalized_lines,
     normalize_text,
 )
@@ -22,7 +22,7 @@ ISSUE_LABEL = re.compile(
     r"|\b(issued|emise?|emessa)\b"
     r"|(rechnung|gutschrift|facture|avoir|fattura|invoice)\b.*\b(vom|du|del|of|dated)\W*$"
 )
-GENERIC_LABEL = re.compile(r"\b(datum|date|data)\b|^\W*vom\W*$|[a-z], ?(den|le|il)? ?$")
+GENERIC_LABEL = re.compile(r"datum\b|\bdat[ae]\b|^\W*vom\W*$|[a-z], ?(den|le|il)? ?$")
 DUE_LABEL = re.compile(
     r"fallig|zahlbar|zahlungs(ziel|frist|termin)|\bdue\b|pay(able)? (by|until|before)|echeance"
     r"|(payable|payer|regler) (jusqu|avant|au|le)|date limite|scadenza|(pagabile|pagare) entro"
@@ -61,11 +61,8 @@ def list_date_mentions(transcripts: list[Transcript], *, is_month_first: bool) -
             label_start = 0
             for match in find_dates(text, is_month_first=is_month_first):
                 label = text[label_start : match.start].rstrip(": \t").rpartition("\t")[2]
-                if index > 0 and not re.search(r"[a-z]{2}", label):
-                    label = normalize_text(
-                        get_adjacent_cell(line, match.start, transcript[index - 1])
-                    )
-                    label = "" if find_dates(label) else label
+                if not re.search(r"[a-z]{2}", label):
+                    label = _find_label_above(transcript, index, line.get_bounds(match.start))
                 mentions.append(
                     DateMention(
                         match.value,
@@ -117,6 +114,13 @@ def choose_due_date(
         return None
     due_date = issued.value + timedelta(days=max(day_counts))
     return ProposedValue(due_date, min(issued.confidence, 0.85))
+
+
+def _find_label_above(transcript: Transcript, line_index: int, column: Bounds) -> str:
+    upper_lines = transcript[max(0, line_index - 2) : line_index]
+    cells = (normalize_text(line.find_cell(column)) for line in reversed(upper_lines))
+    label = next(filter(None, cells), "")
+    return "" if find_dates(label) else label
 
 
 def _weigh_mention(mention: DateMention) -> float:

@@ -1,5 +1,6 @@
 """Corrections of typical OCR errors. Each keeps every character at its index."""
 
+import operator
 import re
 from functools import lru_cache
 
@@ -42,11 +43,16 @@ def correct_keywords(text: str) -> str:
     return re.sub(r"[a-z][a-z01]{3,}[a-z1\]|!]", lambda match: _correct_word(match[0]), text)
 
 
+def count_differences(first: str, second: str) -> int:
+    """Return the Hamming distance. Texts of different lengths differ in every character."""
+    if len(first) != len(second):
+        return max(len(first), len(second))
+    return sum(map(operator.ne, first, second))
+
+
 @lru_cache(maxsize=4096)
 def _correct_word(word: str) -> str:
     for keyword in KEYWORDS:
-        if len(keyword) == len(word):
-            error_count = sum(a != b for a, b in zip(keyword, word, strict=True))
-            if error_count <= (2 if len(keyword) >= 10 else 1):
-                return keyword
+        if count_differences(keyword, word) <= (2 if len(keyword) >= 10 else 1):
+            return keyword
     return word

@@ -5,11 +5,18 @@ from dataclasses import dataclass
 
 from rappo.extraction.parsing.addresses import TOWN_PATTERN, parse_address
 from rappo.extraction.parsing.currencies import is_swiss
-from rappo.extraction.parsing.text import Transcript, join_normalized_lines, normalize_text
+from rappo.extraction.parsing.text import (
+    Bounds,
+    Transcript,
+    is_same_column,
+    join_normalized_lines,
+    normalize_text,
+)
 from rappo.extraction.proposal import Address, Proposal, build_uniform_proposal
 
 LEGAL_FORM_PATTERN = re.compile(
-    r"\w\W+(ag|gmbh|sa|sarl|sagl|sas|srl|spa|kg|ohg|ltd|limited|inc|llc|plc|bhd|b\.?v)\b|genossenschaft"
+    r"\w\W+(ag|gmbh|sa|sarl|sagl|sas|srl|spa|kg|ohg|ltd|limited|inc|llc|plc|bhd|b\.?v)\b"
+    r"|genossenschaft"
 )
 SUPPLIER_LABEL = re.compile(
     r"(verkaufer|lieferant|rechnungssteller|fournisseur|vendeur|fornitore|seller|supplier|from"
@@ -22,12 +29,12 @@ RECIPIENT_LABEL = re.compile(
 NON_NAME_PATTERN = re.compile(
     r"rechnung|quittung|beleg|invoice|receipt|factur|ticket|fattura|scontrino|willkommen|welcome"
     r"|bienvenue|benvenut|dank|thank|merci|grazie|\b(tel|telefon|fax|seite|page|datum|date|total|chf"
-    r"|mwst|tva|kopie|nummer|nr)\b|www|@|\d{3}|\d[.,:]\d|:"
+    r"|eur|mwst|tva|kopie|nummer|nr)\b|bestatigung|^[^(]*\)$|www|@|\d{3}|\d[.,:]\d|:"
 )
 STREET_PATTERN = re.compile(
     r"\D{4,} \d{1,3} ?[a-z]?$|\d{1,4},? \D{6,}$|.*(strasse|weg|platz|gasse)$"
 )
-SEGMENT_PATTERN = re.compile(r"\t| [-–|·•] |, (?!Inc|Ltd|LLC)")
+SEGMENT_PATTERN = re.compile(r"\t| [-–|·•] |, (?!Inc|Ltd|LLC)|\bc/o | (?=\(\d)")
 HEADER_LINE_COUNT = 8
 MAX_NAME_LENGTH = 70
 MIN_SCORE = 1
@@ -40,7 +47,7 @@ class Segment:
 
     text: str
     line_index: int
-    column_index: int
+    bounds: Bounds
     confidence: float
 
 
@@ -74,8 +81,7 @@ def _split_segments(transcript: Transcript) -> list[Segment]:
             if len(text) >= 3:
                 start = line.text.index(text)
                 confidence = line.get_confidence(start, start + len(text))
-                column_index = line.text.count("\t", 0, start) if line.is_exact else 0
-                segments.append(Segment(text, line_index, column_index, confidence))
+                segments.append(Segment(text, line_index, line.get_bounds(start), confidence))
     return segments
 
 
@@ -99,7 +105,7 @@ def _list_nearby_texts(name: Segment, segments: list[Segment], offsets: range) -
         segment.text
         for segment in segments
         if segment.line_index - name.line_index in offsets
-        and segment.column_index == name.column_index
+        and is_same_column(segment.bounds, name.bounds)
         and segment != name
     ]
 

@@ -30,13 +30,22 @@ CASH_ROUNDING = Decimal("0.03")
 
 @dataclass(frozen=True)
 class VatCandidate:
-    """`evidence_count` says how many of rate, net amount and gross amount are printed."""
+    """A printed VAT amount, with a rate and a gross amount that fit it."""
 
     rate: Decimal
     gross_amount: Decimal
     vat_amount: Decimal
     is_rate_printed: bool
-    evidence_count: int
+    is_net_printed: bool
+    is_gross_printed: bool
+
+    @property
+    def evidence_count(self) -> int:
+        return self.is_rate_printed + self.is_net_printed + self.is_gross_printed
+
+
+# Candidates that differ in rate and in VAT amount, and so may be the parts of one total.
+Breakdown = tuple[VatCandidate, ...]
 
 
 @dataclass(frozen=True)
@@ -44,6 +53,7 @@ class VatEvidence:
     """`stated_rates` stand with a percent sign on a line that names the VAT, or in its table."""
 
     candidates: list[VatCandidate]
+    breakdowns: list[Breakdown]
     stated_rates: set[Decimal]
     vat_amounts: set[Decimal]
 
@@ -68,22 +78,11 @@ def collect_vat_evidence(tables: list[list[AmountRow]]) -> VatEvidence:
         for candidate in _list_candidates(rate, vat_amount, amounts, rate in printed_rates)
     ]
     candidates.sort(key=lambda item: (item.evidence_count, item.gross_amount), reverse=True)
-    return VatEvidence(candidates[:MAX_CANDIDATE_COUNT], stated_rates, vat_amounts)
+    del candidates[MAX_CANDIDATE_COUNT:]
+    return VatEvidence(candidates, _list_breakdowns(candidates), stated_rates, vat_amounts)
 
 
-def list_breakdowns(evidence: VatEvidence) -> list[tuple[VatCandidate, ...]]:
-    """Return each combination of up to three candidates that differ in rate and in VAT amount."""
-    return [
-        breakdown
-        for size in (1, 2, 3)
-        for breakdown in combinations(evidence.candidates, size)
-        if len({item.rate for item in breakdown})
-        == len({item.vat_amount for item in breakdown})
-        == size
-    ]
-
-
-def sum_gross_amounts(breakdown: tuple[VatCandidate, ...]) -> Decimal:
+def sum_gross_amounts(breakdown: Breakdown) -> Decimal:
     return sum((candidate.gross_amount for candidate in breakdown), ZERO_AMOUNT)
 
 
@@ -92,7 +91,7 @@ def propose_vat(evidence: VatEvidence, total: Decimal, day: date | None) -> Prop
     current_rates = _get_swiss_rates(day)
     breakdowns = [
         breakdown
-        for breakdown in list_breakdowns(evidence)
+        for breakdown in evidence.breakdowns
         if abs(sum_gross_amounts(breakdown) - abs(total)) <= CASH_ROUNDING + CENT
     ]
     if not breakdowns:
@@ -113,6 +112,16 @@ def propose_vat(evidence: VatEvidence, total: Decimal, day: date | None) -> Prop
         confidence=0.95 if is_expected else 0.6,
         vat_amount=sum((item.vat_amount for item in best), ZERO_AMOUNT),
     )
+
+
+def _list_breakdowns(candidates: list[VatCandidate]) -> list[Breakdown]:
+    return [
+        breakdown
+        for size in (1, 2, 3)
+        for breakdown in combinations(candidates, size)
+        if len({item.rate for item in breakdown}) == size
+        and len({item.vat_amount for item in breakdown}) == size
+    ]
 
 
 def _get_swiss_rates(day: date | None) -> set[Decimal]:
@@ -145,9 +154,16 @@ def _list_candidates(
     from_net = {amount + vat_amount for amount in amounts if min_net <= amount <= max_net}
     from_gross = {amount for amount in amounts if min_gross <= amount <= max_gross}
     for gross_amount in sorted(from_net | from_gross):
-        evidence_count = is_rate_printed + (gross_amount in from_net) + (gross_amount in from_gross)
-        if evidence_count >= 2:
-            yield VatCandidate(rate, gross_amount, vat_amount, is_rate_printed, evidence_count)
+        candidate = VatCandidate(
+            rate,
+            gross_amount,
+            vat_amount,
+            is_rate_printed,
+            is_net_printed=gross_amount in from_net,
+            is_gross_printed=gross_amount in from_gross,
+        )
+        if candidate.evidence_count >= 2:
+            yield candidate
 
 
 def _propose_unconfirmed_vat(

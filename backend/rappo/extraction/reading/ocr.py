@@ -2,19 +2,20 @@
 
 import os
 from collections import defaultdict
-from collections.abc import Iterator
+from collections.abc import Callable, Iterator
 from dataclasses import dataclass
-from statistics import mean
+from statistics import fmean
 
 import cv2
 import pytesseract
 from cv2.typing import MatLike
 from PIL import Image
 
-from rappo.extraction.parsing.text import TextLine, Transcript
-from rappo.extraction.reading.preparation import prepare_image, scale_image
-from rappo.extraction.reading.words import Word, join_words
+from rappo.extraction.parsing.text import Transcript
+from rappo.extraction.reading.preparation import prepare_image, scale_image, sharpen_image
+from rappo.extraction.reading.words import Word, build_line
 
+CELL_GAP = 1.5
 PASS_TIMEOUT_SECONDS = 20
 MIN_UPRIGHT_LEGIBILITY = 0.55
 
@@ -26,32 +27,47 @@ os.environ["OMP_THREAD_LIMIT"] = "1"
 class OcrPass:
     language: str
     segmentation_mode: int
-    scale: float
+    filter_image: Callable[[MatLike], MatLike]
 
 
-# The passes differ in model, layout analysis and size, so that they rarely make the same mistake.
-OCR_PASSES = [OcrPass("eng", 6, 1), OcrPass("deu", 4, 0.8), OcrPass("fra", 6, 0.62)]
+def _smooth_dots(image: MatLike) -> MatLike:
+    """Join the dots of faded or dot-matrix print."""
+    return scale_image(cv2.GaussianBlur(image, (0, 0), 1.3), 0.75)
 
 
-def read_transcripts(gray: MatLike) -> Iterator[Transcript]:
+def _widen_glyphs(image: MatLike) -> MatLike:
+    """Bring a narrow receipt font closer to the fonts on which Tesseract was trained."""
+    return cv2.resize(sharpen_image(image), None, fx=1.25, fy=0.9)
+
+
+# The passes differ in model and filter, so that they rarely make the same mistake.
+OCR_PASSES = [
+    OcrPass("eng", 6, lambda image: image),
+    OcrPass("fra", 6, _smooth_dots),
+    OcrPass("deu", 6, sharpen_image),
+    OcrPass("eng", 4, _widen_glyphs),
+]
+
+
+def read_transcripts(photo: MatLike) -> Iterator[Transcript]:
     """Yield one transcript per pass. A pass runs only when the caller asks for its result."""
-    image = prepare_image(gray)
+    image = prepare_image(photo)
     if image is None:
         return
     first_pass, *other_passes = OCR_PASSES
-    rows = _recognize_rows(image, first_pass)
-    if _measure_legibility(rows) < MIN_UPRIGHT_LEGIBILITY:
+    transcript = _run_pass(image, first_pass)
+    if _measure_legibility(transcript) < MIN_UPRIGHT_LEGIBILITY:
         rotated_image = cv2.rotate(image, cv2.ROTATE_180)
-        rotated_rows = _recognize_rows(rotated_image, first_pass)
-        if _measure_legibility(rotated_rows) > _measure_legibility(rows):
-            image, rows = rotated_image, rotated_rows
-    yield [_build_line(row) for row in rows]
+        rotated_transcript = _run_pass(rotated_image, first_pass)
+        if _measure_legibility(rotated_transcript) > _measure_legibility(transcript):
+            image, transcript = rotated_image, rotated_transcript
+    yield transcript
     for ocr_pass in other_passes:
-        yield [_build_line(row) for row in _recognize_rows(image, ocr_pass)]
+        yield _run_pass(image, ocr_pass)
 
 
-def _recognize_rows(image: MatLike, ocr_pass: OcrPass) -> list[list[Word]]:
-    bitmap = Image.fromarray(scale_image(image, ocr_pass.scale))
+def _run_pass(image: MatLike, ocr_pass: OcrPass) -> Transcript:
+    bitmap = Image.fromarray(ocr_pass.filter_image(image))
     # pytesseract writes a temporary file in this format. Its default, PNG, is slow to compress.
     bitmap.format = "PPM"
     table = pytesseract.image_to_data(
@@ -64,7 +80,7 @@ def _recognize_rows(image: MatLike, ocr_pass: OcrPass) -> list[list[Word]]:
     rows = defaultdict(list)
     for values in zip(*table.values(), strict=True):
         cell = dict(zip(table, values, strict=True))
-        if text := cell["text"].strip():
+        if text := "".join(cell["text"].split()):
             rows[cell["block_num"], cell["par_num"], cell["line_num"]].append(
                 Word(
                     text,
@@ -75,13 +91,15 @@ def _recognize_rows(image: MatLike, ocr_pass: OcrPass) -> list[list[Word]]:
                     confidence=cell["conf"] / 100,
                 )
             )
-    return list(rows.values())
+    return [build_line(row, CELL_GAP) for row in rows.values()]
 
 
-def _measure_legibility(rows: list[list[Word]]) -> float:
+def _measure_legibility(transcript: Transcript) -> float:
     """Return the mean confidence per character."""
-    return mean([word.confidence for row in rows for word in row for _ in word.text] or [0])
-
-
-def _build_line(row: list[Word]) -> TextLine:
-    return TextLine(join_words(row), tuple(word.confidence for word in row))
+    confidences = [
+        confidence
+        for line in transcript
+        for word, confidence in zip(line.text.split(), line.word_confidences, strict=True)
+        for _ in word
+    ]
+    return fmean(confidences or [0])

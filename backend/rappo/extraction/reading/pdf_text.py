@@ -2,23 +2,26 @@
 
 import pypdfium2
 
-from rappo.extraction.parsing.text import TextLine, Transcript
-from rappo.extraction.reading.words import Word, join_words
+from rappo.extraction.parsing.text import Transcript
+from rappo.extraction.reading.words import Word, build_line
 
-MAX_CHARACTER_COUNT = 20_000
+MAX_CHARACTER_COUNT = 10_000
+CELL_GAP = 1.1
 
 
 def read_text_layer(page: pypdfium2.PdfPage) -> Transcript:
     rows: list[list[Word]] = []
-    for word in sorted(_read_words(page.get_textpage()), key=lambda word: -word.middle):
+    for word in sorted(_read_words(page), key=lambda word: -word.middle):
         if rows and rows[-1][0].middle - word.middle < 0.4 * word.height:
             rows[-1].append(word)
         else:
             rows.append([word])
-    return [TextLine(join_words(sorted(row, key=lambda word: word.left))) for row in rows]
+    return [build_line(sorted(row, key=lambda word: word.left), CELL_GAP) for row in rows]
 
 
-def _read_words(text_page: pypdfium2.PdfTextPage) -> list[Word]:
+def _read_words(page: pypdfium2.PdfPage) -> list[Word]:
+    text_page = page.get_textpage()
+    rotation = pypdfium2.PdfMatrix().rotate(page.get_rotation())
     words: list[Word] = []
     is_word_open = False
     for index in range(min(text_page.count_chars(), MAX_CHARACTER_COUNT)):
@@ -26,7 +29,7 @@ def _read_words(text_page: pypdfium2.PdfTextPage) -> list[Word]:
         if character.isspace() or not character.isprintable():
             is_word_open = False
             continue
-        left, bottom, right, top = text_page.get_charbox(index, loose=True)
+        left, bottom, right, top = rotation.on_rect(*text_page.get_charbox(index, loose=True))
         height = top - bottom
         if is_word_open and abs(left - words[-1].right) < height:
             words[-1].text += character

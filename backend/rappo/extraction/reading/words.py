@@ -3,24 +3,30 @@
 from dataclasses import dataclass
 from itertools import pairwise
 
-# In word heights.
-MIN_COLUMN_GAP = 1.5
+from rappo.extraction.parsing.text import TextLine
 
 
 @dataclass
 class Word:
+    """`confidence` is None for a word of a text layer."""
+
     text: str
     left: float
     right: float
     middle: float
     height: float
-    confidence: float = 1.0
+    confidence: float | None = None
 
 
-def join_words(words: list[Word]) -> str:
-    """Join the words of one row with spaces, and with a tab where a new column starts."""
-    column_gap = MIN_COLUMN_GAP * max(word.height for word in words)
-    return words[0].text + "".join(
-        ("\t" if word.left - previous.right > column_gap else " ") + word.text
-        for previous, word in pairwise(words)
+def build_line(words: list[Word], cell_gap: float) -> TextLine:
+    """Join the words of one row. A gap of over `cell_gap` word heights starts a new cell."""
+    cells = [[words[0]]]
+    for previous, word in pairwise(words):
+        if word.left - previous.right > cell_gap * max(previous.height, word.height):
+            cells.append([])
+        cells[-1].append(word)
+    return TextLine(
+        "\t".join(" ".join(word.text for word in cell) for cell in cells),
+        cell_bounds=tuple((cell[0].left, cell[-1].right) for cell in cells),
+        word_confidences=tuple(word.confidence for word in words if word.confidence is not None),
     )
