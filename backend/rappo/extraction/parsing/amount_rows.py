@@ -69,7 +69,10 @@ LABEL_PATTERNS = [
             r"zahlbetrag|zu (be)?zahlen|a payer|da pagare|payable|to pay|(amount|balance|total) due"
             r"|unseren gunsten",
         ),
-        (Label.CASH, r"gegeben|\bgeg\b|tender|erhalten|\bpaid\b|received|\brecu\b|bezahlt"),
+        (
+            Label.CASH,
+            r"gegeben|\bgeg\b|tender|erhalten|\bpaid\b|received|accepted|\brecu\b|bezahlt",
+        ),
         (
             Label.CARD,
             r"\beft\b|master ?card|maestro|\bvisa\b|v.?pay|\bamex|american express|twint"

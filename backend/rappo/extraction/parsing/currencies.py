@@ -6,7 +6,8 @@ from collections import Counter
 from rappo.extraction.parsing.text import Transcript, join_normalized_lines
 
 SYMBOLS_BY_CURRENCY = {
-    "CHF": r"chf|s?frs?(?=\.?\s?\d+[.,]|\.(?!\s?\d))|franken",
+    # "Fr" is also Friday, before a date or in opening hours.
+    "CHF": r"chf|franken|(?<!mo-)(?<!mo\.-)(?<!mo - )s?frs?(?=\.?\s?[\d']+[.,](?!\d+\.)|\.(?!\s?\d))",
     "EUR": r"euros?|eur|€",
     "USD": r"usd|us\$|\$(?= ?\d)",
     "GBP": r"gbp|£(?= ?\d)",

@@ -5,14 +5,14 @@ from dataclasses import dataclass
 from datetime import date
 
 MONTH_NAMES = [
-    "januar january janvier gennaio janner jan janv gen",
-    "februar february fevrier febbraio feb fev fevr",
-    "marz maerz march mars marzo mar mrz",
+    "januar january janvier gennaio januari janner jan janv gen",
+    "februar february fevrier febbraio februari feb fev fevr",
+    "marz maerz march mars marzo maart mar mrz",
     "april avril aprile apr avr",
-    "mai may maggio mag",
+    "mai may maggio mei mag",
     "juni june juin giugno jun giu",
     "juli july juillet luglio jul juil lug",
-    "august aout agosto aug ago",
+    "august aout agosto augustus aug ago",
     "september septembre settembre sep sept set",
     "oktober october octobre ottobre okt oct ott",
     "november novembre nov",

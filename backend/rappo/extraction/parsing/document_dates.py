@@ -4,9 +4,10 @@ import re
 from collections import defaultdict
 from dataclasses import dataclass
 from datetime import date, timedelta
+from itertools import chain
 
 from rappo.extraction.parsing.dates import find_dates
-from rappo.extraction.parsing.ocr_errors import correct_digits
+from rappo.extraction.parsing.ocr_errors import correct_digits, count_differences
 from rappo.extraction.parsing.text import (
     Bounds,
     Transcript,
@@ -20,7 +21,9 @@ ISSUE_LABEL = re.compile(
     r"(rechnungs|beleg|ausstellungs|faktura|gutschrifts?)[- ]?datum|(invoice|issue|bill) date"
     r"|date (of issue|de (la )?factur|d'emission|de l'avoir)|data (della )?(fattura|documento)"
     r"|\b(issued|emise?|emessa)\b"
-    r"|(rechnung|gutschrift|facture|avoir|fattura|invoice)\b.*\b(vom|du|del|of|dated)\W*$"
+)
+TITLE_LABEL = re.compile(
+    r"(rechnung|gutschrift|facture|avoir|fattura|invoice)\b.*\b(vom|du|del|of|dated)\W*$"
 )
 GENERIC_LABEL = re.compile(r"datum\b|\bdat[ae]\b|^\W*vom\W*$|[a-z], ?(den|le|il)? ?$")
 DUE_LABEL = re.compile(
@@ -48,6 +51,7 @@ class DateMention:
     value: date
     label: str
     has_time: bool
+    fills_cell: bool
     starts_range: bool
     is_exact: bool
     confidence: float
@@ -68,6 +72,7 @@ def list_date_mentions(transcripts: list[Transcript], *, is_month_first: bool) -
                         match.value,
                         label,
                         has_time=bool(TIME_PATTERN.search(text)),
+                        fills_cell=text[match.start : match.end] in text.split("\t"),
                         starts_range=bool(RANGE_PATTERN.match(text, match.end)),
                         is_exact=line.is_exact,
                         confidence=line.get_confidence(match.start, match.end),
@@ -85,9 +90,8 @@ def choose_document_date(mentions: list[DateMention], today: date) -> ProposedVa
     if not mentions_by_date:
         return None
     best, *others = sorted(mentions_by_date.values(), key=_score_mentions, reverse=True)
-    rival_share = _score_mentions(others[0]) / _score_mentions(best) if others else 0
     is_plausible = best[0].value <= today and max(map(_weigh_mention, best)) >= 1
-    return ProposedValue(best[0].value, _rate_date(best, rival_share) if is_plausible else 0.4)
+    return ProposedValue(best[0].value, _rate_date(best, others) if is_plausible else 0.4)
 
 
 def choose_due_date(
@@ -130,7 +134,11 @@ def _weigh_mention(mention: DateMention) -> float:
         return 6
     if mention.starts_range or (OTHER_LABEL.search(mention.label) and not mention.has_time):
         return 0.2
-    return 3 if mention.has_time or GENERIC_LABEL.search(mention.label) else 1
+    if TITLE_LABEL.search(mention.label):
+        return 6
+    if mention.has_time or GENERIC_LABEL.search(mention.label):
+        return 3
+    return 1.7 if mention.fills_cell else 1
 
 
 def _score_mentions(mentions: list[DateMention]) -> float:
@@ -141,10 +149,15 @@ def _score_mentions(mentions: list[DateMention]) -> float:
     return best + sum(others[:3]) * (0.1 if mentions[0].is_exact else 0.8)
 
 
-def _rate_date(mentions: list[DateMention], rival_share: float) -> float:
-    """`rival_share` is the score of the second-best date relative to that of `mentions`."""
+def _rate_date(mentions: list[DateMention], rivals: list[list[DateMention]]) -> float:
+    """`rivals` holds the mentions of each other date, best first."""
     ocr_confidence = max(mention.confidence for mention in mentions)
-    if rival_share > 0.6:
+    is_disputed = any(
+        count_differences(str(rival.value), str(mentions[0].value)) == 1
+        for rival in chain(*rivals)
+        if not rival.is_exact and rival.confidence >= 0.85
+    )
+    if is_disputed or (rivals and _score_mentions(rivals[0]) > 0.6 * _score_mentions(mentions)):
         return 0.5
     if mentions[0].is_exact or (len(mentions) > 1 and ocr_confidence >= 0.7):
         return 0.95

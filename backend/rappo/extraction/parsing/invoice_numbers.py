@@ -21,7 +21,7 @@ LABELS = [
         (rf"{INVOICE_WORD}s?(?: ?\([^)]*)?\)?[ -]{{0,3}}{NUMBER_WORD}", 0.95),
         (rf"\b{NUMBER_WORD} ?(?:de |de la |di |della )?{INVOICE_WORD}", 0.95),
         (rf"{RECEIPT_WORD}s?[ -]?{NUMBER_WORD}", 0.85),
-        (rf"{INVOICE_WORD}(?=:?\s)", 0.85),
+        (rf"{INVOICE_WORD}(?=:\S|:?\s)", 0.85),
         (rf"{INVOICE_WORD}:?$", 0.6),
         (rf"\b{NUMBER_WORD}(?= ?\S+ (?:vom|du|del)\b)", 0.6),
     )

@@ -27,6 +27,8 @@ LABEL_WEIGHTS = {
 }
 # Only the best label of each group counts.
 LABEL_GROUPS = (TOTAL_LABELS, PAYMENT_LABELS, (Label.SUBTOTAL,))
+GROSS_LABELS = (*TOTAL_LABELS, Label.SUBTOTAL, Label.NONE)
+FINAL_LABELS = (Label.GRAND_TOTAL, Label.AMOUNT_DUE)
 CHECK_WEIGHTS = {
     Check.NET_PLUS_VAT: 3.0,
     Check.CASH_MINUS_CHANGE: 2.5,
@@ -55,9 +57,7 @@ def propose_total(
     best = candidates[value]
     rival_score = max((scores[other] for other in scores if other != value), default=0)
     confidence = _rate_total(best, rival_score / scores[value])
-    # After a prepayment, the user decides between the total and the remainder.
-    due_values = list_labelled_values(candidates, Label.AMOUNT_DUE)
-    if due_values and value not in due_values:
+    if _is_contradicted(value, candidates):
         confidence = min(confidence, 0.7)
     corrected_value = correct_misread_digit(value, candidates, breakdowns)
     if corrected_value != value and best.print_count == 1:
@@ -96,43 +96,46 @@ def _demote_net_amounts(
     scores: Scores, candidates: Candidates, breakdowns: list[Breakdown], main_currency: str | None
 ) -> None:
     """Demote the base of the VAT if it is also labelled as net, or if its gross total follows."""
-    totals = {
-        value
-        for value, candidate in candidates.items()
-        for mention in candidate.filter_mentions(*TOTAL_LABELS)
-        if not _is_converted(mention, main_currency)
-    }
     for breakdown in breakdowns:
         gross = sum_gross_amounts(breakdown)
         net = gross - sum(item.vat_amount for item in breakdown)
-        if net in scores and (
-            candidates[net].filter_mentions(Label.NET)
-            or (gross in totals and _is_printed_below(candidates, gross, net))
-        ):
+        if net not in scores:
+            continue
+        gross_mentions = [
+            mention
+            for mention in candidates.get(gross, Candidate()).filter_mentions(*GROSS_LABELS)
+            if len(mention.row.amounts) == 1 and not _is_converted(mention, main_currency)
+        ]
+        if candidates[net].filter_mentions(Label.NET) or _is_below(gross_mentions, candidates[net]):
             scores[net] = MIN_SCORE
 
 
 def _merge_rounded_totals(scores: Scores, candidates: Candidates) -> None:
     """Where a total is printed again, rounded to 0.05, the rounded one takes over its score."""
-    totals = list_labelled_values(candidates, *TOTAL_LABELS)
-    differences = list_labelled_values(candidates, Label.ROUNDING)
+    stated_values = set(list_labelled_values(candidates, *TOTAL_LABELS, Label.ROUNDING))
     for value in list(scores):
-        for rounded in sorted(
-            {round_cash_amount(value), value - value % Decimal("0.05")} - {value}
-        ):
-            is_stated = rounded in totals or abs(rounded - value) in differences
-            if rounded in scores and is_stated and _is_printed_below(candidates, rounded, value):
+        roundings = {round_cash_amount(value), value - value % Decimal("0.05")} - {value}
+        for rounded in sorted(roundings & scores.keys()):
+            is_stated = not stated_values.isdisjoint({rounded, abs(rounded - value)})
+            mentions = candidates[rounded].filter_mentions(*TOTAL_LABELS, *PAYMENT_LABELS)
+            if is_stated and _is_below(mentions, candidates[value]):
                 scores[rounded] = max(scores[rounded], scores.pop(value)) + 1
                 break
 
 
-def _is_printed_below(candidates: Candidates, value: Decimal, upper_total: Decimal) -> bool:
+def _is_below(mentions: list[Mention], total: Candidate) -> bool:
     """Compare within one pass, because two passes may read one printed amount differently."""
     return any(
         lower.pass_index == upper.pass_index and lower.row_index > upper.row_index
-        for lower in candidates[value].filter_mentions(*TOTAL_LABELS, *PAYMENT_LABELS)
-        for upper in candidates[upper_total].filter_mentions(*TOTAL_LABELS, Label.SUBTOTAL)
+        for lower in mentions
+        for upper in total.filter_mentions(*TOTAL_LABELS, Label.SUBTOTAL)
     )
+
+
+def _is_contradicted(value: Decimal, candidates: Candidates) -> bool:
+    """Return whether only other amounts are called final, as the rest after a prepayment is."""
+    final_values = (list_labelled_values(candidates, label) for label in FINAL_LABELS)
+    return any(values and value not in values for values in final_values)
 
 
 def _rate_total(candidate: Candidate, rival_share: float) -> float:

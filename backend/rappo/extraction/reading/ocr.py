@@ -26,7 +26,7 @@ os.environ["OMP_THREAD_LIMIT"] = "1"
 @dataclass(frozen=True)
 class OcrPass:
     language: str
-    segmentation_mode: int
+    options: str
     filter_image: Callable[[MatLike], MatLike]
 
 
@@ -42,10 +42,11 @@ def _widen_glyphs(image: MatLike) -> MatLike:
 
 # The passes differ in model and filter, so that they rarely make the same mistake.
 OCR_PASSES = [
-    OcrPass("eng", 6, lambda image: image),
-    OcrPass("fra", 6, _smooth_dots),
-    OcrPass("deu", 6, sharpen_image),
-    OcrPass("eng", 4, _widen_glyphs),
+    OcrPass("eng", "--psm 6", lambda image: image),
+    OcrPass("fra", "--psm 6", _smooth_dots),
+    OcrPass("deu", "--psm 6", sharpen_image),
+    # By default, Tesseract skips a row that is over twice as high as most, as a total can be.
+    OcrPass("eng", "--psm 4 -c textord_initialx_ile=0.98", _widen_glyphs),
 ]
 
 
@@ -73,7 +74,7 @@ def _run_pass(image: MatLike, ocr_pass: OcrPass) -> Transcript:
     table = pytesseract.image_to_data(
         bitmap,
         lang=ocr_pass.language,
-        config=f"--psm {ocr_pass.segmentation_mode} --dpi 300 -c tessedit_do_invert=0",
+        config=f"{ocr_pass.options} --dpi 300 -c tessedit_do_invert=0",
         output_type=pytesseract.Output.DICT,
         timeout=PASS_TIMEOUT_SECONDS,
     )
