@@ -112,5 +112,12 @@ def test_pdf_of_500_pages_fails():
     assert get_failure_reason(join_pdfs([build_pdf([])] * 500), PDF) == "too_many_pages"
 
 
+@pytest.mark.filterwarnings("ignore::PIL.Image.DecompressionBombWarning")
+def test_image_of_over_100_megapixels_fails():
+    data = scans.encode_image(Image.new("1", (11_000, 10_000)), "PNG")
+
+    assert get_failure_reason(data, "image/png") == "too_large"
+
+
 def test_truncated_image_fails(receipt_photo):
     assert get_failure_reason(receipt_photo[:2000]) == "damaged"

@@ -33,7 +33,11 @@ def test_iban_with_wrong_check_digits_is_rejected():
 
 
 def test_one_of_several_ibans_is_highlighted():
-    assert is_highlighted(parse_text(f"{IBAN}\n{QR_IBAN}"), "iban")
+    assert is_highlighted(parse_text(f"{IBAN}\nCH93 0076 2011 6238 5295 7"), "iban")
+
+
+def test_qr_iban_is_preferred():
+    assert parse_text(f"{IBAN}\n{QR_IBAN}")["iban"] == "CH2231999000000012345"
 
 
 @pytest.mark.parametrize(

@@ -7,7 +7,8 @@ from rappo.extraction.parsing.text import Transcript, join_normalized_lines
 
 SYMBOLS_BY_CURRENCY = {
     # "Fr" is also Friday, before a date or in opening hours.
-    "CHF": r"chf|franken|(?<!mo-)(?<!mo\.-)(?<!mo - )s?frs?(?=\.?\s?[\d']+[.,](?!\d+\.)|\.(?!\s?\d))",
+    "CHF": r"chf|franken|(?<!mo-)(?<!mo\.-)(?<!mo - )s?frs?"
+    r"(?=\.?\s?[\d']+[.,](?!\d+\.)|\.(?!\s?\d))",
     "EUR": r"euros?|eur|€",
     "USD": r"usd|us\$|\$(?= ?\d)",
     "GBP": r"gbp|£(?= ?\d)",

@@ -24,7 +24,8 @@ SUPPLIER_LABEL = re.compile(
 )
 RECIPIENT_LABEL = re.compile(
     r"\bkaufer|empfanger|\bkunde\b|(liefer|rechnungs)adresse|zahlbar durch|(bill|ship|sold) to|attn"
-    r"|\bclient\b|adresse de|payable (par|by)|destinatario|pagabile da|^(firma|herrn?|frau|monsieur|madame)$"
+    r"|\bclient\b|adresse de|payable (par|by)|destinatario|pagabile da"
+    r"|^(firma|herrn?|frau|monsieur|madame)$"
 )
 NON_NAME_PATTERN = re.compile(
     r"rechnung|quittung|beleg|invoice|receipt|factur|ticket|fattura|scontrino|willkommen|welcome"

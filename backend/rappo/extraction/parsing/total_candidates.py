@@ -111,7 +111,7 @@ def _list_cash_differences(candidates: Candidates) -> set[Decimal]:
 
 
 def _list_item_sums(rows: list[AmountRow]) -> list[Decimal]:
-    """Return the sums of the last two or more prices above the first total or payment."""
+    """Return the sums of the first or last two or more prices above the first total or payment."""
     prices: list[Decimal] = []
     for row in rows:
         if prices and row.amounts and row.label in (*TOTAL_LABELS, *PAYMENT_LABELS, Label.SUBTOTAL):
@@ -119,4 +119,4 @@ def _list_item_sums(rows: list[AmountRow]) -> list[Decimal]:
         if row.amounts and row.label in (Label.NONE, Label.UNRELATED):
             price = row.amounts[-1]
             prices.append(-price.value if price.is_negative else price.value)
-    return list(accumulate(reversed(prices)))[1:]
+    return list(accumulate(prices))[1:] + list(accumulate(reversed(prices)))[1:]
