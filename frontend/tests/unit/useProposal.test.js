@@ -1,7 +1,8 @@
 import { act, renderHook } from '@testing-library/react-native';
 import { useController, useForm } from 'react-hook-form';
 
-import '../../src/i18n';
+import { initI18n } from '../../src/i18n/setup';
+import { extractionFeature } from '../../src/pages/extraction';
 import { useProposal } from '../../src/pages/extraction/useProposal';
 
 function useAmountForm() {
@@ -19,6 +20,8 @@ function renderAmountForm() {
     getField: () => [result.current.field.value, result.current.getWarning('amount')],
   };
 }
+
+beforeAll(() => initI18n([extractionFeature.translations]));
 
 it('fills a field without a warning at a confidence of 0.8', async () => {
   const { proposeAmount, getField } = renderAmountForm();
