@@ -1,6 +1,7 @@
 """VAT lines. A rate counts when the printed amounts confirm it by arithmetic."""
 
 import re
+from bisect import bisect_left, bisect_right
 from collections.abc import Iterator
 from dataclasses import dataclass
 from datetime import date
@@ -65,7 +66,7 @@ def has_vat_rate(transcripts: list[Transcript]) -> bool:
 
 
 def collect_vat_evidence(tables: list[list[AmountRow]]) -> VatEvidence:
-    amounts = {amount.value for rows in tables for row in rows for amount in row.amounts}
+    amounts = sorted({amount.value for rows in tables for row in rows for amount in row.amounts})
     vat_rows = [row for rows in tables for row in _list_vat_rows(rows)]
     vat_text = "\n".join(row.line.normalized for row in vat_rows)
     vat_amounts = {amount.value for row in vat_rows for amount in row.amounts}
@@ -143,7 +144,7 @@ def _list_vat_rows(rows: list[AmountRow]) -> Iterator[AmountRow]:
 
 
 def _list_candidates(
-    rate: Decimal, vat_amount: Decimal, amounts: set[Decimal], is_rate_printed: bool
+    rate: Decimal, vat_amount: Decimal, amounts: list[Decimal], is_rate_printed: bool
 ) -> Iterator[VatCandidate]:
     """Yield the gross amounts that hold `vat_amount` at `rate`, if printed gross or net."""
     # Swiss invoices often round the VAT to 0.05.
@@ -151,8 +152,8 @@ def _list_candidates(
     tolerance = CASH_ROUNDING if is_rounded else CENT
     min_net, max_net = ((vat_amount + offset) * 100 / rate for offset in (-tolerance, tolerance))
     min_gross, max_gross = min_net + vat_amount, max_net + vat_amount
-    from_net = {amount + vat_amount for amount in amounts if min_net <= amount <= max_net}
-    from_gross = {amount for amount in amounts if min_gross <= amount <= max_gross}
+    from_net = {amount + vat_amount for amount in _slice_range(amounts, min_net, max_net)}
+    from_gross = set(_slice_range(amounts, min_gross, max_gross))
     for gross_amount in sorted(from_net | from_gross):
         candidate = VatCandidate(
             rate,
@@ -164,6 +165,13 @@ def _list_candidates(
         )
         if candidate.evidence_count >= 2:
             yield candidate
+
+
+def _slice_range(
+    sorted_amounts: list[Decimal], minimum: Decimal, maximum: Decimal
+) -> list[Decimal]:
+    start, end = bisect_left(sorted_amounts, minimum), bisect_right(sorted_amounts, maximum)
+    return sorted_amounts[start:end]
 
 
 def _propose_unconfirmed_vat(
