@@ -1,0 +1,3 @@
+from rappo.core.api import Blueprint
+
+blueprint = Blueprint("exports", __name__)

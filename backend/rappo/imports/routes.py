@@ -1,0 +1,3 @@
+from rappo.core.api import Blueprint
+
+blueprint = Blueprint("imports", __name__)

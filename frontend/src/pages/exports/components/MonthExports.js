@@ -1,0 +1,3 @@
+export function MonthExports() {
+  return null;
+}

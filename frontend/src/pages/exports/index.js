@@ -1,0 +1,3 @@
+import * as translations from './locales';
+
+export const exportsFeature = { translations };
