@@ -23,11 +23,14 @@ from rappo.documents.routes import blueprint as documents_blueprint
 from rappo.employees.routes import blueprint as employees_blueprint
 from rappo.entities.authorization import authorize_request
 from rappo.entities.routes import blueprint as entities_blueprint
+from rappo.exports.routes import blueprint as exports_blueprint
 from rappo.extraction.proposal import Extractor
 from rappo.extraction.routes import blueprint as extraction_blueprint
+from rappo.imports.routes import blueprint as imports_blueprint
 from rappo.notifications.routes import blueprint as notifications_blueprint
 from rappo.onboarding.routes import blueprint as onboarding_blueprint
 from rappo.overview.audit_log.routes import blueprint as audit_log_blueprint
+from rappo.overview.clients.routes import blueprint as clients_blueprint
 from rappo.overview.home.routes import blueprint as home_blueprint
 from rappo.overview.presence.routes import blueprint as presence_blueprint
 from rappo.revenue.routes import blueprint as revenue_blueprint
@@ -43,6 +46,9 @@ BLUEPRINTS = [
     timekeeping_blueprint,
     onboarding_blueprint,
     home_blueprint,
+    clients_blueprint,
+    exports_blueprint,
+    imports_blueprint,
     documents_blueprint,
     notifications_blueprint,
     accounting_blueprint,
@@ -63,6 +69,7 @@ JOB_PACKAGES = [
     "rappo.notifications",
     "rappo.extraction",
     "rappo.timekeeping",
+    "rappo.exports",
 ]
 
 

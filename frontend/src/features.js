@@ -5,13 +5,16 @@ import { auditFeature } from './pages/audit';
 import { authFeature } from './pages/auth';
 import { balancesFeature } from './pages/balances';
 import { cashFeature } from './pages/cash';
+import { clientsFeature } from './pages/clients';
 import { commentsFeature } from './pages/comments';
 import { creditorsFeature } from './pages/creditors';
 import { documentsFeature } from './pages/documents';
 import { employeesFeature } from './pages/employees';
 import { entitiesFeature } from './pages/entities';
+import { exportsFeature } from './pages/exports';
 import { extractionFeature } from './pages/extraction';
 import { homeFeature } from './pages/home';
+import { importsFeature } from './pages/imports';
 import { notificationsFeature } from './pages/notifications';
 import { profileFeature } from './pages/profile';
 import { revenueFeature } from './pages/revenue';
@@ -39,13 +42,16 @@ export const features = [
   authFeature,
   balancesFeature,
   cashFeature,
+  clientsFeature,
   commentsFeature,
   creditorsFeature,
   documentsFeature,
   employeesFeature,
   entitiesFeature,
+  exportsFeature,
   extractionFeature,
   homeFeature,
+  importsFeature,
   notificationsFeature,
   profileFeature,
   revenueFeature,

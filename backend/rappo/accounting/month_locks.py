@@ -53,13 +53,18 @@ def is_last_closed(entity_id: UUID, month: date) -> bool:
     return get_first_open_day(entity_id) == get_month_end(month) + ONE_DAY
 
 
+def can_close_month(actor: Actor, month: date) -> bool:
+    """Any past month can be closed, and the current one by an admin."""
+    if actor.has_permission(Permission.MANAGE_ENTITY):
+        return month <= get_today()
+    return get_month_end(month) < get_today()
+
+
 def close_month(actor: Actor, month: date) -> MonthClose:
     acquire_lock(_build_lock_key(actor.entity_id))
     if month_close := find_month_close(actor.entity_id, month):
         return month_close
-    today = get_today()
-    can_close_early = month <= today and actor.has_permission(Permission.MANAGE_ENTITY)
-    if get_month_end(month) >= today and not can_close_early:
+    if not can_close_month(actor, month):
         raise ConflictError("month_not_ended", f"month {format_month(month)} has not ended")
     month_close = insert_record(
         MonthClose(entity_id=actor.entity_id, month=month, closed_by=actor.user)

@@ -14,6 +14,7 @@ export { Icon, IconTile } from './display/Icon';
 export { KpiGrid, KpiTile } from './display/KpiTile';
 export { Logo } from './display/Logo';
 export { Pill, PillRow } from './display/Pill';
+export { ProgressBar } from './display/ProgressBar';
 export { Row, RowGroup, RowValue } from './display/Row';
 export { SectionHeader } from './display/SectionHeader';
 export { StatStrip } from './display/StatStrip';

@@ -13,3 +13,7 @@ export function parseLink(text) {
 export function openLink({ purpose, params }) {
   useLinkStore.setState({ link: { purpose, params } });
 }
+
+export function openRouteInEntity(entityId, routeName, params) {
+  useLinkStore.setState({ link: { routeName, params: { ...params, entity_id: entityId } } });
+}

@@ -1,4 +1,4 @@
-import { useMembership } from '../api/memberships';
+import { useMembership, useMembershipsQuery } from '../api/memberships';
 
 /**
  * Every module, in drawer order. `permission` is required to see it, and `count` names its badge
@@ -6,6 +6,7 @@ import { useMembership } from '../api/memberships';
  */
 const MENU_ENTRIES = [
   { name: 'Home', group: 'start', icon: 'home-variant-outline' },
+  { name: 'Clients', group: 'start', icon: 'domain', requiresClients: true },
   { name: 'TimeClock', group: 'people', icon: 'clock-outline', permission: 'track_time' },
   {
     name: 'Timesheets',
@@ -32,6 +33,12 @@ const MENU_ENTRIES = [
   },
   { name: 'Revenue', group: 'finance', icon: 'chart-line', permission: 'read_revenue' },
   {
+    name: 'MonthEnd',
+    group: 'finance',
+    icon: 'calendar-check-outline',
+    permission: 'manage_accounting',
+  },
+  {
     name: 'Tasks',
     group: 'collaboration',
     icon: 'checkbox-marked-circle-outline',
@@ -47,13 +54,21 @@ const BOTTOM_BAR_NAMES = {
   employee: ['Home', 'TimeClock', 'Reports', 'Tasks'],
   manager: ['Home', 'TimeClock', 'Timesheets', 'Revenue'],
   admin: ['Home', 'Timesheets', 'CashBook', 'Revenue'],
-  trustee: ['Home', 'Timesheets', 'Creditors', 'Tasks'],
+  trustee: ['Home', 'Clients', 'Creditors', 'Tasks'],
 };
+
+/** A trustee has clients, and so does the admin of several entities. */
+function useHasClients() {
+  const roles = useMembershipsQuery().data.map((membership) => membership.role);
+  return roles.includes('trustee') || roles.filter((role) => role === 'admin').length > 1;
+}
 
 export function useMenuEntries() {
   const { permissions } = useMembership();
+  const hasClients = useHasClients();
   return MENU_ENTRIES.filter(
-    (entry) => !entry.permission || permissions.includes(entry.permission),
+    ({ permission, requiresClients }) =>
+      (!permission || permissions.includes(permission)) && (!requiresClients || hasClients),
   );
 }
 

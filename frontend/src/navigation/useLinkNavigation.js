@@ -13,6 +13,10 @@ function handleUrl(url) {
   if (link) openLink(link);
 }
 
+function findRouteName({ purpose, routeName }) {
+  return Object.hasOwn(linkRoutes, purpose) ? linkRoutes[purpose] : routeName;
+}
+
 /** Opens the URLs that the operating system delivers, and the links passed to `openLink`. */
 export function useLinkNavigation(isNavigatorReady) {
   const link = useLinkStore((state) => state.link);
@@ -28,8 +32,8 @@ export function useLinkNavigation(isNavigatorReady) {
   }, []);
 
   useEffect(() => {
-    if (!canNavigate || !link || !Object.hasOwn(linkRoutes, link.purpose)) return;
-    const routeName = linkRoutes[link.purpose];
+    const routeName = link && findRouteName(link);
+    if (!canNavigate || !routeName) return;
     const linkedMembership = memberships?.find((item) => item.entity_id === link.params.entity_id);
     if (linkedMembership && linkedMembership !== activeMembership) {
       setActiveEntity(linkedMembership.entity_id);

@@ -57,7 +57,7 @@ def list_up_next(actor: Actor) -> Sequence[Row[Any]]:
 def _select_items(
     records: Select[Any], kind: UpNextKind, *, id: Any, title: Any, due: Any, amount: Any = None
 ) -> Select[Any]:
-    columns = [
+    columns: list[Any] = [
         literal(kind.value).label("kind"),
         cast(id, Text).label("id"),
         cast(title, Text).label("title"),

@@ -48,4 +48,16 @@ export const ENTITY_SETTINGS = [
     icon: 'credit-card-outline',
     permission: 'manage_accounting',
   },
+  {
+    route: 'Imports',
+    titleKey: 'settings.imports',
+    icon: 'table-arrow-left',
+    permission: 'manage_entity',
+  },
+  {
+    route: 'Exports',
+    titleKey: 'settings.exports',
+    icon: 'export-variant',
+    permission: 'manage_accounting',
+  },
 ];

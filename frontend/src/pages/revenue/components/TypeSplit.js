@@ -1,16 +1,14 @@
 import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { Row, RowGroup, RowValue, SectionHeader } from '../../../components';
-import { createStyles } from '../../../theme';
+import { ProgressBar, Row, RowGroup, RowValue, SectionHeader } from '../../../components';
 import { formatAmount } from '../../../utils/money';
 import { listTypeShares } from '../reportTexts';
 
 /** The amounts by revenue type and by payment type, each with a bar for its share. */
 export function TypeSplit({ typeTotals }) {
   const { t } = useTranslation();
-  const styles = useStyles();
   if (typeTotals.length === 0) return null;
   return ['revenue', 'payment'].map((kind) => (
     <Fragment key={kind}>
@@ -28,9 +26,7 @@ export function TypeSplit({ typeTotals }) {
                 </View>
               }
             >
-              <View style={styles.track}>
-                <View style={[styles.bar, { width: `${Math.max(0, sharePct)}%` }]} />
-              </View>
+              <ProgressBar fraction={sharePct / 100} />
             </Row>
           ),
         )}
@@ -39,8 +35,4 @@ export function TypeSplit({ typeTotals }) {
   ));
 }
 
-const useStyles = createStyles((palette) => ({
-  value: { minWidth: 96 },
-  track: { height: 6, overflow: 'hidden', borderRadius: 3, backgroundColor: palette.inset },
-  bar: { height: 6, borderRadius: 3, backgroundColor: palette.tones.primary.foreground },
-}));
+const styles = StyleSheet.create({ value: { minWidth: 96 } });
