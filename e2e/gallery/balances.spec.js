@@ -40,7 +40,7 @@ test('month calendar and statement', async ({ app, t }) => {
 
 test('month without employment and offline', async ({ app, t }) => {
   await app.open(await createAdmin());
-  await app.press(t('tabs.TimeClock'));
+  await app.openModule('TimeClock');
   await app.press(t('months.title'));
   await app.capture('balances-month-hourly');
   await app.press(t('common.previousMonth'));

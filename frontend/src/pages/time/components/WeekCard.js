@@ -39,7 +39,7 @@ function WeekSummary({ week, hasPendingShifts }) {
         </PillRow>
       )}
       {footnote ? (
-        <Text variant="small" tone="neutral" align="center">
+        <Text variant="small" tone="neutral">
           {footnote}
         </Text>
       ) : null}
