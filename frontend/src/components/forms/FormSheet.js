@@ -1,10 +1,12 @@
 import { FormProvider, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { confirmDiscard } from './confirmDiscard';
 import { FormError } from './FormError';
 import { useSubmit } from './useSubmit';
 import { showSuccess } from '../../stores/feedbackStore';
+import { GAP } from '../../theme';
 import { OnlineButton } from '../controls/OnlineButton';
 import { Text } from '../display/Text';
 import { BottomSheet } from '../feedback/BottomSheet';
@@ -53,9 +55,14 @@ export function FormSheet({
     >
       <FormProvider {...form}>
         {message ? <Text tone="neutral">{message}</Text> : null}
-        {children}
+        <View style={styles.fields}>{children}</View>
         <FormError onRetry={submitForm} />
       </FormProvider>
     </BottomSheet>
   );
 }
+
+const styles = StyleSheet.create({
+  // The padding keeps the sheet's scroll view from clipping a field's focus ring.
+  fields: { gap: GAP, paddingVertical: 2 },
+});

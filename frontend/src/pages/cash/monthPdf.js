@@ -55,9 +55,7 @@ function renderEntryRow(entry) {
 }
 
 function renderEntryTable(entries, figures) {
-  const bookedEntries = entries.filter((entry) => !entry.voided_at);
-  const vatTotal = sumAmounts(bookedEntries.map((entry) => entry.vat_amount));
-  const totals = [vatTotal, figures.income, figures.expenses, figures.closing_balance];
+  const totals = [figures.income, figures.expenses, figures.closing_balance];
   return html`<table>
     <thead>
       <tr>
@@ -78,11 +76,21 @@ function renderEntryTable(entries, figures) {
       </tr>
       ${entries.map(renderEntryRow)}
       <tr class="total">
-        <td colspan="3">${t('cash.pdf.total')}</td>
+        <td colspan="4">${t('cash.pdf.total')}</td>
         ${totals.map(renderAmountCell)}
       </tr>
     </tbody>
   </table>`;
+}
+
+function describeVatTotals(entries) {
+  const sumVat = (direction) =>
+    sumAmounts(
+      entries
+        .filter((entry) => entry.direction === direction && !entry.voided_at)
+        .map((entry) => entry.vat_amount),
+    ).toFixed(2);
+  return t('cash.pdf.vatTotals', { income: sumVat('in'), expenses: sumVat('out') });
 }
 
 /** Returns the `title`, `subtitle` and `body` for `sharePdf`. */
@@ -100,6 +108,7 @@ export function buildMonthDocument(book, { month, close, figures, entries }) {
     subtitle: joinParts(formatMonth(month), book.name),
     body: html`${renderStats([...buildMonthStats(figures), closingStat])}
       <p class="muted">${status}</p>
-      ${renderEntryTable(entries, figures)}`,
+      ${renderEntryTable(entries, figures)}
+      <p class="muted">${describeVatTotals(entries)}</p>`,
   };
 }

@@ -1,9 +1,12 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { OpeningBalanceSheet } from './OpeningBalanceSheet';
-import { EmptyState, TextLink } from '../../../components';
+import { Card, EmptyState, Row, TextLink } from '../../../components';
+
+// In a shorter window, the illustration would push the text behind the floating button.
+const MIN_ILLUSTRATION_WINDOW_HEIGHT = 780;
 
 export function NoCashBookState() {
   const { t } = useTranslation();
@@ -19,21 +22,31 @@ export function NoCashBookState() {
 export function EmptyMonthState({ book, month, filter }) {
   const { t } = useTranslation();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const hasIllustration = useWindowDimensions().height >= MIN_ILLUSTRATION_WINDOW_HEIGHT;
   const isNewBook = !book.opening_date && !book.last_entry_date && !book.is_archived;
   const state = filter ?? (isNewBook ? 'book' : 'month');
+  const icon = filter ? 'check-all' : 'wallet-outline';
+  const title = t(`cash.empty.${state}.title`);
+  const message = t(`cash.empty.${state}.message`, { month });
+  const action = state === 'book' && (
+    <TextLink label={t('cash.openingBalance.enter')} onPress={() => setIsSheetOpen(true)} />
+  );
   return (
-    <View style={styles.belowCard}>
-      <EmptyState
-        icon={filter ? 'check-all' : 'wallet-outline'}
-        title={t(`cash.empty.${state}.title`)}
-        message={t(`cash.empty.${state}.message`, { month })}
-      >
-        {state === 'book' && (
-          <TextLink label={t('cash.openingBalance.enter')} onPress={() => setIsSheetOpen(true)} />
-        )}
-      </EmptyState>
+    <>
+      {hasIllustration ? (
+        <View style={styles.belowCard}>
+          <EmptyState icon={icon} title={title} message={message}>
+            {action}
+          </EmptyState>
+        </View>
+      ) : (
+        <Card>
+          <Row isFlush icon={icon} title={title} subtitle={message} />
+          {action}
+        </Card>
+      )}
       {isSheetOpen && <OpeningBalanceSheet book={book} onDismiss={() => setIsSheetOpen(false)} />}
-    </View>
+    </>
   );
 }
 
