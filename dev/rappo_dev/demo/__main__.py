@@ -14,6 +14,7 @@ from rappo_dev.demo.companies import LOGINS, create_companies
 from rappo_dev.demo.creditors import load_creditors
 from rappo_dev.demo.documents import load_documents
 from rappo_dev.demo.employees import load_employees
+from rappo_dev.demo.notifications import load_notifications
 from rappo_dev.demo.revenue import load_revenue
 from rappo_dev.demo.tasks import load_tasks
 from rappo_dev.demo.timekeeping import load_timekeeping
@@ -30,6 +31,7 @@ FEATURE_LOADERS = [
     load_cash,
     load_revenue,
     load_creditors,
+    load_notifications,
 ]
 
 
