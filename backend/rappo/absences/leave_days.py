@@ -19,30 +19,28 @@ def round_days(days: Fraction | int) -> Decimal:
     return (Decimal(days.numerator) / days.denominator).quantize(Decimal("0.01"), ROUND_HALF_UP)
 
 
-def list_leave_days(
-    employee: Employee,
-    calendar: WorkCalendar,
-    leave: AbsencePeriod,
-    absences: Sequence[AbsencePeriod],
-) -> list[date]:
-    """Return the workdays of `leave` that are neither holidays nor days of full incapacity."""
-    incapacities = [
-        absence
-        for absence in absences
-        if absence.first_day <= leave.last_day
-        and absence.last_day >= leave.first_day
-        and absence.kind in INCAPACITY_KINDS
-        and absence.fraction == 1
-        and not absence.is_tentative
-    ]
-    return [
+def collect_incapacity_days(absences: Sequence[AbsencePeriod]) -> set[date]:
+    """Return the days on which an illness or accident makes the employee fully unfit."""
+    return {
         day
+        for absence in absences
+        if absence.kind in INCAPACITY_KINDS and absence.fraction == 1 and not absence.is_tentative
+        for day in list_dates(absence.first_day, absence.last_day)
+    }
+
+
+def find_leave_days(
+    employee: Employee, calendar: WorkCalendar, leave: AbsencePeriod, incapacity_days: set[date]
+) -> dict[date, EmploymentContract]:
+    """Return the contract of each workday of `leave`, except holidays and `incapacity_days`."""
+    return {
+        day: contract
         for day in list_dates(leave.first_day, leave.last_day)
-        if (contract := employee.find_contract(day))
+        if day not in incapacity_days
+        and (contract := employee.find_contract(day))
         and day.isoweekday() in contract.workdays
         and not calendar.is_holiday(employee, day)
-        and not any(incapacity.contains_day(day) for incapacity in incapacities)
-    ]
+    }
 
 
 def count_leave_days(
@@ -51,9 +49,10 @@ def count_leave_days(
     leave_periods: Sequence[AbsencePeriod],
     absences: Sequence[AbsencePeriod],
 ) -> Decimal:
+    incapacity_days = collect_incapacity_days(absences)
     return round_days(
         sum(
-            leave.fraction * len(list_leave_days(employee, calendar, leave, absences))
+            leave.fraction * len(find_leave_days(employee, calendar, leave, incapacity_days))
             for leave in leave_periods
         )
     )

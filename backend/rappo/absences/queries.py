@@ -7,7 +7,7 @@ from sqlalchemy.orm import joinedload
 from rappo.absences.models import LeaveAdjustment, LeaveRequest, LeaveStatus, Report, ReportStatus
 from rappo.core.records import get_record
 from rappo.employees.models import Employee
-from rappo.employees.queries import get_employee, select_visible_employee_ids
+from rappo.employees.queries import select_visible_employee_ids
 from rappo.entities.actor import Actor
 from rappo.entities.permissions import Permission, Role
 
@@ -69,7 +69,4 @@ def filter_absences(
 
 
 def lock_absence(actor: Actor, model: type[AbsenceT], record_id: UUID) -> AbsenceT:
-    """Lock the employee of a visible record, and return the record as it is after the wait."""
-    statement = _select_visible(actor, model)
-    get_employee(actor, get_record(statement, record_id).employee_id, lock=True)
-    return get_record(statement, record_id, lock=True)
+    return get_record(filter_absences(actor, model), record_id, lock=True)

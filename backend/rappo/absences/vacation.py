@@ -1,16 +1,23 @@
 """The yearly balances of vacation and holiday leave."""
 
+from collections import Counter
 from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import date
 from decimal import Decimal
+from enum import Enum, auto
 from fractions import Fraction
 from uuid import UUID
 
 from sqlalchemy import select
 
 from rappo.absences.kinds import AbsenceKind, AbsencePeriod
-from rappo.absences.leave_days import calculate_entitlement, list_leave_days, round_days
+from rappo.absences.leave_days import (
+    calculate_entitlement,
+    collect_incapacity_days,
+    find_leave_days,
+    round_days,
+)
 from rappo.absences.models import LeaveAccount, LeaveAdjustment, LeaveAdjustmentKind
 from rappo.absences.periods import load_absence_periods
 from rappo.core.database import session
@@ -47,12 +54,11 @@ class LeaveBalances:
     holiday_leave: LeaveBalance | None
 
 
-@dataclass
-class LeaveUsage:
-    earlier_years: Fraction = Fraction(0)
-    taken: Fraction = Fraction(0)
-    planned: Fraction = Fraction(0)
-    requested: Fraction = Fraction(0)
+class DayState(Enum):
+    EARLIER_YEAR = auto()
+    TAKEN = auto()
+    PLANNED = auto()
+    REQUESTED = auto()
 
 
 @dataclass(frozen=True)
@@ -82,12 +88,12 @@ class LeaveHistory:
             for earlier_year in range(first_year, year)
         )
         figures = {
-            "carried_days": opening_days + earlier_days - usage.earlier_years,
+            "carried_days": opening_days + earlier_days - usage[DayState.EARLIER_YEAR],
             "entitled_days": calculate_entitlement(self.employee, self.calendar, account, year),
             "adjusted_days": self._sum_corrections(account, year),
-            "taken_days": usage.taken,
-            "planned_days": usage.planned,
-            "requested_days": usage.requested,
+            "taken_days": usage[DayState.TAKEN],
+            "planned_days": usage[DayState.PLANNED],
+            "requested_days": usage[DayState.REQUESTED],
         }
         if not any(figures.values()):
             return None
@@ -103,26 +109,23 @@ class LeaveHistory:
             )
         )
 
-    def _sum_usage(self, account: LeaveAccount, years: range, as_of: date) -> LeaveUsage:
-        usage = LeaveUsage()
+    def _sum_usage(
+        self, account: LeaveAccount, years: range, as_of: date
+    ) -> dict[DayState, Fraction]:
+        usage = dict.fromkeys(DayState, Fraction(0))
         kind = AbsenceKind(account)
+        incapacity_days = collect_incapacity_days(self.absences)
         for leave in (absence for absence in self.absences if absence.kind is kind):
-            days = [day for day in self._list_deducted_days(leave) if day.year in years]
-            current_days = [day for day in days if day.year == years[-1]]
-            if leave.is_tentative:
-                usage.requested += leave.fraction * len(current_days)
-                continue
-            usage.earlier_years += leave.fraction * (len(days) - len(current_days))
-            usage.taken += leave.fraction * sum(day <= as_of for day in current_days)
-            usage.planned += leave.fraction * sum(day > as_of for day in current_days)
+            contracts_by_day = find_leave_days(self.employee, self.calendar, leave, incapacity_days)
+            day_counts = Counter(
+                state
+                for day, contract in contracts_by_day.items()
+                if contract.pay_type is PayType.MONTHLY
+                and (state := _get_day_state(leave, day, years, as_of))
+            )
+            for day_state, day_count in day_counts.items():
+                usage[day_state] += leave.fraction * day_count
         return usage
-
-    def _list_deducted_days(self, leave: AbsencePeriod) -> list[date]:
-        return [
-            day
-            for day in list_leave_days(self.employee, self.calendar, leave, self.absences)
-            if self.employee.get_nearest_contract(day).pay_type is PayType.MONTHLY
-        ]
 
 
 def calculate_leave_balances(
@@ -156,6 +159,15 @@ def load_leave_histories(
         LeaveHistory(employee, calendar, adjustments[employee.id], absences[employee.id])
         for employee in employees
     ]
+
+
+def _get_day_state(leave: AbsencePeriod, day: date, years: range, as_of: date) -> DayState | None:
+    """Return None for a day that does not affect the balance of the last of `years`."""
+    if day.year != years[-1]:
+        return DayState.EARLIER_YEAR if day.year in years and not leave.is_tentative else None
+    if leave.is_tentative:
+        return DayState.REQUESTED
+    return DayState.TAKEN if day <= as_of else DayState.PLANNED
 
 
 def _get_opening(

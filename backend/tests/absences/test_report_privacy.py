@@ -172,7 +172,8 @@ def test_certificate_cannot_be_sent_to_approver(company):
         approver_ids=[company.manager.user_id],
     )
 
-    assert get_error(response) == (409, "document_in_use")
+    assert get_error(response) == (404, "not_found")
+    assert not can_read_file(company.manager, document_id)
 
 
 def test_manager_is_not_notified_of_changed_note(company):

@@ -38,5 +38,5 @@ it('describes the past and tentative parts of an open report in one line', () =>
     { kind: 'absent', from: '2020-03-04', to: '2020-03-17', is_tentative: true },
   ];
 
-  expect(describePeriods(periods)).toEqual(['Absent · Since 01.03.2020']);
+  expect(describePeriods(periods)).toEqual(['Absent · Since 1 Mar 2020']);
 });

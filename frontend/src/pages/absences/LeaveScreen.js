@@ -20,6 +20,7 @@ import { CancelLeaveLink, LeaveDecisions } from './components/LeaveActions';
 import { LeaveEffect } from './components/LeaveEffect';
 import { useIsOwnRecord, useLeaveRequestQuery, useTeamAbsencesQuery } from './hooks';
 import { getWeekStart, shiftDay } from '../../utils/dates';
+import { useMarkRecordRead } from '../notifications/hooks';
 
 /** The colleagues who are away in the weeks of `request`. */
 function OthersAway({ request }) {
@@ -62,6 +63,7 @@ function LeaveDetail({ request, onRefresh }) {
   const { t } = useTranslation();
   const canReadTeam = usePermission('read_employees');
   const isOwnRequest = useIsOwnRecord(request.employee_id);
+  useMarkRecordRead(request.id);
   const { status, comment, decided_by: user, decided_at: time } = request;
   const isActive = status === 'pending' || status === 'approved';
   return (

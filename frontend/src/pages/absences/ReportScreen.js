@@ -22,6 +22,7 @@ import { useAcknowledgeReport, useDeleteReport, useReportQuery } from './hooks';
 import { getReportKind } from './kinds';
 import { useIsOnline } from '../../stores/connectionStore';
 import { formatDay } from '../../utils/dateFormats';
+import { useMarkRecordRead } from '../notifications/hooks';
 
 function DeleteReportLink({ report, onDeleted }) {
   const { t } = useTranslation();
@@ -49,7 +50,6 @@ function DeleteReportLink({ report, onDeleted }) {
 function ReportCard({ report }) {
   const { t } = useTranslation();
   const stats = [
-    { label: t('absences.firstDay'), value: formatDay(report.from) },
     {
       label: t('absences.lastDay'),
       value: report.to ? formatDay(report.to) : t('reports.openEnd'),
@@ -82,6 +82,7 @@ export function ReportScreen({ navigation, route }) {
   const isAdmin = usePermission('manage_entity');
   const isOnline = useIsOnline();
   const acknowledgeReport = useAcknowledgeReport();
+  useMarkRecordRead(route.params.id);
 
   function renderReport(report) {
     const editButton = report.can_edit && (

@@ -30,12 +30,11 @@ export function parseDayCount(text) {
 
 /** Formats a range whose `to` may be null. Days of the current year leave the year out. */
 export function formatPeriod({ from, to }) {
-  const isInCurrentYear = [from, to ?? from].every((day) => getYear(day) === getCurrentYear());
-  const firstDay = formatDay(from, isInCurrentYear ? 'short' : 'numeric');
-  if (!to)
-    return t(from > getToday() ? 'absences.fromDay' : 'absences.sinceDay', { day: firstDay });
-  if (to === from) return firstDay;
-  return isInCurrentYear ? formatDayRange(from, to) : `${firstDay} – ${formatDay(to)}`;
+  if (to && getYear(to) !== getYear(from)) return `${formatDay(from)} – ${formatDay(to)}`;
+  const days = to && to !== from ? formatDayRange(from, to) : formatDay(from, 'short');
+  const text = getYear(from) === getCurrentYear() ? days : `${days} ${getYear(from)}`;
+  if (to) return text;
+  return t(from > getToday() ? 'absences.fromDay' : 'absences.sinceDay', { day: text });
 }
 
 /** The `validate` rule of a form's `to` field. */
