@@ -98,3 +98,13 @@ test('damaged file', async ({ app, t }) => {
   await app.expectText(t('documents.previewStatus.damaged.title'));
   await app.capture('documents-viewer-damaged');
 });
+
+test('documents in a form', async ({ app, t }) => {
+  await app.openDemo('admin');
+  await app.openModule('Tasks');
+  await app.press(t('tasks.new'));
+  await app.select(t('documents.add'), 'Hygiene checklist.pdf');
+  await app.capture('documents-field-picker');
+  await app.press(t('common.done'));
+  await app.capture('documents-field');
+});

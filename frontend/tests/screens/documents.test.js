@@ -6,6 +6,7 @@ import {
   createAdmin,
   createMember,
   createNetworkError,
+  expectLabel,
   expectNoText,
   expectText,
   fill,
@@ -168,4 +169,26 @@ it('deletes the downloaded pages when the session ends', async () => {
   await endSession();
 
   expect(page.exists).toBe(false);
+});
+
+it('holds back a form until its upload has finished', async () => {
+  let resumeUpload;
+  const isResumed = new Promise((resolve) => (resumeUpload = resolve));
+  await renderApp(await createAdmin(), {
+    adapters: createFileAdapters([buildPdfFile('Lease.pdf')]),
+  });
+  setRequestInterceptor((config, sendRequest) =>
+    config.method === 'post' ? isResumed.then(sendRequest) : sendRequest(),
+  );
+  await openModule('Tasks');
+  await select('New task', 'Add document');
+  await select('Upload', 'Choose a file');
+  await expectText('Uploading · 0%');
+
+  await press('Create task');
+  await expectText('Wait until the upload has finished.');
+  resumeUpload();
+
+  await expectLabel('Remove: Lease.pdf');
+  await expectNoText('Wait until the upload has finished.');
 });
