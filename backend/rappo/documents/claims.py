@@ -47,7 +47,7 @@ def claim_document(
 
 
 def grant_document_access(documents: Collection[Document], user_ids: Collection[UUID]) -> None:
-    """Let the approvers in `user_ids` read `documents` permanently. Certificates are rejected."""
+    """Let the approvers in `user_ids` read `documents` permanently. A claimed one is rejected."""
     if not documents:
         return
     locked_documents = session.scalars(
@@ -60,7 +60,7 @@ def grant_document_access(documents: Collection[Document], user_ids: Collection[
     if len(locked_documents) < len(set(documents)):
         raise NotFoundError("document was deleted by a concurrent request")
     for document in locked_documents:
-        if document.purpose is DocumentPurpose.CERTIFICATE:
+        if document.is_claimed:
             raise DocumentInUseError(document.id)
         document.approver_ids = sorted({*document.approver_ids, *user_ids})
     publish_change(locked_documents[0].entity_id, RESOURCE, build_audience(user_ids=user_ids))

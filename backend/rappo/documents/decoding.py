@@ -8,6 +8,7 @@ from PIL import Image, ImageOps
 from pillow_heif.as_plugin import register_heif_opener
 
 MAX_PIXEL_COUNT = 80_000_000
+MIN_DECODED_EDGE_PIXELS = 2400
 IMAGE_FORMATS = ("JPEG", "PNG", "HEIF")
 
 register_heif_opener()
@@ -31,6 +32,8 @@ def open_image(data: bytes) -> Image.Image:
         image = Image.open(BytesIO(data), formats=IMAGE_FORMATS)
         if image.width * image.height > MAX_PIXEL_COUNT:
             raise UnreadableDocumentError(UnreadableReason.TOO_LARGE)
+        # Decodes a large JPEG at a fraction of its size, which saves most of the memory.
+        image.draft("RGB", (MIN_DECODED_EDGE_PIXELS, MIN_DECODED_EDGE_PIXELS))
         ImageOps.exif_transpose(image, in_place=True)
         return _convert_to_rgb(image)
     except Image.DecompressionBombError as error:
@@ -55,4 +58,4 @@ def _convert_to_rgb(image: Image.Image) -> Image.Image:
         image = image.point(lambda sample: sample / 256)
     if image.has_transparency_data:
         image = Image.alpha_composite(Image.new("RGBA", image.size, "white"), image.convert("RGBA"))
-    return image.convert("RGB")
+    return image if image.mode == "RGB" else image.convert("RGB")

@@ -6,13 +6,11 @@ import { FolderMenu } from './components/FolderMenu';
 import { NewFolderButton } from './components/NewFolderButton';
 import { getFolderName } from './folderPaths';
 import { useFoldersQuery } from './hooks';
-import { useMembership } from '../../api/memberships';
 import { DetailHeader } from '../../components';
 
 export function FolderScreen({ route }) {
   const { t } = useTranslation();
   const { path } = route.params;
-  const entityName = useMembership()?.entity.name;
   const folder = useFoldersQuery().data?.find((item) => item.path === path);
   const actions = (
     <>
@@ -23,7 +21,7 @@ export function FolderScreen({ route }) {
   return (
     <FolderList
       path={path}
-      header={<DetailHeader title={getFolderName(path)} subtitle={entityName} actions={actions} />}
+      header={<DetailHeader title={getFolderName(path)} actions={actions} />}
       listHeader={<Breadcrumbs path={path} />}
       emptyState={{
         icon: 'folder-outline',

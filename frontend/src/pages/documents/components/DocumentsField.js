@@ -7,9 +7,9 @@ import { Keyboard } from 'react-native';
 import { DocumentPickerSheet } from './DocumentPickerSheet';
 import { DocumentRow } from './DocumentRow';
 import { FileSourceSheet } from './FileSourceSheet';
-import { RowButton } from './RowButton';
 import { UploadProgressRow } from './UploadProgressRow';
 import { FieldFrame, Row, RowGroup, SectionHeader, useAction, useField } from '../../../components';
+import { IconButton } from '../../../components/controls/IconButton';
 import { useUploadDocument } from '../hooks';
 
 /** A form field whose value is an array of documents, which the user chooses or uploads. */
@@ -73,7 +73,7 @@ export function DocumentsField({ name, label, hint }) {
               key={document.id}
               document={document}
               trailing={
-                <RowButton
+                <IconButton
                   icon="close"
                   label={t('documents.remove', { name: document.name })}
                   onPress={() => toggleDocument(document)}

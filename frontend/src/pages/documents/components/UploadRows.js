@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { RowButton } from './RowButton';
 import { UploadProgressRow } from './UploadProgressRow';
 import { getErrorMessage } from '../../../api/errorMessages';
 import { Row, RowGroup, Text, TextLink } from '../../../components';
+import { IconButton } from '../../../components/controls/IconButton';
 import { discardGroup, retryGroup } from '../../../offline/queue';
 import { useIsOnline } from '../../../stores/connectionStore';
 import { askConfirmation } from '../../../stores/feedbackStore';
@@ -38,7 +38,7 @@ function UploadRow({ item: { id, groupId, error, payload } }) {
       title={fileName}
       subtitle={!error && t('documents.waiting')}
       trailing={
-        <RowButton
+        <IconButton
           icon="close"
           label={t('documents.remove', { name: fileName })}
           onPress={discardUpload}
