@@ -90,12 +90,14 @@ export function DrawerContent({ state, navigation }) {
             )}
             {entries
               .filter((entry) => entry.group === group)
-              .map(({ name, icon, count }) => (
+              .map(({ name, icon, countNames = [] }) => (
                 <DrawerItem
                   key={name}
                   label={t(`menu.${name}`)}
                   icon={icon}
-                  count={counts?.[count]}
+                  count={
+                    counts && countNames.reduce((total, countName) => total + counts[countName], 0)
+                  }
                   isSelected={name === activeName}
                   onPress={() => selectRoute(name)}
                 />

@@ -1,8 +1,8 @@
 import { useMembership, useMembershipsQuery } from '../api/memberships';
 
 /**
- * Every module, in drawer order. `permission` is required to see it, and `count` names its badge
- * among the counts of Home. Labels are at `menu.<name>` and `tabs.<name>`.
+ * Every module, in drawer order. `permission` is required to see it, and its badge sums the
+ * `countNames` of Home. Labels are at `menu.<name>` and `tabs.<name>`.
  */
 const MENU_ENTRIES = [
   { name: 'Home', group: 'start', icon: 'home-variant-outline' },
@@ -13,14 +13,19 @@ const MENU_ENTRIES = [
     group: 'people',
     icon: 'clock-check-outline',
     permission: 'read_employees',
-    count: 'weeks_to_approve',
+    countNames: ['weeks_to_approve'],
   },
-  { name: 'Reports', group: 'people', icon: 'calendar-heart', count: 'absences_to_handle' },
+  {
+    name: 'Reports',
+    group: 'people',
+    icon: 'calendar-heart',
+    countNames: ['unread_reports', 'leave_requests_to_decide'],
+  },
   {
     name: 'Employees',
     group: 'people',
     icon: 'account-group-outline',
-    count: 'profile_changes',
+    countNames: ['profile_changes'],
     permission: 'read_employees',
   },
   { name: 'CashBook', group: 'finance', icon: 'wallet-outline', permission: 'use_cash_book' },
@@ -29,7 +34,7 @@ const MENU_ENTRIES = [
     group: 'finance',
     icon: 'file-document-outline',
     permission: 'manage_accounting',
-    count: 'invoices_to_check',
+    countNames: ['invoices_to_check'],
   },
   { name: 'Revenue', group: 'finance', icon: 'chart-line', permission: 'read_revenue' },
   {
@@ -42,9 +47,14 @@ const MENU_ENTRIES = [
     name: 'Tasks',
     group: 'collaboration',
     icon: 'checkbox-marked-circle-outline',
-    count: 'open_tasks',
+    countNames: ['open_tasks'],
   },
-  { name: 'Approvals', group: 'collaboration', icon: 'file-sign', count: 'pending_approvals' },
+  {
+    name: 'Approvals',
+    group: 'collaboration',
+    icon: 'file-sign',
+    countNames: ['pending_approvals'],
+  },
   { name: 'Documents', group: 'collaboration', icon: 'folder-outline' },
   { name: 'AuditLog', group: 'account', icon: 'history', permission: 'read_audit_log' },
   { name: 'Settings', group: 'account', icon: 'cog-outline' },

@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { timeoutManager } from '@tanstack/react-query';
 import { cleanup, configure, render, screen } from '@testing-library/react-native';
 import * as Linking from 'expo-linking';
 
@@ -11,6 +12,13 @@ import { useFeedbackStore } from '../../src/stores/feedbackStore';
 import { usePreferencesStore } from '../../src/stores/preferencesStore';
 import { endSession, startSession } from '../../src/stores/sessionStore';
 
+// The cache persister's throttle timer must not keep a Jest worker alive.
+timeoutManager.setTimeoutProvider({
+  setTimeout: (callback, delay) => setTimeout(callback, delay).unref(),
+  clearTimeout,
+  setInterval,
+  clearInterval,
+});
 configure({ asyncUtilTimeout: 30_000 });
 
 const TEST_ADAPTERS = {

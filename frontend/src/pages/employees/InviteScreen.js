@@ -33,7 +33,6 @@ function buildInvite({ pay_type, weekly_hours, workload_pct, ...values }) {
 function getDefaultValues(model) {
   return {
     email: '',
-    role: 'employee',
     language: getLanguage(),
     first_name: '',
     last_name: '',
@@ -63,7 +62,7 @@ function getLeaverValues(leaver) {
   };
 }
 
-function InviteForm({ models, leaver }) {
+function InviteForm({ models, leaver, initialRole = 'employee' }) {
   const { t } = useTranslation();
   const { entity } = useMembership();
   const id = useClientId();
@@ -71,6 +70,7 @@ function InviteForm({ models, leaver }) {
   const form = useForm({
     defaultValues: {
       ...getDefaultValues(models.find((model) => model.is_default)),
+      role: initialRole,
       ...(leaver && getLeaverValues(leaver)),
     },
   });
@@ -113,7 +113,13 @@ export function InviteScreen({ route }) {
   const { t } = useTranslation();
   return (
     <QueryScreen title={t('invites.title')} query={useWorkingTimeModelsQuery()}>
-      {(models) => <InviteForm models={models} leaver={route.params?.leaver} />}
+      {(models) => (
+        <InviteForm
+          models={models}
+          leaver={route.params?.leaver}
+          initialRole={route.params?.role}
+        />
+      )}
     </QueryScreen>
   );
 }

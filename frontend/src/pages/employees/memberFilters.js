@@ -1,4 +1,4 @@
-import Fuse from 'fuse.js';
+import { searchItems } from '../../utils/search';
 
 /** The status filters of the list, in the order of their pills. */
 export const STATUS_FILTERS = {
@@ -10,19 +10,6 @@ export const STATUS_FILTERS = {
   removed: (member) => member.status === 'removed',
 };
 
-const SEARCH_OPTIONS = {
-  keys: ['name', 'invite.email'],
-  ignoreDiacritics: true,
-  ignoreLocation: true,
-  // Allows one wrong letter in five, so that "Mueller" finds "Müller".
-  threshold: 0.2,
-};
-
-/** Returns the `members` that match every word of `searchText`, in any order. */
 export function searchMembers(members, searchText) {
-  let matches = members;
-  for (const word of searchText.match(/[^\s,]+/g) ?? []) {
-    matches = new Fuse(matches, SEARCH_OPTIONS).search(word).map((result) => result.item);
-  }
-  return matches;
+  return searchItems(members, ['name', 'invite.email'], searchText);
 }

@@ -14,6 +14,7 @@ import {
 } from '../../components';
 import { useUser } from '../../stores/sessionStore';
 import { GAP } from '../../theme';
+import { UnsentReports } from '../absences/components/UnsentReports';
 import { useSignOut } from '../auth/hooks';
 import { RejectedShifts } from '../time/components/RejectedShifts';
 
@@ -35,6 +36,7 @@ export function WelcomeScreen({ navigation }) {
   return (
     <Screen header={header} onRefresh={membershipsQuery.refetch}>
       <RejectedShifts />
+      <UnsentReports />
       <QueryView query={membershipsQuery}>
         {() => (
           <EmptyState

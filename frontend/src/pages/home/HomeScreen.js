@@ -8,6 +8,7 @@ import { UpNextList } from './components/UpNextList';
 import { useHomeQuery } from './hooks';
 import { usePermission } from '../../api/memberships';
 import { QueryView, Screen } from '../../components';
+import { UnsentReports } from '../absences/components/UnsentReports';
 import { CompactClockCard } from '../time/components/ClockCard';
 import { RejectedShifts } from '../time/components/RejectedShifts';
 
@@ -24,6 +25,7 @@ export function HomeScreen() {
     >
       {canTrackTime && <CompactClockCard />}
       <RejectedShifts />
+      <UnsentReports />
       <QuickActions />
       <QueryView query={homeQuery}>
         {(home) => (
