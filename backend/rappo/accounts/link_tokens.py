@@ -18,6 +18,7 @@ LINK_LIFETIMES = {
     LinkPurpose.MAGIC: timedelta(minutes=15),
     LinkPurpose.RESET: timedelta(minutes=15),
     LinkPurpose.INVITE: timedelta(days=14),
+    LinkPurpose.EXPORT: timedelta(hours=24),
 }
 
 

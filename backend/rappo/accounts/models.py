@@ -45,6 +45,7 @@ class LinkPurpose(StrEnum):
     MAGIC = auto()
     RESET = auto()
     INVITE = auto()
+    EXPORT = auto()
 
 
 class LinkToken(Record):
@@ -53,6 +54,6 @@ class LinkToken(Record):
     __tablename__ = "link_token"
 
     purpose: Mapped[LinkPurpose]
-    # The id of the record that the link is for: a membership for an invite, otherwise a user.
+    # The id of the record that the link is for: a user, an invited membership or an export.
     subject_id: Mapped[UUID] = mapped_column(index=True)
     expires_at: Mapped[datetime]

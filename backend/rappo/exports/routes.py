@@ -1,3 +1,0 @@
-from rappo.core.api import Blueprint
-
-blueprint = Blueprint("exports", __name__)

@@ -1,0 +1,45 @@
+from rappo.accounts.rate_limits import get_user_key
+from rappo.accounts.sessions import get_current_user
+from rappo.core.api import Blueprint, Payload
+from rappo.core.rate_limits import limiter
+from rappo.core.route_access import allow_without_entity
+from rappo.entities.authorization import get_actor, require_permission
+from rappo.exports import schemas
+from rappo.exports.models import EXPORT_PERMISSIONS, Export, ExportKind
+from rappo.exports.periods import get_period
+from rappo.exports.services import start_export
+
+blueprint = Blueprint("export_creation", __name__)
+
+# A trustee takes two or three exports from each of up to 100 clients.
+limit_period_exports = limiter.shared_limit("300 per hour", "period_export", key_func=get_user_key)
+limit_data_exports = limiter.limit("10 per hour", key_func=get_user_key)
+
+
+@blueprint.post("/exports/payroll")
+@require_permission(EXPORT_PERMISSIONS[ExportKind.PAYROLL])
+@limit_period_exports
+@blueprint.arguments(schemas.MonthExportCreateSchema)
+@blueprint.response(202, schemas.ExportSchema)
+def create_payroll_export(payload: Payload) -> Export:
+    actor, period = get_actor(), get_period(payload.pop("month"))
+    return start_export(actor.user, actor.entity, ExportKind.PAYROLL, period=period, **payload)
+
+
+@blueprint.post("/exports/entity-data")
+@require_permission(EXPORT_PERMISSIONS[ExportKind.ENTITY_DATA])
+@limit_data_exports
+@blueprint.arguments(schemas.ExportCreateSchema)
+@blueprint.response(202, schemas.ExportSchema)
+def create_entity_data_export(payload: Payload) -> Export:
+    actor = get_actor()
+    return start_export(actor.user, actor.entity, ExportKind.ENTITY_DATA, **payload)
+
+
+@blueprint.post("/exports/personal-data")
+@allow_without_entity
+@limit_data_exports
+@blueprint.arguments(schemas.ExportCreateSchema)
+@blueprint.response(202, schemas.ExportSchema)
+def create_personal_data_export(payload: Payload) -> Export:
+    return start_export(get_current_user(), None, ExportKind.PERSONAL_DATA, **payload)
