@@ -34,8 +34,8 @@ def test_log_filters_by_swiss_date(company, clock):
     clock.shift(timedelta(hours=10, minutes=30))
     location_id = company.create_location("Created at 00:30")
 
-    assert list_object_ids(company.admin, **{"from": "2027-03-12"}) == [location_id]
-    assert list_object_ids(company.admin, to="2027-03-11") == [company.entity_id]
+    assert list_object_ids(company.admin, area="company", **{"from": "2027-03-12"}) == [location_id]
+    assert list_object_ids(company.admin, area="company", to="2027-03-11") == [company.entity_id]
 
 
 def test_trustee_sees_events_of_visible_documents_only(company):
