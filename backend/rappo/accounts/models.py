@@ -2,7 +2,7 @@ from datetime import datetime
 from enum import StrEnum, auto
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, UniqueConstraint
+from sqlalchemy import ForeignKey, Index, text
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from rappo.core.dates import get_now
@@ -12,8 +12,17 @@ from rappo.core.translations import Language
 
 class User(Record):
     __tablename__ = "user_account"
-    __table_args__ = (UniqueConstraint("email", info={"reason_code": "email_taken"}),)
+    __table_args__ = (
+        Index(
+            "uq_user_account_email",
+            "email",
+            unique=True,
+            postgresql_where=text("email <> ''"),
+            info={"reason_code": "email_taken"},
+        ),
+    )
 
+    # Empty once the account is deleted.
     email: Mapped[str]
     is_email_verified: Mapped[bool] = mapped_column(default=False)
     password_hash: Mapped[str | None]

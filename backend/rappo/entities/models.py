@@ -2,7 +2,7 @@ from datetime import date, datetime
 from enum import StrEnum, auto
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ForeignKey, Index, UniqueConstraint, Uuid, text
+from sqlalchemy import CheckConstraint, ForeignKey, Index, Uuid, text
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
@@ -58,12 +58,21 @@ class MembershipStatus(StrEnum):
 class Membership(EntityRecord):
     __tablename__ = "membership"
     __table_args__ = (
-        UniqueConstraint("entity_id", "email", info={"reason_code": "already_member"}),
+        Index(
+            "uq_membership_entity_id_email",
+            "entity_id",
+            "email",
+            unique=True,
+            postgresql_where=text("email <> ''"),
+            info={"reason_code": "already_member"},
+        ),
+        Index(None, "entity_id"),
         CheckConstraint("status <> 'active' OR user_id IS NOT NULL", name="active_has_user"),
     )
 
     # Null until the first invite is accepted.
     user_id: Mapped[UUID | None] = mapped_column(ForeignKey("user_account.id"), index=True)
+    # Empty once the account is deleted.
     email: Mapped[str]
     role: Mapped[Role]
     location_ids: Mapped[list[UUID]] = mapped_column(ARRAY(Uuid), default=list)

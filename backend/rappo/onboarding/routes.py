@@ -2,7 +2,7 @@ from uuid import UUID
 
 from flask import request
 
-from rappo.accounts.rate_limits import get_user_key
+from rappo.accounts.rate_limits import get_user_key, limit_password_changes
 from rappo.accounts.schemas import CredentialsSchema, TokenInputSchema
 from rappo.accounts.sessions import Credentials, find_current_user, get_current_user
 from rappo.core.api import Blueprint, Payload
@@ -22,6 +22,7 @@ from rappo.entities.schemas import (
     LocationUpdateSchema,
 )
 from rappo.onboarding import (
+    account_deletion,
     cantons,
     entity_creation,
     invite_acceptance,
@@ -40,6 +41,16 @@ blueprint = Blueprint("onboarding", __name__)
 def list_memberships() -> Page[queries.UserMembership]:
     """List all active memberships of the user, in one page."""
     return Page(queries.list_user_memberships(get_current_user()))
+
+
+@blueprint.post("/me/deletion")
+@allow_without_entity
+@limit_password_changes
+@blueprint.arguments(schemas.AccountDeletionSchema)
+@blueprint.response(204)
+def delete_account(payload: Payload) -> None:
+    """Delete the account. The entities keep their records."""
+    account_deletion.delete_account(get_current_user(), **payload)
 
 
 @blueprint.post("/entities")

@@ -61,3 +61,7 @@ class InviteAcceptanceSchema(TokenInputSchema):
     first_name = Text(100)
     last_name = Text(100)
     language = Choice(Language)
+
+
+class AccountDeletionSchema(Schema):
+    password = fields.String(load_default="")

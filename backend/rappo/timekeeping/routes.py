@@ -10,6 +10,7 @@ from rappo.timekeeping import (
     adjustments,
     balance_schemas,
     clock,
+    leaver_entries,
     queries,
     schemas,
     time_entries,
@@ -46,6 +47,14 @@ def create_clock_event(payload: Payload) -> Payload:
 def list_time_entries(filters: Payload, query: Payload) -> Page[TimeEntry]:
     statement = queries.filter_time_entries(get_actor(), **filters)
     return fetch_page(statement, [TimeEntry.start, TimeEntry.id], descending=True, **query)
+
+
+@blueprint.get("/running-leaver-entries")
+@require_permission(Permission.MANAGE_ENTITY)
+@blueprint.response(200, build_page_schema(schemas.LeaverEntrySchema))
+def list_running_leaver_entries() -> Page[TimeEntry]:
+    """List the running entries of employees whose access has ended, in one page."""
+    return Page(leaver_entries.list_running_leaver_entries(get_actor()))
 
 
 @blueprint.post("/time-entries")

@@ -181,3 +181,7 @@ class WeekDetailSchema(WeekSchema):
     decided_at = fields.DateTime(attribute="week.decided_at", allow_none=True)
     can_edit = fields.Boolean()
     can_submit = fields.Boolean()
+
+
+class LeaverEntrySchema(TimeEntrySchema):
+    employee = fields.Nested(EmployeeReferenceSchema, attribute="week.employee")

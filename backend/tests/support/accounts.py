@@ -26,3 +26,7 @@ def build_signup(**overrides):
 
 def sign_up(app, **overrides):
     return create_client(app, ApiClient(app).post("/auth/signup", **build_signup(**overrides)))
+
+
+def post_account_deletion(client, password=PASSWORD):
+    return client.post("/me/deletion", password=password)

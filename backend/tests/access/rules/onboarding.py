@@ -1,7 +1,7 @@
 from tests.access.table import ANONYMOUS_OPERATIONS, USER_OPERATIONS, ExampleRequest, allow_roles
 
 ANONYMOUS_OPERATIONS.update(["preview_invite", "accept_invite"])
-USER_OPERATIONS.update(["list_memberships", "create_entity"])
+USER_OPERATIONS.update(["list_memberships", "create_entity", "delete_account"])
 
 
 @allow_roles("admin")

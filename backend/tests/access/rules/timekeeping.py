@@ -110,3 +110,8 @@ def update_balance_adjustment(company):
 @allow_roles("admin")
 def delete_balance_adjustment(company):
     return ExampleRequest(f"/balance-adjustments/{create_adjustment(company)['id']}")
+
+
+@allow_roles("admin")
+def list_running_leaver_entries(company):
+    return ExampleRequest("/running-leaver-entries")

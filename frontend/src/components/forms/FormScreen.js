@@ -26,6 +26,7 @@ export function FormScreen({
   subtitle,
   headerActions,
   submitLabel,
+  submitVariant,
   successMessage,
   errorFields,
   isSubmitDisabled = false,
@@ -69,6 +70,7 @@ export function FormScreen({
             <FormError onRetry={submitForm} />
             {footer}
             <Button
+              variant={submitVariant}
               label={submitLabel ?? t('common.save')}
               isLoading={isSubmitting}
               disabled={isSubmitDisabled || !(isOnline || canSubmitOffline)}

@@ -1,9 +1,10 @@
 import { useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
-import { fetchInvitePreview, logOut } from './services';
+import { fetchInvitePreview, logOut, requestAccountDeletion } from './services';
+import { discardGroup } from '../../offline/queue';
 import { useQueueItems } from '../../offline/queueStore';
-import { askConfirmation } from '../../stores/feedbackStore';
+import { askConfirmation, showSuccess } from '../../stores/feedbackStore';
 import { endSession } from '../../stores/sessionStore';
 
 /** Fetched once: accepting the invite makes `token` invalid. */
@@ -17,9 +18,13 @@ export function useInvitePreviewQuery(token) {
   });
 }
 
+export function useUnsentGroupIds() {
+  return [...new Set(useQueueItems().map((item) => item.groupId))];
+}
+
 export function useSignOut() {
   const { t } = useTranslation();
-  const unsentCount = new Set(useQueueItems().map((item) => item.groupId)).size;
+  const unsentCount = useUnsentGroupIds().length;
   return async function signOut() {
     const isConfirmed = await askConfirmation({
       title: t('auth.signOutTitle'),
@@ -30,5 +35,16 @@ export function useSignOut() {
     if (!isConfirmed) return;
     // Signing out works offline too. The server's session then ends when it expires.
     await Promise.allSettled([logOut(), endSession()]);
+  };
+}
+
+export function useDeleteAccount() {
+  const { t } = useTranslation();
+  const unsentGroupIds = useUnsentGroupIds();
+  return async function deleteAccount(deletion) {
+    await requestAccountDeletion(deletion);
+    await endSession();
+    await Promise.all(unsentGroupIds.map(discardGroup));
+    showSuccess(t('accountDeletion.deleted'));
   };
 }

@@ -1,5 +1,6 @@
 import { AcceptInviteScreen } from './AcceptInviteScreen';
 import { ChangePasswordScreen } from './ChangePasswordScreen';
+import { DeleteAccountScreen } from './DeleteAccountScreen';
 import { LinkSentScreen } from './LinkSentScreen';
 import * as translations from './locales';
 import { MagicLinkScreen } from './MagicLinkScreen';
@@ -24,6 +25,6 @@ export const linkScreens = {
 
 export const authFeature = {
   translations,
-  stackScreens: { ChangePassword: ChangePasswordScreen },
+  stackScreens: { ChangePassword: ChangePasswordScreen, DeleteAccount: DeleteAccountScreen },
   linkRoutes: { invite: 'AcceptInvite', magic: 'MagicLink', reset: 'ResetPassword' },
 };

@@ -36,6 +36,11 @@ export function changePassword(passwords) {
   return userApi.post('/auth/password', passwords);
 }
 
+/** @param {import('../../api/schema').AccountDeletion} deletion */
+export function requestAccountDeletion(deletion) {
+  return userApi.post('/me/deletion', deletion);
+}
+
 /** @returns {Promise<import('../../api/schema').InvitePreview>} */
 export function fetchInvitePreview(token) {
   return userApi.post('/auth/invite-preview', { token });

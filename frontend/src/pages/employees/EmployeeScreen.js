@@ -13,6 +13,7 @@ import { TimeBalanceSection } from '../balances/components/TimeBalanceSection';
 import { useMarkRecordRead } from '../notifications/hooks';
 import { IdentityCard } from '../profile/components/IdentityCard';
 import { PersonalDataSection } from '../profile/components/PersonalDataSection';
+import { LeaverClockNotices } from '../time/components/LeaverClockNotices';
 
 function EmployeeDetail({ employee, initialTab = 'time', onRefresh }) {
   const { t } = useTranslation();
@@ -33,6 +34,7 @@ function EmployeeDetail({ employee, initialTab = 'time', onRefresh }) {
         {hasEmployeePills(employee) && <EmployeePills employee={employee} />}
         {employee.id !== membership.employee_id && <ContactButtons employee={employee} />}
       </IdentityCard>
+      <LeaverClockNotices employeeId={employee.id} />
       {employee.changes.length > 0 && <ProfileChangesCard changes={employee.changes} />}
       <FilterPills options={tabOptions} value={tab} onChange={setTab} />
       {tab === 'time' && (

@@ -10,6 +10,7 @@ import { usePermission } from '../../api/memberships';
 import { QueryView, Screen } from '../../components';
 import { UnsentReports } from '../absences/components/UnsentReports';
 import { CompactClockCard } from '../time/components/ClockCard';
+import { LeaverClockNotices } from '../time/components/LeaverClockNotices';
 import { RejectedShifts } from '../time/components/RejectedShifts';
 
 export function HomeScreen() {
@@ -25,6 +26,7 @@ export function HomeScreen() {
     >
       {canTrackTime && <CompactClockCard />}
       <RejectedShifts />
+      <LeaverClockNotices />
       <UnsentReports />
       <QuickActions />
       <QueryView query={homeQuery}>

@@ -23,6 +23,15 @@ export function useWeekQuery(employeeId, isoWeek) {
   });
 }
 
+export function useRunningLeaverEntriesQuery() {
+  return useEntityQuery({
+    key: ['running-leaver-entries'],
+    resources: ['time', 'employees'],
+    fetchData: services.fetchRunningLeaverEntries,
+    enabled: usePermission('manage_entity'),
+  });
+}
+
 export function useSubmitWeek() {
   return useEntityMutation(services.submitWeek, ['time']);
 }

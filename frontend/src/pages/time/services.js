@@ -13,6 +13,11 @@ export function fetchWeek(api, employeeId, isoWeek) {
   return api.get(`/weeks/${encodeURIComponent(`${employeeId}_${isoWeek}`)}`);
 }
 
+/** @returns {Promise<import('../../api/schema').LeaverEntry[]>} */
+export async function fetchRunningLeaverEntries(api) {
+  return (await api.get('/running-leaver-entries')).items;
+}
+
 export function submitWeek(api, weekId) {
   return api.post(`/weeks/${weekId}/submit`);
 }

@@ -14,6 +14,7 @@ function getPresencePill({ status, clocked_in_at: time, absence_kind: absenceKin
 
 function getEmploymentLabel({ status, start_date: startDate, end_date: endDate }) {
   if (status === 'invited') return t('employees.pills.invited');
+  if (status === 'removed' && !endDate) return t('employees.pills.accountDeleted');
   if (status === 'removed') return t('employees.pills.left', { date: endDate });
   if (endDate) return t('employees.pills.leaves', { date: endDate });
   return startDate > getToday() && t('employees.pills.starts', { date: startDate });

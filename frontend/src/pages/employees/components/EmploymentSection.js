@@ -53,7 +53,7 @@ function AccessSection({ employee }) {
           onPress={() => cancelRemoval(employee.id)}
         />
       )}
-      {hasLeft && (
+      {hasLeft && Boolean(employee.email) && (
         <OnlineButton
           icon="account-plus-outline"
           label={t('leavers.inviteAgain')}
