@@ -20,6 +20,7 @@ import { useIsOnline } from '../../stores/connectionStore';
 import { useDebouncedValue } from '../../utils/useDebouncedValue';
 import { FileSourceSheet } from '../documents/components/FileSourceSheet';
 import { UploadRows } from '../documents/components/UploadRows';
+import { PaymentFileLink } from '../exports/components/PaymentFileLink';
 
 const FILTERS = ['extracted', 'to_check', 'approved', 'paid', 'voided'];
 
@@ -35,6 +36,7 @@ function StatusFilters({ filter, onChange }) {
     <>
       {summary?.to_check_count + summary?.approved_count > 0 && <SummaryCard summary={summary} />}
       <FilterPills options={options} value={filter} onChange={onChange} />
+      {filter === 'approved' && summary?.approved_count > 0 && <PaymentFileLink />}
       {filter === 'paid' && summary?.paid_count > 0 && (
         <Notice
           tone="success"

@@ -1,3 +1,8 @@
+import { ExportsScreen } from './ExportsScreen';
 import * as translations from './locales';
+import { PaymentFileScreen } from './PaymentFileScreen';
 
-export const exportsFeature = { translations };
+export const exportsFeature = {
+  translations,
+  stackScreens: { Exports: ExportsScreen, PaymentFile: PaymentFileScreen },
+};

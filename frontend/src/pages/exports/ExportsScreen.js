@@ -1,0 +1,45 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { usePermission } from '../../api/memberships';
+import {
+  Card,
+  DetailHeader,
+  MonthSwitcher,
+  QueryView,
+  RowGroup,
+  Screen,
+  SectionHeader,
+} from '../../components';
+import { ExportRow } from './components/ExportRow';
+import { MonthExportRows } from './components/MonthExports';
+import { PaymentFileLink } from './components/PaymentFileLink';
+import { RecentExports } from './components/RecentExports';
+import { useRecentExportsQuery } from './hooks';
+import { getPreviousMonth } from '../clients/openItems';
+
+export function ExportsScreen() {
+  const { t } = useTranslation();
+  const [month, setMonth] = useState(getPreviousMonth);
+  const canManageEntity = usePermission('manage_entity');
+  const recentQuery = useRecentExportsQuery();
+  return (
+    <Screen header={<DetailHeader title={t('settings.exports')} />} onRefresh={recentQuery.refetch}>
+      <Card>
+        <MonthSwitcher month={month} onChange={setMonth} />
+      </Card>
+      <MonthExportRows month={month} />
+      <SectionHeader title={t('menu.Creditors')} />
+      <PaymentFileLink />
+      <SectionHeader title={t('exports.dataCopies')} />
+      <RowGroup>
+        {canManageEntity && <ExportRow kind="entity_data" />}
+        <ExportRow kind="personal_data" />
+      </RowGroup>
+      <SectionHeader title={t('exports.recent')} />
+      <QueryView query={recentQuery}>
+        {(exportRecords) => <RecentExports exportRecords={exportRecords} />}
+      </QueryView>
+    </Screen>
+  );
+}

@@ -1,0 +1,104 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { BottomSheet, Icon, Notice, OnlineButton, QueryView, Row, Text } from '../../../components';
+import { openRoute } from '../../../navigation/navigationRef';
+import { formatMonth } from '../../../utils/dateFormats';
+import { formatQuarter } from '../formatting';
+import { useAccountingCheckQuery } from '../hooks';
+
+const ITEM_LISTS = {
+  cash_book: { route: 'CashBooks', icon: 'cash-register' },
+  category: { route: 'Categories', icon: 'tag-outline' },
+  revenue_type: { route: 'RevenueTypes', icon: 'chart-line' },
+  payment_type: { route: 'PaymentTypes', icon: 'credit-card-outline' },
+};
+
+function PeriodOption({ title, isSelected, onPress }) {
+  return (
+    <Row
+      isFlush
+      role="radio"
+      aria-checked={isSelected}
+      title={title}
+      trailing={
+        <Icon
+          name={isSelected ? 'radiobox-marked' : 'radiobox-blank'}
+          tone={isSelected ? 'primary' : 'neutral'}
+        />
+      }
+      onPress={onPress}
+    />
+  );
+}
+
+function CheckResult({ check, onOpenList }) {
+  const { t } = useTranslation();
+  const { missing_accounts: items, uncategorized_count: count } = check;
+  if (items.length === 0) {
+    return count > 0 ? (
+      <Notice message={t('exports.accounting.uncategorized', { count })} />
+    ) : (
+      <Notice tone="success" message={t('exports.accounting.complete')} />
+    );
+  }
+  return (
+    <>
+      <Notice tone="error" message={t('exports.accounting.missing', { count: items.length })} />
+      {items.map((item) => (
+        <Row
+          key={item.id}
+          isFlush
+          icon={ITEM_LISTS[item.type].icon}
+          tone="error"
+          title={item.name}
+          subtitle={t(`exports.accounting.itemTypes.${item.type}`)}
+          onPress={() => onOpenList(ITEM_LISTS[item.type].route)}
+        />
+      ))}
+    </>
+  );
+}
+
+/** Asks for `month` or its quarter, and names what the journal lacks before `onSubmit(values)`. */
+export function AccountingSheet({ month, isSubmitting, onSubmit, onDismiss }) {
+  const { t } = useTranslation();
+  const [period, setPeriod] = useState('month');
+  const checkQuery = useAccountingCheckQuery(month, period);
+  const periodTitles = { month: formatMonth(month), quarter: formatQuarter(month) };
+
+  function openList(route) {
+    onDismiss();
+    openRoute(route);
+  }
+
+  return (
+    <BottomSheet
+      title={t('exports.kinds.accounting.title')}
+      onDismiss={onDismiss}
+      footer={
+        <OnlineButton
+          label={t('exports.start')}
+          isLoading={isSubmitting}
+          disabled={checkQuery.data?.missing_accounts.length !== 0}
+          onPress={() => onSubmit({ month, period })}
+        />
+      }
+    >
+      <Text variant="caption" tone="neutral">
+        {t('exports.accounting.contents')}
+      </Text>
+      {Object.entries(periodTitles).map(([value, title]) => (
+        <PeriodOption
+          key={value}
+          title={title}
+          isSelected={value === period}
+          onPress={() => setPeriod(value)}
+        />
+      ))}
+      <QueryView query={checkQuery}>
+        {(check) => <CheckResult check={check} onOpenList={openList} />}
+      </QueryView>
+    </BottomSheet>
+  );
+}
