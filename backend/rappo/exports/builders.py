@@ -10,7 +10,7 @@ from rappo.exports.context import ExportContext
 from rappo.exports.entity_data import write_entity_data
 from rappo.exports.models import ExportKind
 from rappo.exports.payments.payment_file import write_payment_file
-from rappo.exports.payroll import write_payroll
+from rappo.exports.payroll.workbook import write_payroll
 from rappo.exports.personal_data import write_personal_data
 
 
