@@ -13,10 +13,13 @@ from rappo.cash.routes import blueprint as cash_blueprint
 from rappo.core.api import TransactionalFlask, init_api
 from rappo.core.database import init_database
 from rappo.core.error_handlers import init_error_handlers
+from rappo.core.health.routes import blueprint as health_blueprint
 from rappo.core.jobs import init_jobs
 from rappo.core.live import init_live_events
+from rappo.core.logs.requests import init_request_logs
 from rappo.core.mail.smtp import init_mail
 from rappo.core.rate_limits import init_rate_limits
+from rappo.core.redis_access import init_redis
 from rappo.core.settings import Settings
 from rappo.creditors.routes import blueprint as creditors_blueprint
 from rappo.documents.routes import blueprint as documents_blueprint
@@ -61,6 +64,7 @@ BLUEPRINTS = [
     creditors_blueprint,
     audit_log_blueprint,
     presence_blueprint,
+    health_blueprint,
 ]
 JOB_PACKAGES = [
     "rappo.core.mail",
@@ -81,9 +85,12 @@ def create_app(settings: Settings, extractor: Extractor | None = None) -> Flask:
     app.config["MAX_CONTENT_LENGTH"] = MAX_JSON_BODY_BYTES
     app.wsgi_app = ProxyFix(app.wsgi_app, x_for=settings.proxy_count, x_proto=0)  # type: ignore[method-assign]
     if settings.cors_origins:
-        CORS(app, origins=settings.cors_origins.split(","), max_age=3600)
+        origins = [origin.strip() for origin in settings.cors_origins.split(",")]
+        CORS(app, origins=origins, max_age=3600)
 
+    init_request_logs(app)
     init_database(app, settings.database_url)
+    init_redis(app, settings.redis_url)
     init_jobs(app, settings, JOB_PACKAGES)
     init_live_events(app, settings)
     init_rate_limits(app, settings)

@@ -1,16 +1,22 @@
 """Password hashing."""
 
 import unicodedata
+from threading import Semaphore
 
 from argon2 import PasswordHasher
 from argon2.exceptions import VerifyMismatchError
 
+from rappo.core.threads import run_in_thread
+
 # The Argon2id parameters of the OWASP Password Storage Cheat Sheet.
 _hasher = PasswordHasher(time_cost=2, memory_cost=19 * 1024, parallelism=1)
+# Bounds the memory and the cores that a burst of sign-ins takes from other requests.
+_hashing_semaphore = Semaphore(2)
 
 
 def hash_password(password: str) -> str:
-    return _hasher.hash(_encode_password(password))
+    with _hashing_semaphore:
+        return run_in_thread(_hasher.hash, _encode_password(password))
 
 
 def verify_password(password: str, password_hash: str | None) -> bool:
@@ -19,7 +25,8 @@ def verify_password(password: str, password_hash: str | None) -> bool:
         hash_password(password)
         return False
     try:
-        return _hasher.verify(password_hash, _encode_password(password))
+        with _hashing_semaphore:
+            return run_in_thread(_hasher.verify, password_hash, _encode_password(password))
     except VerifyMismatchError:
         return False
 

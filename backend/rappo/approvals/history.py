@@ -1,6 +1,5 @@
 """The events of a request, and the check that neither they nor its files have changed."""
 
-import hashlib
 from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import datetime
@@ -20,7 +19,7 @@ from rappo.audit.models import AuditEvent
 from rappo.audit.verification import verify_audit_chain
 from rappo.core.database import session
 from rappo.core.dates import get_now
-from rappo.core.storage import open_file
+from rappo.core.storage import calculate_file_hash
 from rappo.documents.models import Document
 from rappo.entities.actor import Actor
 
@@ -89,9 +88,6 @@ def _matches_events(request: ApprovalRequest, events: Sequence[AuditEvent]) -> b
 
 
 def _check_document(document: Document, expected_hash: str | None) -> DocumentCheck:
-    try:
-        with open_file(document.storage_key) as file:
-            is_intact = hashlib.sha256(file.read()).hexdigest() == expected_hash
-    except FileNotFoundError:
-        is_intact = False
+    file_hash = calculate_file_hash(document.storage_key)
+    is_intact = file_hash is not None and file_hash == expected_hash
     return DocumentCheck(document.id, document.name, expected_hash, is_intact)

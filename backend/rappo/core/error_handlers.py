@@ -7,6 +7,7 @@ from typing import Any
 from flask import Flask, Response, jsonify
 from sqlalchemy import Constraint, Index
 from sqlalchemy.exc import IntegrityError, OperationalError
+from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from sqlalchemy.orm.exc import StaleDataError
 from werkzeug.exceptions import HTTPException, UnprocessableEntity
 
@@ -38,6 +39,7 @@ def init_error_handlers(app: Flask) -> None:
     app.register_error_handler(IntegrityError, _handle_integrity_error)
     app.register_error_handler(StaleDataError, _handle_stale_data_error)
     app.register_error_handler(OperationalError, _handle_operational_error)
+    app.register_error_handler(PoolTimeoutError, _handle_operational_error)
 
 
 def _build_response(
@@ -101,6 +103,6 @@ def _handle_stale_data_error(_error: StaleDataError) -> Response:
     return _build_response(409, "version_conflict", "row was changed by a concurrent request")
 
 
-def _handle_operational_error(error: OperationalError) -> Response:
+def _handle_operational_error(error: OperationalError | PoolTimeoutError) -> Response:
     logger.error("database operation failed", exc_info=error)
     return _build_response(503, "service_unavailable", "database is unavailable")

@@ -9,8 +9,8 @@ from typing import Any
 from celery import Celery, Task
 from flask import Flask
 
-from rappo.core.database import commit_transaction, run_after_commit
-from rappo.core.redis_options import REDIS_TIMEOUT_OPTIONS
+from rappo.core.database import commit_transaction
+from rappo.core.redis_access import REDIS_TIMEOUT_OPTIONS, publish_after_commit
 from rappo.core.settings import Settings
 
 celery = Celery("rappo")
@@ -75,4 +75,4 @@ def define_job(
 
 def enqueue_job(job: "Task[..., None]", *args: Any, **options: Any) -> None:
     """Publish `job` after the commit. `options` are those of Celery's `apply_async`."""
-    run_after_commit(lambda: job.apply_async(args, **options))
+    publish_after_commit(lambda: job.apply_async(args, **options))

@@ -1,19 +1,26 @@
 """The Socket.IO server. Processes exchange its events through Redis."""
 
+import json
 from typing import Any
 
 from flask import Flask, current_app
 from flask_socketio import SocketIO
-from socketio import RedisManager
+from socketio import PubSubManager
 
-from rappo.core.database import run_after_commit
-from rappo.core.redis_options import REDIS_TIMEOUT_OPTIONS
+from rappo.core.redis_access import get_redis, publish_after_commit
 from rappo.core.settings import Settings
 
 # Without long polling, several API processes need no sticky sessions.
 SERVER_OPTIONS: dict[str, Any] = {"async_mode": "gevent", "transports": ["websocket"]}
 
 socket_server = SocketIO(**SERVER_OPTIONS)
+
+
+class LivePublisher(PubSubManager):  # type: ignore[misc]
+    """Publishes once and raises on failure, whereas `RedisManager` retries and hides it."""
+
+    def _publish(self, data: dict[str, Any]) -> None:
+        get_redis().publish(self.channel, json.dumps(data))
 
 
 def init_live_events(app: Flask, settings: Settings) -> None:
@@ -25,14 +32,11 @@ def init_live_events(app: Flask, settings: Settings) -> None:
         # Sockets authenticate with a bearer token and no cookie, so the origin grants nothing.
         cors_allowed_origins="*",
     )
-    # Publishing needs socket timeouts, which would interrupt the server's idle subscription.
-    app.extensions["live_publisher"] = RedisManager(
-        settings.redis_url, channel=channel, write_only=True, redis_options=REDIS_TIMEOUT_OPTIONS
-    )
+    app.extensions["live_publisher"] = LivePublisher(channel, write_only=True)
 
 
 def emit_after_commit(event_name: str, data: dict[str, str | None], rooms: list[str]) -> None:
     # Socket.IO treats an empty recipient list as a broadcast.
     if rooms:
         publisher = current_app.extensions["live_publisher"]
-        run_after_commit(lambda: publisher.emit(event_name, data, namespace="/", room=rooms))
+        publish_after_commit(lambda: publisher.emit(event_name, data, namespace="/", room=rooms))

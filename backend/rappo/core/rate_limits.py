@@ -4,7 +4,7 @@ from flask import Flask
 from flask_limiter import Limiter
 from flask_limiter.util import get_remote_address
 
-from rappo.core.redis_options import REDIS_TIMEOUT_OPTIONS
+from rappo.core.redis_access import REDIS_TIMEOUT_OPTIONS
 from rappo.core.settings import Settings
 
 limiter = Limiter(get_remote_address, in_memory_fallback_enabled=True, swallow_errors=True)

@@ -10,6 +10,7 @@ from rappo.core.pagination import Page, build_page_schema, fetch_page
 from rappo.core.records import get_record
 from rappo.core.storage import open_file
 from rappo.documents import folders, queries, schemas, services, uploads
+from rappo.documents.commands import verify_document_files
 from rappo.documents.errors import FileTooLargeError
 from rappo.documents.models import Document
 from rappo.entities.authorization import get_actor, require_permission
@@ -20,6 +21,7 @@ DOWNLOAD_CHUNK_BYTES = 512 * 1024
 BINARY_SCHEMA = {"type": "string", "format": "binary"}
 
 blueprint = Blueprint("documents", __name__)
+blueprint.cli.add_command(verify_document_files)
 
 
 @blueprint.before_request
