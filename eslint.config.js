@@ -24,6 +24,10 @@ module.exports = defineConfig([
     files: ['frontend/src/**'],
     rules: {
       'no-restricted-globals': ['error', 'document', 'localStorage', 'location', 'name', 'window'],
+      'no-restricted-imports': [
+        'error',
+        { name: 'date-fns', message: 'Import date-fns/<function>: Metro bundles the whole index.' },
+      ],
     },
   },
   {

@@ -17,6 +17,7 @@ from tests.support.company import Company
 from tests.support.database import create_alembic_config, create_temporary_database
 from tests.support.live_events import LiveEventListener
 from tests.support.mailbox import Mailbox
+from tests.support.translations import list_untranslated_keys
 
 # Thursday of 2027-W10, 14:00 in Zurich.
 START_TIME = datetime(2027, 3, 11, 13, tzinfo=UTC)
@@ -65,7 +66,9 @@ def app(database_url, mailbox, tmp_path_factory):
     app.config["PROPAGATE_EXCEPTIONS"] = True
     celery.conf.update(task_always_eager=True, task_eager_propagates=True)
     yield app
+    untranslated_keys = list_untranslated_keys(app)
     app.extensions["database_engine"].dispose()
+    assert untranslated_keys == []
 
 
 @pytest.fixture(scope="session")

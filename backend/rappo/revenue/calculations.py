@@ -31,20 +31,24 @@ class Sales:
 
 @dataclass(frozen=True)
 class Comparison:
+    """A missing day is a gap and not 0, so the last two cover only days that both years have."""
+
     total: Decimal
-    previous_total: Decimal | None
-    # Covers only the days that both years have, because a missing day is a gap and not 0.
-    change_pct: Decimal | None
+    previous_total: Decimal | None = None
+    change_pct: Decimal | None = None
 
 
 def compare_with_previous_year(location_sales: Sequence[Sales]) -> Comparison:
-    amounts = [amount for sales in location_sales for amount in sales.current.values()]
-    previous_amounts = [amount for sales in location_sales for amount in sales.previous.values()]
-    return Comparison(
-        total=sum(amounts, ZERO_AMOUNT),
-        previous_total=sum(previous_amounts, ZERO_AMOUNT) if previous_amounts else None,
-        change_pct=_calculate_change_pct(location_sales),
-    )
+    total = compared_total = previous_total = ZERO_AMOUNT
+    for sales in location_sales:
+        total += sum(sales.current.values())
+        for day in sales.current.keys() & sales.previous.keys():
+            compared_total += sales.current[day]
+            previous_total += sales.previous[day]
+    if not previous_total:
+        return Comparison(total)
+    change_pct = (compared_total / previous_total - 1) * 100
+    return Comparison(total, previous_total, change_pct.quantize(Decimal("0.1"), ROUND_HALF_UP))
 
 
 def get_period_start(day: date, interval: ReportInterval) -> date:
@@ -59,14 +63,3 @@ def sum_by_period(
     for day, amount in amounts.items():
         totals[get_period_start(day, interval)] += amount
     return [totals.get(period_start) for period_start in period_starts]
-
-
-def _calculate_change_pct(location_sales: Sequence[Sales]) -> Decimal | None:
-    total = previous_total = ZERO_AMOUNT
-    for sales in location_sales:
-        for day in sales.current.keys() & sales.previous.keys():
-            total += sales.current[day]
-            previous_total += sales.previous[day]
-    if not previous_total:
-        return None
-    return ((total / previous_total - 1) * 100).quantize(Decimal("0.1"), ROUND_HALF_UP)

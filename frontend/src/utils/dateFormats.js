@@ -1,8 +1,9 @@
-import { format, parseISO } from 'date-fns';
+import { format } from 'date-fns/format';
 import { de } from 'date-fns/locale/de';
 import { enGB } from 'date-fns/locale/en-GB';
 import { frCH } from 'date-fns/locale/fr-CH';
 import { itCH } from 'date-fns/locale/it-CH';
+import { parseISO } from 'date-fns/parseISO';
 import { t } from 'i18next';
 
 import { getLocalDay, getLocalTime, getMonth, getWeekNumber, shiftDay } from './dates';

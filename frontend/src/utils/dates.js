@@ -1,15 +1,13 @@
 /** Calendar arithmetic in Swiss time. A day is a `yyyy-MM-dd` string, a time an `HH:mm` string. */
-import {
-  addDays,
-  addMonths,
-  differenceInCalendarDays,
-  differenceInMinutes,
-  format,
-  getISOWeek,
-  parseISO,
-  startOfISOWeek,
-  startOfMinute,
-} from 'date-fns';
+import { addDays } from 'date-fns/addDays';
+import { addMonths } from 'date-fns/addMonths';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { differenceInMinutes } from 'date-fns/differenceInMinutes';
+import { format } from 'date-fns/format';
+import { getISOWeek } from 'date-fns/getISOWeek';
+import { parseISO } from 'date-fns/parseISO';
+import { startOfISOWeek } from 'date-fns/startOfISOWeek';
+import { startOfMinute } from 'date-fns/startOfMinute';
 import { formatInTimeZone, fromZonedTime } from 'date-fns-tz';
 
 const TIME_ZONE = 'Europe/Zurich';

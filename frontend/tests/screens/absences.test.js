@@ -113,7 +113,7 @@ it('lets an admin end and acknowledge an open report', async () => {
   const from = shiftDay(getToday(), -3);
   await employee.api.post('/reports', { type: 'accident', from, unfit_pct: 100 });
   await renderApp(admin);
-  await openModule('Reports and leave');
+  await openModule('Reports');
   await press(/^Marta Silva/);
 
   await pick('Set the last day', getToday());

@@ -1,4 +1,6 @@
-import { addBusinessDays, formatISO, parseISO } from 'date-fns';
+import { addBusinessDays } from 'date-fns/addBusinessDays';
+import { formatISO } from 'date-fns/formatISO';
+import { parseISO } from 'date-fns/parseISO';
 
 import { getToday } from '../../utils/dates';
 

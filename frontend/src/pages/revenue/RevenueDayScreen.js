@@ -1,4 +1,4 @@
-import { subHours } from 'date-fns';
+import { subHours } from 'date-fns/subHours';
 import { useTranslation } from 'react-i18next';
 
 import { RevenueDayForm } from './components/RevenueDayForm';

@@ -1,5 +1,5 @@
 /** Conversion between a time entry and the values of its form. */
-import { addMinutes } from 'date-fns';
+import { addMinutes } from 'date-fns/addMinutes';
 
 import {
   buildTimestamp,

@@ -1,4 +1,6 @@
-import { differenceInSeconds, max, min } from 'date-fns';
+import { differenceInSeconds } from 'date-fns/differenceInSeconds';
+import { max } from 'date-fns/max';
+import { min } from 'date-fns/min';
 
 import { countMinutes } from '../../utils/dates';
 

@@ -9,7 +9,8 @@ import { useIsOnline } from '../../../stores/connectionStore';
 import { formatMonth } from '../../../utils/dateFormats';
 import { getMonth, getToday } from '../../../utils/dates';
 import { joinParts } from '../../../utils/text';
-import { useCloseMonth, useReopenMonth } from '../../accounting/hooks';
+import { useReopenMonth } from '../../accounting/hooks';
+import { useCloseMonthAction } from '../../accounting/useCloseMonthAction';
 import { HeaderMenu } from '../../documents/components/HeaderMenu';
 import { useShareMonthPdf } from '../hooks';
 
@@ -24,20 +25,7 @@ function useMonthLockAction(month, cashMonth) {
     (count, figures) => count + figures.missing_receipt_count,
     0,
   );
-  const closeMessages = [
-    month === currentMonth && t('cash.month.closeEarly'),
-    t('cash.month.closeMessage'),
-    missingReceiptCount > 0 && t('cash.month.missingReceipts', { count: missingReceiptCount }),
-  ];
-  const closeAction = useAction(useCloseMonth(), {
-    confirmation: {
-      title: t('cash.month.closeTitle', { month }),
-      message: closeMessages.filter(Boolean).join('\n\n'),
-      confirmLabel: t('cash.month.close'),
-      isDestructive: month === currentMonth,
-    },
-    successMessage: t('cash.month.closed'),
-  });
+  const closeAction = useCloseMonthAction(month, missingReceiptCount);
 
   if (cashMonth?.is_last_closed && isAdmin) {
     return {
@@ -62,7 +50,7 @@ function useMonthLockAction(month, cashMonth) {
     value: 'close',
     icon: 'lock-outline',
     label: t('cash.month.close'),
-    run: () => closeAction.run(month),
+    run: closeAction.run,
   };
 }
 

@@ -86,6 +86,7 @@ const useStyles = createStyles((palette) => ({
     fontFamily: TEXT_VARIANTS.strong.fontFamily,
     fontSize: TEXT_VARIANTS.strong.fontSize,
     fontVariant: ['tabular-nums'],
+    outlineStyle: 'solid',
     outlineWidth: 0,
     textAlign: 'right',
   },
