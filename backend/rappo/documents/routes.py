@@ -1,14 +1,12 @@
-from contextlib import ExitStack
 from uuid import UUID
 
-from flask import Response, request, send_file
-from werkzeug.wsgi import FileWrapper
+from flask import Response, request
 
 from rappo.core.api import Blueprint, Payload
+from rappo.core.downloads import BINARY_SCHEMA, stream_file
 from rappo.core.errors import NotFoundError
 from rappo.core.pagination import Page, build_page_schema, fetch_page
 from rappo.core.records import get_record
-from rappo.core.storage import open_file
 from rappo.documents import folders, queries, schemas, services, uploads
 from rappo.documents.commands import verify_document_files
 from rappo.documents.errors import FileTooLargeError
@@ -17,8 +15,6 @@ from rappo.entities.authorization import get_actor, require_permission
 from rappo.entities.permissions import Permission
 
 MAX_UPLOAD_BODY_BYTES = uploads.MAX_FILE_BYTES + 64 * 1024
-DOWNLOAD_CHUNK_BYTES = 512 * 1024
-BINARY_SCHEMA = {"type": "string", "format": "binary"}
 
 blueprint = Blueprint("documents", __name__)
 blueprint.cli.add_command(verify_document_files)
@@ -77,23 +73,21 @@ def delete_document(document_id: UUID) -> None:
 @blueprint.response(200, BINARY_SCHEMA, content_type="*/*")
 def get_document_file(document_id: UUID) -> Response:
     document = _get_visible_document(document_id)
-    response = _stream_file(document.storage_key, document.mime, document.name)
-    response.content_length = document.size_bytes
-    return response
+    return stream_file(document.storage_key, document.mime, document.name, document.size_bytes)
 
 
 @blueprint.get("/documents/<uuid:document_id>/thumbnail")
 @blueprint.response(200, BINARY_SCHEMA, content_type="image/jpeg")
 def get_document_thumbnail(document_id: UUID) -> Response:
     document = _get_document_with_page(document_id, 1)
-    return _stream_file(document.thumbnail_key, "image/jpeg", "thumbnail.jpg")
+    return stream_file(document.thumbnail_key, "image/jpeg", "thumbnail.jpg")
 
 
 @blueprint.get("/documents/<uuid:document_id>/pages/<int:page_number>")
 @blueprint.response(200, BINARY_SCHEMA, content_type="image/jpeg")
 def get_document_page(document_id: UUID, page_number: int) -> Response:
     document = _get_document_with_page(document_id, page_number)
-    return _stream_file(document.get_page_key(page_number), "image/jpeg", f"{page_number}.jpg")
+    return stream_file(document.get_page_key(page_number), "image/jpeg", f"{page_number}.jpg")
 
 
 @blueprint.get("/document-folders")
@@ -133,14 +127,3 @@ def _get_document_with_page(document_id: UUID, page_number: int) -> Document:
     if not 1 <= page_number <= document.preview_page_count:
         raise NotFoundError(f"page {page_number} of document {document_id} not found")
     return document
-
-
-def _stream_file(storage_key: str, mime_type: str, download_name: str) -> Response:
-    exit_stack = ExitStack()
-    file = exit_stack.enter_context(open_file(storage_key))
-    response = send_file(file, mime_type, as_attachment=True, download_name=download_name)
-    response.response = FileWrapper(file, DOWNLOAD_CHUNK_BYTES)
-    # Werkzeug skips the close callbacks of a response in passthrough mode.
-    response.direct_passthrough = False
-    response.call_on_close(exit_stack.close)
-    return response

@@ -2,7 +2,6 @@
 
 from collections.abc import Callable, Collection, Iterator
 from dataclasses import dataclass
-from datetime import date
 from functools import cached_property
 from typing import TypeVar
 
@@ -12,6 +11,7 @@ from rappo.core.translations import translate_section
 from rappo.entities.actor import Actor
 from rappo.entities.queries import find_actor
 from rappo.exports.models import Export
+from rappo.exports.periods import Period
 
 ItemT = TypeVar("ItemT")
 
@@ -34,7 +34,7 @@ class ExportContext:
         return actor
 
     @property
-    def period(self) -> tuple[date, date]:
+    def period(self) -> Period:
         """The first and last day of an accounting or payroll export."""
         if self.export.first_day is None or self.export.last_day is None:
             raise ValueError(f"export of kind {self.export.kind} has no period")

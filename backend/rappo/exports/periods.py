@@ -3,13 +3,16 @@ from enum import StrEnum, auto
 
 from rappo.core.dates import format_month, get_month_end
 
+# The first and last day.
+Period = tuple[date, date]
+
 
 class PeriodLength(StrEnum):
     MONTH = auto()
     QUARTER = auto()
 
 
-def get_period(month: date, length: PeriodLength = PeriodLength.MONTH) -> tuple[date, date]:
+def get_period(month: date, length: PeriodLength = PeriodLength.MONTH) -> Period:
     """Return the first and last day of `month` or of its quarter."""
     if length is PeriodLength.MONTH:
         return month, get_month_end(month)

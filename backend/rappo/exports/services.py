@@ -1,4 +1,4 @@
-from datetime import date, timedelta
+from datetime import timedelta
 from typing import Any
 from uuid import UUID
 
@@ -12,7 +12,7 @@ from rappo.exports.builders import BUILDERS
 from rappo.exports.events import audit_export, publish_export_change
 from rappo.exports.jobs import enqueue_export
 from rappo.exports.models import Export, ExportKind
-from rappo.exports.periods import format_period
+from rappo.exports.periods import Period, format_period
 from rappo.exports.queries import select_visible_exports
 
 EXPORT_RETENTION = timedelta(days=7)
@@ -24,7 +24,7 @@ def start_export(
     kind: ExportKind,
     *,
     id: UUID | None = None,
-    period: tuple[date, date] | None = None,
+    period: Period | None = None,
 ) -> Export:
     """Create an export that the worker builds."""
     if created_export := find_created_record(select_visible_exports(user), id):
@@ -39,7 +39,7 @@ def insert_export(
     entity: Entity | None,
     kind: ExportKind,
     *,
-    period: tuple[date, date] | None = None,
+    period: Period | None = None,
     **values: Any,
 ) -> Export:
     first_day, last_day = period or (None, None)

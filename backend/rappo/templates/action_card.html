@@ -13,7 +13,8 @@
       <div style="padding:24px">
         <h1 style="margin:0 0 8px;font-size:20px">{{ title }}</h1>
         <p style="margin:0 0 24px">{{ body }}</p>
-        <a href="{{ url }}" style="display:block;padding:14px;border-radius:14px;background:#0B5ED7;color:#FFFFFF;font-weight:600;text-align:center;text-decoration:none">{{ action }}</a>
+        {% set action_style = "display:block;padding:14px;border-radius:14px;background:#0B5ED7;color:#FFFFFF;font-weight:600;text-align:center;text-decoration:none" %}
+        {% block action scoped %}<a href="{{ url }}" style="{{ action_style }}">{{ action }}</a>{% endblock %}
         <p style="margin:24px 0 0;color:#5B6B82;font-size:13px">{{ note }}</p>
       </div>
     </div>

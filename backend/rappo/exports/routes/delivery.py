@@ -74,9 +74,7 @@ def redeem_export_link() -> Response:
 
 def _download_export(export: Export) -> Response:
     audit_export(export, "downloaded")
-    response = stream_file(export.storage_key, export.mime, export.file_name)
-    response.content_length = export.size_bytes
-    return response
+    return stream_file(export.storage_key, export.mime, export.file_name, export.size_bytes)
 
 
 def _render_invalid_link_page() -> Response:
