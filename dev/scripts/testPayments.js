@@ -1,0 +1,20 @@
+/** Creates invoices for payment files on the test backend. */
+const { createDocument } = require('./testDocuments');
+
+const DEBTOR_IBAN = 'CH93 0076 2011 6238 5295 7';
+
+async function createPayableInvoice(admin, overrides) {
+  const invoice = await admin.api.post('/creditors', {
+    document_id: (await createDocument(admin)).id,
+    supplier: 'Alpina AG',
+    supplier_address: { postal_code: '6003', town: 'Luzern', country: 'CH' },
+    invoice_no: '1001',
+    invoice_date: '2025-03-03',
+    amount: '216.20',
+    iban: 'CH7709999000000012345',
+    ...overrides,
+  });
+  return admin.api.post(`/creditors/${invoice.id}/approve`, {});
+}
+
+module.exports = { DEBTOR_IBAN, createPayableInvoice };
