@@ -1,5 +1,8 @@
-from sqlalchemy import Select, Text, cast, exists, false, func, select
+from datetime import date
 
+from sqlalchemy import ColumnElement, Select, Text, cast, exists, false, func, select
+
+from rappo.core.dates import ONE_DAY, get_today
 from rappo.core.pagination import Page, fetch_page
 from rappo.core.search import build_search_filter
 from rappo.creditors.models import OPEN_STATUSES, CreditorInvoice, InvoiceStatus
@@ -27,12 +30,22 @@ def select_unconfirmed_extractions(actor: Actor) -> Select[Extraction]:
     )
 
 
+def build_due_filter(last_due_date: date | ColumnElement[date]) -> ColumnElement[bool]:
+    """Match the unpaid invoices that are due by `last_due_date`. A credit note is never due."""
+    return (
+        CreditorInvoice.status.in_(OPEN_STATUSES)
+        & (CreditorInvoice.due_date <= last_due_date)
+        & (CreditorInvoice.amount > 0)
+    )
+
+
 def fetch_invoices(
     actor: Actor,
     *,
     cursor: str | None,
     limit: int,
     status: InvoiceStatus | None = None,
+    is_overdue: bool = False,
     search: str = "",
 ) -> Page[CreditorInvoice]:
     """Sort open invoices by urgency, paid ones by latest payment, and others newest first."""
@@ -44,7 +57,9 @@ def fetch_invoices(
     statement = select_visible_invoices(actor).where(build_search_filter(search, *columns))
     if status:
         statement = statement.where(CreditorInvoice.status == status)
-    if status in OPEN_STATUSES:
+    if is_overdue:
+        statement = statement.where(build_due_filter(get_today() - ONE_DAY))
+    if is_overdue or status in OPEN_STATUSES:
         due_date = func.coalesce(CreditorInvoice.due_date, CreditorInvoice.invoice_date)
         return fetch_page(statement, [due_date, CreditorInvoice.id], cursor, limit)
     is_paid = status is InvoiceStatus.PAID

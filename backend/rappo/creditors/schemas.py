@@ -87,6 +87,7 @@ class InvoicePaymentSchema(InvoiceTransitionSchema):
 
 class InvoiceQuerySchema(PageQuerySchema):
     status = Choice(InvoiceStatus)
+    is_overdue = fields.Boolean()
     search = Text(100)
 
 

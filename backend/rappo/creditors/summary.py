@@ -6,9 +6,13 @@ from typing import Any
 from sqlalchemy import func
 
 from rappo.core.database import session
-from rappo.core.dates import get_today
+from rappo.core.dates import ONE_DAY, get_today
 from rappo.creditors.models import OPEN_STATUSES, CreditorInvoice, InvoiceStatus
-from rappo.creditors.queries import select_unconfirmed_extractions, select_visible_invoices
+from rappo.creditors.queries import (
+    build_due_filter,
+    select_unconfirmed_extractions,
+    select_visible_invoices,
+)
 from rappo.entities.actor import Actor
 
 RECENT_PAYMENT_PERIOD = timedelta(days=30)
@@ -24,7 +28,7 @@ def summarize_invoices(actor: Actor) -> dict[str, Any]:
     filters_by_group = {
         "to_check": CreditorInvoice.status == InvoiceStatus.TO_CHECK,
         "approved": CreditorInvoice.status == InvoiceStatus.APPROVED,
-        "overdue": is_open & (CreditorInvoice.due_date < today) & (CreditorInvoice.amount > 0),
+        "overdue": build_due_filter(today - ONE_DAY),
         "paid": is_recently_paid,
     }
     columns: list[Any] = []

@@ -47,7 +47,7 @@ def claim_document(
 
 
 def grant_document_access(documents: Collection[Document], user_ids: Collection[UUID]) -> None:
-    """Let the approvers in `user_ids` read `documents` permanently. A claimed one is rejected."""
+    """Let the approvers in `user_ids` read `documents`. A claimed one is rejected."""
     if not documents:
         return
     locked_documents = session.scalars(

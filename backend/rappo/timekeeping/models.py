@@ -29,6 +29,9 @@ class WeekStatus(StrEnum):
     RETURNED = auto()
 
 
+UNAPPROVED_STATUSES = (WeekStatus.OPEN, WeekStatus.SUBMITTED, WeekStatus.RETURNED)
+
+
 class Week(Versioned, Base):
     """The status and stored totals of an employee's ISO week. An untouched week has no row."""
 

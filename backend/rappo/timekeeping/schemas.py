@@ -94,6 +94,7 @@ class WeekQuerySchema(PageQuerySchema):
     employee_id = fields.UUID()
     status = Choice(WeekStatus)
     is_outdated = fields.Boolean()
+    is_overdue = fields.Boolean()
 
 
 class WeekCommentSchema(Schema):

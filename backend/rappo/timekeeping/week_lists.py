@@ -12,7 +12,7 @@ from rappo.core.pagination import Page, fetch_page
 from rappo.employees.models import Employee
 from rappo.employees.queries import EMPLOYEE_SORT_COLUMNS, get_employee, select_visible_employees
 from rappo.entities.actor import Actor
-from rappo.timekeeping.models import Week, WeekStatus
+from rappo.timekeeping.models import UNAPPROVED_STATUSES, Week, WeekStatus
 from rappo.timekeeping.queries import select_outdated_weeks, select_visible_weeks
 from rappo.timekeeping.week_access import is_week_relevant
 from rappo.timekeeping.week_summaries import WeekSummary, summarize_weeks
@@ -25,14 +25,22 @@ def list_week_summaries(
     employee_id: UUID | None = None,
     status: WeekStatus | None = None,
     is_outdated: bool = False,
+    is_overdue: bool = False,
     **page_query: Any,
 ) -> Page[WeekSummary]:
-    """List stored weeks by `status` or `is_outdated`, newest first, or else everyone's `week`."""
+    """List the stored weeks that match a filter, newest first, or else everyone's `week`.
+
+    `is_overdue` matches the finished weeks that are not approved.
+    """
     employee = get_employee(actor, employee_id) if employee_id else None
-    if status or is_outdated:
+    if status or is_outdated or is_overdue:
         statement = select_outdated_weeks(actor) if is_outdated else select_visible_weeks(actor)
         if status:
             statement = statement.where(Week.status == status)
+        if is_overdue:
+            statement = statement.where(
+                Week.status.in_(UNAPPROVED_STATUSES), Week.start_date < get_current_week_start()
+            )
         if week:
             statement = statement.where(Week.start_date == week)
         if employee:

@@ -1,8 +1,8 @@
 from tests.support.accounting import close_month
 from tests.support.api import get_body, get_items
 from tests.support.cash import create_cash_entry
+from tests.support.creditors import create_invoice
 from tests.support.database import count_queries
-from tests.support.documents import upload_document
 from tests.support.revenue import create_revenue_day
 from tests.support.timekeeping import approve_week, create_entry
 
@@ -29,17 +29,13 @@ def get_open_counts(company, month=MONTH):
     return {item["kind"]: item["count"] for item in items if item["count"]}
 
 
-def create_invoice(company, **values):
-    document_id = upload_document(company.admin)["id"]
-    invoice = {"supplier": "A", "invoice_date": "2027-02-01", "amount": "50", **values}
-    get_body(company.admin.post("/creditors", document_id=document_id, **invoice))
-
-
 def test_clients_are_sorted_by_urgency(company, create_company):
     create_cash_entry(
         add_client(create_company, company.trustee, "Receipt AG").admin, date="2027-02-10"
     )
-    create_invoice(add_client(create_company, company.trustee, "Zahlung AG"), due_date="2027-03-01")
+    create_invoice(
+        add_client(create_company, company.trustee, "Zahlung AG").admin, due_date="2027-03-01"
+    )
 
     names = [client["name"] for client in list_clients(company.trustee)]
 
@@ -101,7 +97,7 @@ def test_checklist_counts_receipts_of_month(company):
 
 
 def test_checklist_ignores_invoice_of_later_month(company):
-    create_invoice(company, invoice_date="2027-03-02")
+    create_invoice(company.admin, invoice_date="2027-03-02")
 
     assert get_open_counts(company) == {}
 
@@ -110,3 +106,22 @@ def test_only_admin_can_close_current_month(company):
     clients = (company.admin, company.trustee)
 
     assert [get_checklist(client, "2027-03")["can_close"] for client in clients] == [True, False]
+
+
+def test_overdue_week_list_holds_finished_unapproved_weeks(company):
+    for day in ("2027-02-02", "2027-02-09", "2027-03-09"):
+        create_entry(company.employee, day)
+    approve_week(company.admin, company.employee, "2027-W05")
+
+    weeks = get_items(company.trustee.get("/weeks", is_overdue=True))
+
+    assert [week["week"] for week in weeks] == ["2027-W06"]
+
+
+def test_overdue_invoice_list_omits_invoice_due_today(company):
+    create_invoice(company.admin, due_date="2027-03-10")
+    create_invoice(company.admin, due_date="2027-03-11", allow_duplicate=True)
+
+    invoices = get_items(company.trustee.get("/creditors", is_overdue=True))
+
+    assert [invoice["due_date"] for invoice in invoices] == ["2027-03-10"]

@@ -15,7 +15,7 @@ def flatten_keys(resources, prefix=""):
 
 
 def list_untranslated_keys(app):
-    """Return the audit actions and notification kinds in the database that the app has no text for."""
+    """Return the audit actions and notification kinds in the database that have no text."""
     rows = execute_sql(
         app,
         """SELECT concat('audit.', object_type, '.', action) FROM audit_event

@@ -33,13 +33,14 @@ from rappo.cash.queries import ENTRY_FILTERS, EntryFilter
 from rappo.core.database import session
 from rappo.core.dates import ONE_DAY, get_current_week_start, get_today
 from rappo.creditors.models import CreditorInvoice, InvoiceStatus
+from rappo.creditors.queries import build_due_filter
 from rappo.employees.models import ProfileChange
 from rappo.entities.models import Location
 from rappo.revenue.models import RevenueDay
 from rappo.revenue.queries import build_first_expected_date
 from rappo.tasks.models import Task
 from rappo.tasks.queries import UNFINISHED_STATUSES
-from rappo.timekeeping.models import Week, WeekStatus
+from rappo.timekeeping.models import UNAPPROVED_STATUSES, Week
 
 ENTITY_IDS = any_(bindparam("entity_ids", type_=ARRAY(Uuid)))
 USER_ID = bindparam("user_id", type_=Uuid)
@@ -90,19 +91,16 @@ def fetch_open_items(
 
 @cache
 def _build_statement() -> CompoundSelect[*tuple[Any, ...]]:
-    unapproved_statuses = [status for status in WeekStatus if status is not WeekStatus.APPROVED]
     return union_all(
         _count_records(OpenItemKind.INVOICES_OVERDUE, CreditorInvoice).where(
-            CreditorInvoice.status.in_([InvoiceStatus.TO_CHECK, InvoiceStatus.APPROVED]),
-            CreditorInvoice.due_date <= YESTERDAY,
-            CreditorInvoice.amount > 0,
+            build_due_filter(YESTERDAY)
         ),
         _count_records(OpenItemKind.APPROVALS_TO_DECIDE, ApprovalRequest).where(
             ApprovalRequest.status == ApprovalStatus.PENDING,
             ApprovalRequest.open_approver_id == USER_ID,
         ),
         _count_records(OpenItemKind.WEEKS_NOT_APPROVED, Week).where(
-            Week.status.in_(unapproved_statuses),
+            Week.status.in_(UNAPPROVED_STATUSES),
             Week.start_date.between(FIRST_DAY - 6, LAST_DAY),
             Week.start_date < CURRENT_WEEK_START,
         ),

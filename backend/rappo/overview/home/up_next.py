@@ -22,8 +22,8 @@ from rappo.approvals.models import ApprovalRequest
 from rappo.approvals.queries import select_approvals_to_decide
 from rappo.core.database import session
 from rappo.core.dates import ONE_WEEK, get_today
-from rappo.creditors.models import CreditorInvoice, InvoiceStatus
-from rappo.creditors.queries import select_visible_invoices
+from rappo.creditors.models import CreditorInvoice
+from rappo.creditors.queries import build_due_filter, select_visible_invoices
 from rappo.employees.models import Employee
 from rappo.entities.actor import Actor
 from rappo.entities.permissions import Permission
@@ -97,11 +97,7 @@ def _select_returned_weeks(actor: Actor) -> Select[Any]:
 
 
 def _select_due_invoices(actor: Actor) -> Select[Any]:
-    invoices = select_visible_invoices(actor).where(
-        CreditorInvoice.status.in_([InvoiceStatus.TO_CHECK, InvoiceStatus.APPROVED]),
-        CreditorInvoice.due_date <= get_today() + ONE_WEEK,
-        CreditorInvoice.amount > 0,
-    )
+    invoices = select_visible_invoices(actor).where(build_due_filter(get_today() + ONE_WEEK))
     return _select_items(
         invoices,
         UpNextKind.INVOICE,

@@ -1,8 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
 import { CASH_BOOK_LIST } from './cashBookList';
-import { usePermission } from '../../api/memberships';
-import { ActionButton, DetailHeader, QueryScreen, Screen, useAction } from '../../components';
 import { EntryHistory } from './components/EntryHistory';
 import { EntrySummary } from './components/EntrySummary';
 import { ReceiptSection } from './components/ReceiptSection';
@@ -11,11 +9,19 @@ import { isReceiptMissing } from './formatting';
 import { useAttachReceipt, useCashEntryQuery, useReviewCashEntry } from './hooks';
 import { getEntryPath } from './services';
 import { useReceiptUpload } from './useReceiptUpload';
+import { usePermission } from '../../api/memberships';
+import {
+  ActionButton,
+  DetailHeader,
+  HeaderMenu,
+  QueryScreen,
+  Screen,
+  useAction,
+} from '../../components';
 import { openRoute } from '../../navigation/navigationRef';
 import { VatRows } from '../accounting/components/VatRows';
 import { useListItem } from '../accounting/hooks';
 import { CommentThread } from '../comments/components/CommentThread';
-import { HeaderMenu } from '../documents/components/HeaderMenu';
 import { useMarkRecordRead } from '../notifications/hooks';
 
 function EntryMenu({ entry, book, canReview, canChange }) {

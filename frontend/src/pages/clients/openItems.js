@@ -9,7 +9,7 @@ export const OPEN_ITEM_KINDS = {
     tone: 'warning',
     icon: 'clock-check-outline',
     route: 'Timesheets',
-    filter: 'unapproved',
+    filter: 'overdue',
   },
   revenue_days_missing: {
     tone: 'warning',

@@ -27,7 +27,8 @@ const FILTERS = ['extracted', 'to_check', 'approved', 'paid', 'voided'];
 function StatusFilters({ filter, onChange }) {
   const { t } = useTranslation();
   const summary = useInvoiceSummaryQuery().data;
-  const options = FILTERS.map((value) => ({
+  const filters = filter === 'overdue' ? ['overdue', ...FILTERS] : FILTERS;
+  const options = filters.map((value) => ({
     value,
     label: t(`creditors.statuses.${value}`),
     count: value !== 'paid' && summary?.[`${value}_count`],
@@ -62,7 +63,8 @@ export function CreditorsScreen({ navigation, route }) {
   const isSearching = search !== '';
   const showsProposals = filter === 'extracted' && !isSearching;
   const proposalsQuery = useProposalsQuery({ enabled: showsProposals });
-  const invoicesQuery = useInvoicesQuery(isSearching ? { search } : { status: filter }, {
+  const apiFilters = filter === 'overdue' ? { is_overdue: true } : { status: filter };
+  const invoicesQuery = useInvoicesQuery(isSearching ? { search } : apiFilters, {
     enabled: !showsProposals,
   });
   const query = showsProposals ? proposalsQuery : invoicesQuery;

@@ -12,10 +12,12 @@ import { getIsoWeek, getToday, parseIsoWeek } from '../../utils/dates';
 import { useHomeQuery } from '../home/hooks';
 import { WeekSwitcher } from '../time/components/WeekSwitcher';
 
-const FILTERS = ['submitted', 'outdated', 'team', 'open', 'approved', 'returned'];
+const FILTERS = ['submitted', 'overdue', 'outdated', 'team', 'open', 'approved', 'returned'];
+const OPTIONAL_FILTERS = ['overdue', 'outdated'];
 
 function buildApiFilters(filter, teamWeek) {
   if (filter === 'team') return { week: teamWeek };
+  if (filter === 'overdue') return { is_overdue: true };
   return filter === 'outdated' ? { is_outdated: true } : { status: filter };
 }
 
@@ -35,10 +37,13 @@ export function TimesheetsScreen({ navigation, route }) {
     submitted: useHomeQuery().data?.counts.weeks_to_approve,
     outdated: useWeeksQuery(buildApiFilters('outdated'), { enabled: isAdmin }).data?.length,
   };
-  const hasOutdatedFilter = counts.outdated > 0 || filter === 'outdated';
-  const filterOptions = FILTERS.filter((value) => value !== 'outdated' || hasOutdatedFilter).map(
-    (value) => ({ value, label: t(`timesheets.filters.${value}`), count: counts[value] }),
-  );
+  const isOffered = (value) =>
+    !OPTIONAL_FILTERS.includes(value) || value === filter || counts[value] > 0;
+  const filterOptions = FILTERS.filter(isOffered).map((value) => ({
+    value,
+    label: t(`timesheets.filters.${value}`),
+    count: counts[value],
+  }));
 
   function buildWeekSections(isoWeek, weeks) {
     const weekTitle = filter === 'team' ? undefined : formatWeek(parseIsoWeek(isoWeek));
@@ -62,7 +67,10 @@ export function TimesheetsScreen({ navigation, route }) {
         },
         items: cleanWeeks,
         renderItem: (week) => (
-          <WeekRow week={week} hasStatus={filter === 'team' && week.status !== 'open'} />
+          <WeekRow
+            week={week}
+            hasStatus={filter === 'overdue' || (filter === 'team' && week.status !== 'open')}
+          />
         ),
       },
     ];

@@ -2,8 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { AddCertificateButton } from './AddCertificateButton';
 import { adapters } from '../../../adapters/registry';
-import { Row, useField } from '../../../components';
-import { IconButton } from '../../../components/controls/IconButton';
+import { IconButton, Row, useField } from '../../../components';
 
 /** Its value is a persisted file, so that a draft keeps it over a restart, or null. */
 export function CertificateField() {

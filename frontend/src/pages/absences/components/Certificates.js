@@ -5,6 +5,7 @@ import { AddCertificateButton } from './AddCertificateButton';
 import { UnsentReports } from './UnsentReports';
 import { useMembership, usePermission } from '../../../api/memberships';
 import {
+  IconButton,
   OptionSheet,
   Pill,
   PillRow,
@@ -12,7 +13,6 @@ import {
   SectionHeader,
   useAction,
 } from '../../../components';
-import { IconButton } from '../../../components/controls/IconButton';
 import { DocumentRow } from '../../documents/components/DocumentRow';
 import { useDeleteCertificate, useShareCertificate } from '../hooks';
 import { enqueueCertificate } from '../reportQueue';

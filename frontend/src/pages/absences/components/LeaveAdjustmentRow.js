@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { usePermission } from '../../../api/memberships';
-import { Row, useAction } from '../../../components';
-import { IconButton } from '../../../components/controls/IconButton';
+import { IconButton, Row, useAction } from '../../../components';
 import { formatDay } from '../../../utils/dateFormats';
 import { getLocalDay } from '../../../utils/dates';
 import { joinParts } from '../../../utils/text';

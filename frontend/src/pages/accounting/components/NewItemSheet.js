@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { ItemFields } from './ItemFields';
-import { FormSheet } from '../../../components/forms/FormSheet';
+import { FormSheet } from '../../../components';
 import { useItemForm } from '../useItemForm';
 
 /** Creates an item of `list` without leaving the form that needs it. */

@@ -2,8 +2,7 @@ import { useFieldArray, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { IconTile, Row, Touchable } from '../../../components';
-import { FormSheet } from '../../../components/forms/FormSheet';
+import { FormSheet, IconTile, Row, Touchable } from '../../../components';
 import { useReorderListItems } from '../hooks';
 
 function MoveButton({ icon, ...props }) {

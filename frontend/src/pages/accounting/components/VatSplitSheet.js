@@ -1,8 +1,7 @@
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { AmountField, FieldRow, StatStrip } from '../../../components';
-import { FormSheet } from '../../../components/forms/FormSheet';
+import { AmountField, FieldRow, FormSheet, StatStrip } from '../../../components';
 import { formatAmount, parseAmount, sumAmounts } from '../../../utils/money';
 import { formatVatRate, getVatRates } from '../vat';
 

@@ -1,9 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
-import { CommentSheet } from '../../../components';
+import { CommentSheet, HeaderMenu } from '../../../components';
 import { openRoute } from '../../../navigation/navigationRef';
 import { useIsOnline } from '../../../stores/connectionStore';
-import { HeaderMenu } from '../../documents/components/HeaderMenu';
 import { useWithdrawApproval } from '../hooks';
 
 export function ApprovalMenu({ approval }) {

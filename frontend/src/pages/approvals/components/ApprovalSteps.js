@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { Timeline } from '../../../components/display/Timeline';
+import { Timeline } from '../../../components';
 import { useUser } from '../../../stores/sessionStore';
 import { formatTimestamp } from '../../../utils/dateFormats';
 import { getLocalDay } from '../../../utils/dates';

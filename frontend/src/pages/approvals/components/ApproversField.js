@@ -2,8 +2,15 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
-import { Avatar, Button, FieldFrame, OptionSheet, Row, useField } from '../../../components';
-import { RowButton } from '../../documents/components/RowButton';
+import {
+  Avatar,
+  Button,
+  FieldFrame,
+  IconButton,
+  OptionSheet,
+  Row,
+  useField,
+} from '../../../components';
 
 /** Its value is the ordered array of approvers, each `{id, name}` of one of `members`. */
 export function ApproversField({ name, members }) {
@@ -54,13 +61,13 @@ export function ApproversField({ name, members }) {
           trailing={
             <View style={styles.buttons}>
               {index > 0 && (
-                <RowButton
+                <IconButton
                   icon="arrow-up"
                   label={t('approvals.moveApproverUp', { name: approver.name })}
                   onPress={() => moveApproverUp(index)}
                 />
               )}
-              <RowButton
+              <IconButton
                 icon="close"
                 label={t('approvals.removeApprover', { name: approver.name })}
                 onPress={() => onChange(approvers.filter(({ id }) => id !== approver.id))}

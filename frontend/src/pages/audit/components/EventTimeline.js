@@ -1,4 +1,4 @@
-import { Timeline } from '../../../components/display/Timeline';
+import { Timeline } from '../../../components';
 import { formatTimestamp } from '../../../utils/dateFormats';
 import { joinParts } from '../../../utils/text';
 import { listEventDetails } from '../eventTexts';

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { CountSheet } from './CountSheet';
 import { OpeningBalanceSheet } from './OpeningBalanceSheet';
 import { usePermission } from '../../../api/memberships';
-import { CommentSheet, useAction } from '../../../components';
+import { CommentSheet, HeaderMenu, useAction } from '../../../components';
 import { openRoute } from '../../../navigation/navigationRef';
 import { useIsOnline } from '../../../stores/connectionStore';
 import { formatMonth } from '../../../utils/dateFormats';
@@ -11,7 +11,6 @@ import { getMonth, getToday } from '../../../utils/dates';
 import { joinParts } from '../../../utils/text';
 import { useReopenMonth } from '../../accounting/hooks';
 import { useCloseMonthAction } from '../../accounting/useCloseMonthAction';
-import { HeaderMenu } from '../../documents/components/HeaderMenu';
 import { useShareMonthPdf } from '../hooks';
 
 /** Returns the menu action that closes or reopens the month, if the user may do either. */

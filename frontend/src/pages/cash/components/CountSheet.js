@@ -2,8 +2,7 @@ import { Decimal } from 'decimal.js';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { AmountField, StatStrip } from '../../../components';
-import { FormSheet } from '../../../components/forms/FormSheet';
+import { AmountField, FormSheet, StatStrip } from '../../../components';
 import { formatAmount, formatSignedAmount, parseAmount } from '../../../utils/money';
 import { useClientId } from '../../../utils/useClientId';
 import { useCreateCashCount } from '../hooks';

@@ -1,8 +1,7 @@
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { AmountField, DateField } from '../../../components';
-import { FormSheet } from '../../../components/forms/FormSheet';
+import { AmountField, DateField, FormSheet } from '../../../components';
 import { getToday } from '../../../utils/dates';
 import { parseAmount } from '../../../utils/money';
 import { useSetOpeningBalance } from '../hooks';

@@ -2,8 +2,7 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { CountCorrectionField } from './CountCorrectionField';
-import { TextField } from '../../../components';
-import { FormSheet } from '../../../components/forms/FormSheet';
+import { FormSheet, TextField } from '../../../components';
 import { isBeforeLastCount } from '../entryForm';
 import { useVoidCashEntry } from '../hooks';
 

@@ -1,11 +1,16 @@
 import { useTranslation } from 'react-i18next';
 
 import { usePermission } from '../../../api/memberships';
-import { ActionButton, ButtonRow, CommentSheet, OnlineButton } from '../../../components';
+import {
+  ActionButton,
+  ButtonRow,
+  CommentSheet,
+  HeaderMenu,
+  OnlineButton,
+} from '../../../components';
 import { openRoute } from '../../../navigation/navigationRef';
 import { useIsOnline } from '../../../stores/connectionStore';
 import { formatIban } from '../../../utils/iban';
-import { HeaderMenu } from '../../documents/components/HeaderMenu';
 import { useTransitionInvoice } from '../hooks';
 
 /** `value` names the texts at `creditors.actions`, and `action` the transition. */

@@ -1,9 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { HeaderMenu } from './HeaderMenu';
 import { adapters } from '../../../adapters/registry';
-import { Notice, useAction } from '../../../components';
+import { HeaderMenu, Notice, useAction } from '../../../components';
 import { splitFileName } from '../../../utils/fileNames';
 import { useDeleteDocument, useUpdateDocument } from '../hooks';
 import { useEditActions } from '../useEditActions';

@@ -8,8 +8,15 @@ import { DocumentPickerSheet } from './DocumentPickerSheet';
 import { DocumentRow } from './DocumentRow';
 import { FileSourceSheet } from './FileSourceSheet';
 import { UploadProgressRow } from './UploadProgressRow';
-import { FieldFrame, Row, RowGroup, SectionHeader, useAction, useField } from '../../../components';
-import { IconButton } from '../../../components/controls/IconButton';
+import {
+  FieldFrame,
+  IconButton,
+  Row,
+  RowGroup,
+  SectionHeader,
+  useAction,
+  useField,
+} from '../../../components';
 import { useUploadDocument } from '../hooks';
 
 /** A form field whose value is an array of documents, which the user chooses or uploads. */

@@ -1,8 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { HeaderMenu } from './HeaderMenu';
-import { useAction } from '../../../components';
+import { HeaderMenu, useAction } from '../../../components';
 import { joinPath } from '../folderPaths';
 import { useDeleteFolder, useMoveFolder } from '../hooks';
 import { useEditActions } from '../useEditActions';

@@ -3,8 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { UploadProgressRow } from './UploadProgressRow';
 import { getErrorMessage } from '../../../api/errorMessages';
-import { Row, RowGroup, Text, TextLink } from '../../../components';
-import { IconButton } from '../../../components/controls/IconButton';
+import { IconButton, Row, RowGroup, Text, TextLink } from '../../../components';
 import { discardGroup, retryGroup } from '../../../offline/queue';
 import { useIsOnline } from '../../../stores/connectionStore';
 import { askConfirmation } from '../../../stores/feedbackStore';

@@ -6,12 +6,12 @@ import {
   ActionButton,
   BottomSheet,
   ButtonRow,
+  LabeledValue,
   OnlineButton,
   Pill,
   PillRow,
   Row,
 } from '../../../components';
-import { LabeledValue } from '../../../components/display/LabeledValue';
 import { openRoute } from '../../../navigation/navigationRef';
 import { formatDay } from '../../../utils/dateFormats';
 import { getToday, shiftDay } from '../../../utils/dates';

@@ -2,7 +2,7 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { EndDateField } from './EndDateField';
-import { FormSheet } from '../../../components/forms/FormSheet';
+import { FormSheet } from '../../../components';
 import { getToday } from '../../../utils/dates';
 import { useRemoveEmployee } from '../hooks';
 

@@ -1,8 +1,7 @@
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { TextField } from '../../../components';
-import { FormSheet } from '../../../components/forms/FormSheet';
+import { FormSheet, TextField } from '../../../components';
 import { useClientId } from '../../../utils/useClientId';
 import { useCreateLocation } from '../hooks';
 

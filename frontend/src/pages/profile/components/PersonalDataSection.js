@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { useMembership, usePermission } from '../../../api/memberships';
-import { Card, SectionHeader, TextLink } from '../../../components';
-import { LabeledValue } from '../../../components/display/LabeledValue';
+import { Card, LabeledValue, SectionHeader, TextLink } from '../../../components';
 import { openRoute } from '../../../navigation/navigationRef';
 import { useIsOnline } from '../../../stores/connectionStore';
 import { formatProfileValue } from '../profileValues';

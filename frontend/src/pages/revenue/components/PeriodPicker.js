@@ -2,8 +2,7 @@ import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { DateField, FieldRow, OptionSheet, TextLink } from '../../../components';
-import { FormSheet } from '../../../components/forms/FormSheet';
+import { DateField, FieldRow, FormSheet, OptionSheet, TextLink } from '../../../components';
 import { formatDayRange } from '../../../utils/dateFormats';
 import { getPresetPeriods } from '../periods';
 import { formatPeriod } from '../reportTexts';

@@ -1,8 +1,7 @@
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { DateField, SwitchField, TextField } from '../../../components';
-import { FormSheet } from '../../../components/forms/FormSheet';
+import { DateField, FormSheet, SwitchField, TextField } from '../../../components';
 import { useSetHoliday } from '../hooks';
 
 export function NewHolidaySheet({ canton, year, onDismiss }) {

@@ -1,7 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { HeaderButton, OptionSheet } from '../../../components';
+import { HeaderButton } from './HeaderButton';
+import { OptionSheet } from '../feedback/OptionSheet';
 
 /**
  * A header button with a sheet of `actions`. Each is an option of `OptionSheet` with either
