@@ -1,4 +1,5 @@
-const { format, subMonths } = require('date-fns');
+const { format } = require('date-fns/format');
+const { subMonths } = require('date-fns/subMonths');
 
 const { createAdmin } = require('../../dev/scripts/testCompany');
 const { waitForMailLink } = require('../../dev/scripts/testMail');

@@ -7,7 +7,7 @@ from uuid import UUID
 from flask import current_app
 from sqlalchemy import ColumnElement, select, update
 
-from rappo.core.database import commit_transaction, roll_back_transaction, session
+from rappo.core.database import commit_transaction, roll_back_transaction, run_after_commit, session
 from rappo.core.dates import get_now
 from rappo.core.jobs import JobPriority, define_job, enqueue_job
 from rappo.core.storage import delete_file
@@ -41,20 +41,14 @@ def build_export(export_id: str) -> None:
     storage_key = export.storage_key
     try:
         size_bytes = store_export_file(ExportContext(export, _ProgressReporter(export.id)))
+        status, values = ExportStatus.DONE, {"size_bytes": size_bytes, "progress_pct": 100}
     except Exception:
         logger.exception("export %s failed", export_id)
-        size_bytes = None
+        status, values = ExportStatus.FAILED, {}
     roll_back_transaction()
-    if size_bytes is None:
-        _change_status(has_export_id, ExportStatus.RUNNING, ExportStatus.FAILED)
-    elif not _change_status(
-        has_export_id,
-        ExportStatus.RUNNING,
-        ExportStatus.DONE,
-        size_bytes=size_bytes,
-        progress_pct=100,
-    ):
-        delete_file(storage_key)
+    is_updated = _change_status(has_export_id, ExportStatus.RUNNING, status, **values)
+    if status is ExportStatus.FAILED or not is_updated:
+        run_after_commit(lambda: delete_file(storage_key))
 
 
 @define_job(interval=timedelta(minutes=1))

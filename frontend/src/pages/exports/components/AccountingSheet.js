@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { BottomSheet, Icon, Notice, OnlineButton, QueryView, Row, Text } from '../../../components';
+import { Notice, OnlineButton, OptionSheet, QueryView, Row, Text } from '../../../components';
 import { openRoute } from '../../../navigation/navigationRef';
 import { formatMonth } from '../../../utils/dateFormats';
 import { formatQuarter } from '../formatting';
@@ -13,24 +13,6 @@ const ITEM_LISTS = {
   revenue_type: { route: 'RevenueTypes', icon: 'chart-line' },
   payment_type: { route: 'PaymentTypes', icon: 'credit-card-outline' },
 };
-
-function PeriodOption({ title, isSelected, onPress }) {
-  return (
-    <Row
-      isFlush
-      role="radio"
-      aria-checked={isSelected}
-      title={title}
-      trailing={
-        <Icon
-          name={isSelected ? 'radiobox-marked' : 'radiobox-blank'}
-          tone={isSelected ? 'primary' : 'neutral'}
-        />
-      }
-      onPress={onPress}
-    />
-  );
-}
 
 function CheckResult({ check, onOpenList }) {
   const { t } = useTranslation();
@@ -65,7 +47,6 @@ export function AccountingSheet({ month, isSubmitting, onSubmit, onDismiss }) {
   const { t } = useTranslation();
   const [period, setPeriod] = useState('month');
   const checkQuery = useAccountingCheckQuery(month, period);
-  const periodTitles = { month: formatMonth(month), quarter: formatQuarter(month) };
 
   function openList(route) {
     onDismiss();
@@ -73,8 +54,14 @@ export function AccountingSheet({ month, isSubmitting, onSubmit, onDismiss }) {
   }
 
   return (
-    <BottomSheet
+    <OptionSheet
       title={t('exports.kinds.accounting.title')}
+      options={[
+        { value: 'month', label: formatMonth(month) },
+        { value: 'quarter', label: formatQuarter(month) },
+      ]}
+      selectedValues={[period]}
+      onSelect={setPeriod}
       onDismiss={onDismiss}
       footer={
         <OnlineButton
@@ -88,17 +75,9 @@ export function AccountingSheet({ month, isSubmitting, onSubmit, onDismiss }) {
       <Text variant="caption" tone="neutral">
         {t('exports.accounting.contents')}
       </Text>
-      {Object.entries(periodTitles).map(([value, title]) => (
-        <PeriodOption
-          key={value}
-          title={title}
-          isSelected={value === period}
-          onPress={() => setPeriod(value)}
-        />
-      ))}
       <QueryView query={checkQuery}>
         {(check) => <CheckResult check={check} onOpenList={openList} />}
       </QueryView>
-    </BottomSheet>
+    </OptionSheet>
   );
 }
