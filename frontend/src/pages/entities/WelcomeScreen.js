@@ -15,6 +15,7 @@ import {
 import { useUser } from '../../stores/sessionStore';
 import { GAP } from '../../theme';
 import { UnsentReports } from '../absences/components/UnsentReports';
+import { PersonalDataRows } from '../auth/components/PersonalDataRows';
 import { useSignOut } from '../auth/hooks';
 import { RejectedShifts } from '../time/components/RejectedShifts';
 
@@ -56,6 +57,7 @@ export function WelcomeScreen({ navigation }) {
           </EmptyState>
         )}
       </QueryView>
+      {membershipsQuery.data && <PersonalDataRows />}
     </Screen>
   );
 }

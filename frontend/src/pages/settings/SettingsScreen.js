@@ -7,6 +7,7 @@ import { useMembership } from '../../api/memberships';
 import { Row, RowGroup, Screen, SectionHeader } from '../../components';
 import { ModuleHeader } from '../../navigation/ModuleHeader';
 import { useUser } from '../../stores/sessionStore';
+import { PersonalDataRows } from '../auth/components/PersonalDataRows';
 import { useSignOut } from '../auth/hooks';
 import { EntitySheet } from '../entities/components/EntitySheet';
 import { DigestSetting } from '../notifications/components/DigestSetting';
@@ -60,6 +61,7 @@ export function SettingsScreen({ navigation }) {
         />
         <Row icon="logout" tone="error" title={t('auth.signOut')} onPress={signOut} />
       </RowGroup>
+      <PersonalDataRows />
       {isEntitySheetOpen && <EntitySheet onDismiss={() => setIsEntitySheetOpen(false)} />}
     </Screen>
   );
