@@ -1,5 +1,6 @@
 """Production entry point of the worker and its scheduler: `celery --app rappo.worker:celery`."""
 
+import logging
 import os
 
 from celery.signals import setup_logging, task_prerun
@@ -23,4 +24,6 @@ def set_request_id(task_id: str, **_arguments: object) -> None:
     request_id.set(task_id)
 
 
+# Covers what Celery logs before it sends `setup_logging`.
+configure_logging(logging.WARNING)
 create_app(load_settings(os.environ), extract_proposal)

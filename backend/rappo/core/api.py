@@ -8,6 +8,7 @@ from flask.typing import ResponseReturnValue
 from marshmallow import Schema, fields
 
 from rappo.core.database import commit_transaction
+from rappo.core.json_parsing import ArgumentsParser, JsonProvider
 from rappo.core.route_access import AccessLevel, get_access_level
 
 ENTITY_HEADER = "X-Entity-Id"
@@ -24,6 +25,8 @@ class ErrorSchema(Schema):
 class TransactionalFlask(Flask):
     """Commits one transaction per request. An exception in the view leaves it uncommitted."""
 
+    json_provider_class = JsonProvider
+
     def dispatch_request(self) -> ResponseReturnValue:
         response = super().dispatch_request()
         commit_transaction()
@@ -36,6 +39,8 @@ class Api(flask_smorest.Api):
 
 class Blueprint(flask_smorest.Blueprint):
     """Documents each view's name as its operation id, and its access level as its security."""
+
+    ARGUMENTS_PARSER = ArgumentsParser()
 
     def add_url_rule(self, rule: str, endpoint: str | None, view: Any, **options: Any) -> None:
         security_by_level: dict[AccessLevel, list[dict[str, list[str]]]] = {

@@ -16,10 +16,9 @@ class ReadinessSchema(Schema):
 
 @blueprint.get("/health")
 @allow_anonymous
-@blueprint.response(200, {"type": "object"})
-def get_health() -> dict[str, str]:
+@blueprint.response(200)
+def get_health() -> None:
     """Succeed while the process handles requests."""
-    return {}
 
 
 @blueprint.get("/ready")

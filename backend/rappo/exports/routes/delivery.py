@@ -19,6 +19,10 @@ from rappo.exports.schemas import ExportSchema
 
 blueprint = Blueprint("export_delivery", __name__)
 
+document_invalid_link_page = blueprint.alt_response(
+    410, schema={"type": "string"}, content_type="text/html"
+)
+
 
 @blueprint.get("/exports")
 @blueprint.arguments(PageQuerySchema, location="query")
@@ -55,6 +59,7 @@ def mail_export_link(export_id: UUID) -> None:
 @blueprint.get("/links/export")
 @allow_anonymous
 @blueprint.response(200, {"type": "string"}, content_type="text/html")
+@document_invalid_link_page
 def get_export_link_page() -> Response:
     """Show a download button for the query's `token`, which stays unused."""
     export = download_links.find_linked_export(request.args.get("token", ""), redeem=False)
@@ -66,6 +71,7 @@ def get_export_link_page() -> Response:
 @blueprint.post("/links/export")
 @allow_anonymous
 @blueprint.response(200, BINARY_SCHEMA, content_type="*/*")
+@document_invalid_link_page
 def redeem_export_link() -> Response:
     """Download the export of the query's `token`, once."""
     export = download_links.find_linked_export(request.args.get("token", ""), redeem=True)
