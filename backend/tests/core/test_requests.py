@@ -57,3 +57,9 @@ def test_cursor_continues_after_last_item(company):
 
 def test_invalid_cursor_is_rejected(company):
     assert get_field_errors(company.admin.get("/locations", cursor="x")) == {"cursor": "invalid"}
+
+
+def test_cors_is_closed_by_default(anonymous_client):
+    response = anonymous_client.request("GET", "/health", headers={"Origin": "https://example.com"})
+
+    assert "Access-Control-Allow-Origin" not in response.headers

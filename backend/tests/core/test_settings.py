@@ -26,3 +26,13 @@ def test_load_settings_rejects_missing_secret_key():
 def test_load_settings_rejects_short_audit_key():
     with pytest.raises(ValueError, match="AUDIT_KEY must have at least 32"):
         load_settings(ENVIRONMENT | {"AUDIT_KEY": "short"})
+
+
+def test_load_settings_rejects_negative_proxy_count():
+    with pytest.raises(ValueError, match="PROXY_COUNT is '-1'"):
+        load_settings(ENVIRONMENT | {"PROXY_COUNT": "-1"})
+
+
+def test_load_settings_rejects_smtp_url_without_scheme():
+    with pytest.raises(ValueError, match="SMTP_URL must start with smtp://"):
+        load_settings(ENVIRONMENT | {"SMTP_URL": "mail.example.com:587"})
