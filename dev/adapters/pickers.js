@@ -17,4 +17,5 @@ export const pickers = {
   takePhoto: () => openFileInput('image/*', false),
   pickPhotos: ({ isMultiple }) => openFileInput('image/*', isMultiple),
   pickDocuments: ({ isMultiple }) => openFileInput('.pdf,.jpg,.jpeg,.png,.heic', isMultiple),
+  pickSpreadsheet: () => openFileInput('.csv,.txt,.xlsx', false),
 };

@@ -4,6 +4,14 @@ import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
 
 const DOCUMENT_TYPES = ['application/pdf', 'image/jpeg', 'image/png', 'image/heic', 'image/heif'];
+// Android's file providers report a CSV file under any of the first four types.
+const SPREADSHEET_TYPES = [
+  'text/csv',
+  'text/comma-separated-values',
+  'text/plain',
+  'application/vnd.ms-excel',
+  'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
+];
 // About 250 dpi on A4, which keeps small print readable.
 const MAX_PHOTO_EDGE_PIXELS = 3000;
 const JPEG_QUALITY = 0.85;
@@ -28,6 +36,20 @@ async function convertPhotos({ assets }) {
   return photos;
 }
 
+async function openDocumentPicker(mimeTypes, isMultiple) {
+  const { assets } = await DocumentPicker.getDocumentAsync({
+    type: mimeTypes,
+    multiple: isMultiple,
+  });
+  return (assets ?? []).map(({ uri, name, mimeType, size }) => ({
+    uri,
+    name,
+    // Android cannot send a multipart file without a type.
+    type: mimeType ?? 'application/octet-stream',
+    size,
+  }));
+}
+
 /** Each picker resolves with `LocalFile`s, or with none if cancelled. Photos have no `name`. */
 export const pickers = {
   async requestCameraAccess() {
@@ -43,15 +65,7 @@ export const pickers = {
     return convertPhotos(await ImagePicker.launchImageLibraryAsync(options));
   },
 
-  async pickDocuments({ isMultiple }) {
-    const options = { type: DOCUMENT_TYPES, multiple: isMultiple };
-    const { assets } = await DocumentPicker.getDocumentAsync(options);
-    return (assets ?? []).map(({ uri, name, mimeType, size }) => ({
-      uri,
-      name,
-      // Android cannot send a multipart file without a type.
-      type: mimeType ?? 'application/octet-stream',
-      size,
-    }));
-  },
+  pickDocuments: ({ isMultiple }) => openDocumentPicker(DOCUMENT_TYPES, isMultiple),
+
+  pickSpreadsheet: () => openDocumentPicker(SPREADSHEET_TYPES, false),
 };

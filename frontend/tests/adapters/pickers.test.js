@@ -74,3 +74,12 @@ it('falls back to the file picker if camera access is denied', async () => {
 
   expect(await pickFiles('camera')).toEqual([{ ...file, type: 'application/pdf' }]);
 });
+
+it('offers CSV and XLSX files as spreadsheets', async () => {
+  await pickers.pickSpreadsheet();
+
+  expect(DocumentPicker.getDocumentAsync).toHaveBeenLastCalledWith({
+    type: expect.arrayContaining(['text/csv', expect.stringContaining('spreadsheetml')]),
+    multiple: false,
+  });
+});

@@ -24,6 +24,7 @@ export function createFileAdapters(files = []) {
       takePhoto: createPicker(),
       pickPhotos: createPicker(),
       pickDocuments: createPicker(),
+      pickSpreadsheet: createPicker(),
     },
     sharing: { shareFile: jest.fn(), shareText: jest.fn() },
   };

@@ -14,18 +14,22 @@ export function fetchDocument(api, id) {
   return api.get(`/documents/${encodeURIComponent(id)}`);
 }
 
+export async function buildFileFormData(file) {
+  const formPart = await adapters.files.createFormPart(file);
+  // Sending a missing file would fail as a network error, which the queue retries forever.
+  if (!formPart) throw new ApiError({ code: 'file_missing', status: 410 });
+  const data = new FormData();
+  data.append('file', formPart);
+  return data;
+}
+
 /**
  * Uploads a `LocalFile`. `onProgress` receives the sent fraction, from 0 to 1.
  * @returns {Promise<import('../../api/schema').Document>}
  */
 export async function uploadDocument(api, file, { id, purpose, folder, onProgress } = {}) {
   if (file.size > MAX_FILE_BYTES) throw new ApiError({ code: 'file_too_large', status: 413 });
-  const formPart = await adapters.files.createFormPart(file);
-  // Sending a missing file would fail as a network error, which the queue retries forever.
-  if (!formPart) throw new ApiError({ code: 'file_missing', status: 410 });
-  const data = new FormData();
-  data.append('file', formPart);
-  return api.upload('/documents', data, {
+  return api.upload('/documents', await buildFileFormData(file), {
     params: { id, purpose, folder, name: file.name },
     onProgress,
   });

@@ -11,7 +11,6 @@ import {
   OnlineButton,
   SearchBar,
 } from '../../components';
-import { ModuleHeader } from '../../navigation/ModuleHeader';
 import { useLocationsQuery, useMembersQuery } from '../entities/hooks';
 import { EmployeeRow } from './components/EmployeeRow';
 import { InviteRow } from './components/InviteRow';
@@ -23,6 +22,9 @@ import {
   usePresenceQuery,
 } from './hooks';
 import { searchMembers, STATUS_FILTERS } from './memberFilters';
+import { ModuleHeader } from '../../navigation/ModuleHeader';
+import { EmployeeImportButton } from '../imports/components/ImportLinks';
+import { NotificationBell } from '../notifications/components/NotificationBell';
 
 const ALL_LOCATIONS = 'all';
 
@@ -109,7 +111,17 @@ export function EmployeesScreen({ navigation, route }) {
   return (
     <ListScreen
       hasOverlap
-      header={<ModuleHeader title={t('menu.Employees')} />}
+      header={
+        <ModuleHeader
+          title={t('menu.Employees')}
+          actions={
+            <>
+              <EmployeeImportButton />
+              <NotificationBell />
+            </>
+          }
+        />
+      }
       query={isPresenceFilter && employeesQuery.data ? presenceQuery : employeesQuery}
       buildSections={() => sections}
       listHeader={

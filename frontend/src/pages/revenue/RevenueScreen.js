@@ -16,6 +16,7 @@ import { ModuleHeader } from '../../navigation/ModuleHeader';
 import { openRoute } from '../../navigation/navigationRef';
 import { GAP } from '../../theme';
 import { getMonth } from '../../utils/dates';
+import { RevenueImportLink } from '../imports/components/ImportLinks';
 
 const INTERVALS = ['day', 'week'];
 
@@ -73,6 +74,7 @@ export function RevenueScreen() {
         <PeriodPicker period={period} onChange={setChosenPeriod} />
       </View>
       <QueryView query={reportQuery}>{renderReport}</QueryView>
+      {report && <RevenueImportLink />}
     </Screen>
   );
 }
