@@ -3,7 +3,7 @@
 from datetime import date
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import bindparam, func, select
 
 from rappo.accounting.live import publish_accounting_change
 from rappo.accounting.models import MonthClose
@@ -15,19 +15,20 @@ from rappo.core.records import acquire_lock, insert_record
 from rappo.entities.actor import Actor
 from rappo.entities.permissions import Permission
 
+LAST_CLOSED_MONTH_STATEMENT = select(func.max(MonthClose.month)).where(
+    MonthClose.entity_id == bindparam("entity_id")
+)
+
 
 def get_first_open_day(entity_id: UUID) -> date | None:
     """Return the day after the last closed month, or None if no month is closed."""
-    last_closed_month = session.scalar(
-        select(func.max(MonthClose.month)).where(MonthClose.entity_id == entity_id)
-    )
+    last_closed_month = session.scalar(LAST_CLOSED_MONTH_STATEMENT, {"entity_id": entity_id})
     return get_month_end(last_closed_month) + ONE_DAY if last_closed_month else None
 
 
 def lock_first_open_day(entity_id: UUID) -> date | None:
     """Return `get_first_open_day`, and block closing and reopening until the transaction ends."""
-    lock_id = func.hashtextextended(_build_lock_key(entity_id), 0)
-    session.execute(select(func.pg_advisory_xact_lock_shared(lock_id)))
+    acquire_lock(_build_lock_key(entity_id), shared=True)
     return get_first_open_day(entity_id)
 
 

@@ -1,8 +1,10 @@
+from collections.abc import Iterable
 from itertools import groupby
 from operator import attrgetter
 from typing import Any, Protocol
 from uuid import UUID
 
+from sqlalchemy import Connection, bindparam, insert, select, update
 from sqlalchemy.event import listens_for
 from sqlalchemy.orm import Session
 
@@ -11,6 +13,14 @@ from rappo.audit.models import AuditChain, AuditEvent
 from rappo.core.database import session
 from rappo.core.dates import get_now
 from rappo.core.serialization import convert_to_json_value
+
+IS_ENTITY_CHAIN = AuditChain.entity_id == bindparam("chain_id")
+LOCK_HEAD_STATEMENT = (
+    select(AuditChain.event_count, AuditChain.last_hash).where(IS_ENTITY_CHAIN).with_for_update()
+)
+UPDATE_HEAD_STATEMENT = update(AuditChain).where(IS_ENTITY_CHAIN)
+INSERT_EVENT_STATEMENT = insert(AuditEvent)
+EVENT_COLUMN_NAMES = AuditEvent.__table__.columns.keys()
 
 
 class AuditActor(Protocol):
@@ -57,12 +67,23 @@ def _append_recorded_events(committing_session: Session) -> None:
     events = sorted(committing_session.info.pop("audit_events", []), key=get_entity_id)
     for entity_id, entity_events in groupby(events, get_entity_id):
         committing_session.flush()
-        chain = committing_session.get_one(
-            AuditChain, entity_id, with_for_update=True, populate_existing=True
-        )
-        for event in entity_events:
-            chain.event_count += 1
-            event.sequence = chain.event_count
-            event.hash = chain.last_hash = calculate_event_hash(event, chain.last_hash)
-            committing_session.add(event)
-        chain.signature = calculate_chain_signature(entity_id, chain.last_hash)
+        _append_events(committing_session.connection(), entity_id, entity_events)
+
+
+def _append_events(connection: Connection, entity_id: UUID, events: Iterable[AuditEvent]) -> None:
+    """Write through `connection`, because a flush would add to the cost of every write."""
+    event_count, last_hash = connection.execute(LOCK_HEAD_STATEMENT, {"chain_id": entity_id}).one()
+    rows = []
+    for event in events:
+        event_count += 1
+        event.sequence = event_count
+        event.hash = last_hash = calculate_event_hash(event, last_hash)
+        rows.append({name: getattr(event, name) for name in EVENT_COLUMN_NAMES})
+    connection.execute(INSERT_EVENT_STATEMENT, rows)
+    head = {
+        "chain_id": entity_id,
+        "event_count": event_count,
+        "last_hash": last_hash,
+        "signature": calculate_chain_signature(entity_id, last_hash),
+    }
+    connection.execute(UPDATE_HEAD_STATEMENT, head)

@@ -1,10 +1,11 @@
 """Base classes and lookups that every resource shares."""
 
 from collections.abc import Mapping
+from functools import cache
 from typing import Any, TypeVar
 from uuid import UUID, uuid4
 
-from sqlalchemy import ForeignKey, Select, func, select
+from sqlalchemy import ForeignKey, Select, bindparam, func, select
 from sqlalchemy.orm import Mapped, declared_attr, mapped_column
 
 from rappo.core.database import Base, session
@@ -39,6 +40,10 @@ class Versioned:
 
 RecordT = TypeVar("RecordT", bound=Record)
 
+LOCK_ID = func.hashtextextended(bindparam("key"), 0)
+EXCLUSIVE_LOCK_STATEMENT = select(func.pg_advisory_xact_lock(LOCK_ID))
+SHARED_LOCK_STATEMENT = select(func.pg_advisory_xact_lock_shared(LOCK_ID))
+
 
 def insert_record(record: RecordT) -> RecordT:
     session.add(record)
@@ -69,12 +74,21 @@ def find_created_record(statement: Select[RecordT], record_id: UUID | None) -> R
         return None
     # A concurrent request with the same id waits here until the first one has committed.
     acquire_lock(str(record_id))
+    # Nearly every id is new, which a lookup by primary key shows faster than `statement`.
+    id_statement = _select_id(statement.column_descriptions[0]["entity"])
+    if session.scalar(id_statement, {"id": record_id}) is None:
+        return None
     return find_record(statement, record_id)
 
 
-def acquire_lock(key: str) -> None:
+@cache
+def _select_id(model: type[Record]) -> Select[UUID]:
+    return select(model.id).where(model.id == bindparam("id"))
+
+
+def acquire_lock(key: str, *, shared: bool = False) -> None:
     """Hold an advisory lock on `key` until the transaction ends."""
-    session.execute(select(func.pg_advisory_xact_lock(func.hashtextextended(key, 0))))
+    session.execute(SHARED_LOCK_STATEMENT if shared else EXCLUSIVE_LOCK_STATEMENT, {"key": key})
 
 
 def check_version(current_version: int, expected_version: int) -> None:
