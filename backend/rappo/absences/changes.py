@@ -2,13 +2,11 @@
 
 from datetime import date
 
-from sqlalchemy import ColumnElement
-
 from rappo.core.errors import FieldError
 from rappo.employees.live import publish_employee_change
 from rappo.employees.models import Employee
 from rappo.employees.schedule_changes import mark_schedule_changed
-from rappo.entities.live import build_audience
+from rappo.entities.audiences import Audience
 from rappo.entities.permissions import Role
 
 
@@ -22,9 +20,9 @@ def check_date_range(from_date: date, to_date: date, max_day_count: int) -> None
         raise FieldError("to", "absence_too_long", message, max=max_day_count)
 
 
-def build_absence_audience(employee: Employee) -> ColumnElement[bool]:
+def build_absence_audience(employee: Employee) -> Audience:
     """Match the employee and those who plan with them: the admins and the location's managers."""
-    return build_audience(
+    return Audience(
         roles=[Role.ADMIN],
         user_ids=[employee.membership.user_id],
         manager_location_ids=employee.membership.location_ids,

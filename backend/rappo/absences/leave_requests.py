@@ -21,7 +21,7 @@ from rappo.employees.models import Employee
 from rappo.employees.queries import get_employee
 from rappo.employees.work_calendar import load_work_calendar
 from rappo.entities.actor import Actor
-from rappo.entities.live import build_audience
+from rappo.entities.audiences import Audience
 from rappo.notifications.services import notify_members
 
 MAX_LEAVE_DAYS = 366
@@ -138,7 +138,7 @@ def _record_change(
     values = {"name": employee.name, "from_date": request.from_date, "to_date": request.to_date}
     record_audit_event(actor, request, action, type=request.type, **values)
     if request.status in (LeaveStatus.APPROVED, LeaveStatus.REJECTED):
-        audience = build_audience(user_ids=[employee.membership.user_id])
+        audience = Audience(user_ids=[employee.membership.user_id])
     else:
         audience = build_absence_audience(employee)
     link = {"purpose": "leave", "id": request.id}

@@ -7,8 +7,6 @@ from datetime import date
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement
-
 from rappo.absences import certificates
 from rappo.absences.changes import build_absence_audience, check_date_range, publish_absence_change
 from rappo.absences.models import Report, ReportStatus
@@ -28,7 +26,7 @@ from rappo.core.records import (
 )
 from rappo.employees.queries import get_employee
 from rappo.entities.actor import Actor
-from rappo.entities.live import build_audience
+from rappo.entities.audiences import Audience
 from rappo.entities.permissions import Permission, Role
 from rappo.notifications.services import notify_members
 
@@ -89,7 +87,7 @@ def acknowledge_report(actor: Actor, report_id: UUID, *, version: int | None = N
     report.acknowledged_at = get_now()
     session.flush()
     _record_change(actor, report, "acknowledged", affects_credits=False)
-    audience = build_audience(user_ids=[report.employee.membership.user_id])
+    audience = Audience(user_ids=[report.employee.membership.user_id])
     _notify(actor, report, "acknowledged", audience)
     return report
 
@@ -156,8 +154,8 @@ def _reset_acknowledgement(actor: Actor, report: Report) -> None:
         report.status = ReportStatus.SUBMITTED
 
 
-def _build_full_access_audience(report: Report) -> ColumnElement[bool]:
-    return build_audience(roles=[Role.ADMIN], user_ids=[report.employee.membership.user_id])
+def _build_full_access_audience(report: Report) -> Audience:
+    return Audience(roles=[Role.ADMIN], user_ids=[report.employee.membership.user_id])
 
 
 def _check_dates(from_date: date, to_date: date | None) -> None:
@@ -171,6 +169,6 @@ def _record_change(
     publish_absence_change(report.employee, affects_credits=affects_credits)
 
 
-def _notify(actor: Actor, report: Report, action: str, audience: ColumnElement[bool]) -> None:
+def _notify(actor: Actor, report: Report, action: str, audience: Audience) -> None:
     link = {"purpose": "report", "id": report.id}
     notify_members(actor, audience, f"report_{action}", link, name=report.employee.name)

@@ -7,7 +7,8 @@ from uuid import UUID
 from rappo.approvals.models import ApprovalRequest
 from rappo.audit.services import record_audit_event
 from rappo.entities.actor import Actor
-from rappo.entities.live import build_audience, publish_change
+from rappo.entities.audiences import Audience
+from rappo.entities.live import publish_change
 from rappo.entities.permissions import Role
 from rappo.notifications.services import notify_members
 
@@ -34,7 +35,7 @@ def record_change(actor: Actor, request: ApprovalRequest, action: str, **payload
 
 
 def publish_approval_change(request: ApprovalRequest) -> None:
-    audience = build_audience(roles=[Role.ADMIN, Role.TRUSTEE], user_ids=request.approver_ids)
+    audience = Audience(roles=[Role.ADMIN, Role.TRUSTEE], user_ids=request.approver_ids)
     publish_change(request.entity_id, "approvals", audience)
 
 
@@ -42,7 +43,7 @@ def notify_users(
     actor: Actor, request: ApprovalRequest, kind: str, user_ids: Collection[UUID | None]
 ) -> None:
     link = {"purpose": "approval", "id": request.id}
-    notify_members(actor, build_audience(user_ids=user_ids), kind, link, title=request.title)
+    notify_members(actor, Audience(user_ids=user_ids), kind, link, title=request.title)
 
 
 def notify_open_approver(actor: Actor, request: ApprovalRequest) -> None:

@@ -20,7 +20,8 @@ from rappo.core.records import (
     insert_record,
 )
 from rappo.entities.actor import Actor
-from rappo.entities.live import build_audience, publish_change
+from rappo.entities.audiences import Audience
+from rappo.entities.live import publish_change
 from rappo.entities.models import Membership
 from rappo.entities.queries import select_visible_members
 
@@ -78,7 +79,7 @@ def update_approval(
     revoke_unused_access(previous_document_ids)
     if removed_ids := set(previous_approver_ids) - set(approver_ids):
         for resource in ("approvals", "documents"):
-            publish_change(actor.entity_id, resource, build_audience(user_ids=removed_ids))
+            publish_change(actor.entity_id, resource, Audience(user_ids=removed_ids))
     if approver_ids[0] != previous_approver_ids[0]:
         events.notify_open_approver(actor, request)
     return request

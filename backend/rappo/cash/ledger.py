@@ -7,7 +7,7 @@ from datetime import date
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, func, select
+from sqlalchemy import func, select
 
 from rappo.accounting.month_locks import check_month_open
 from rappo.audit.services import record_audit_event
@@ -19,7 +19,8 @@ from rappo.core.dates import get_now
 from rappo.core.errors import ConflictError, NotFoundError
 from rappo.core.records import apply_changes, check_version, get_record, insert_record
 from rappo.entities.actor import Actor
-from rappo.entities.live import build_audience, publish_change
+from rappo.entities.audiences import Audience
+from rappo.entities.live import publish_change
 from rappo.entities.permissions import Role
 
 
@@ -103,8 +104,8 @@ def publish_cash_change(book: CashBook) -> None:
     publish_change(book.entity_id, "cash", build_book_audience(book))
 
 
-def build_book_audience(book: CashBook) -> ColumnElement[bool]:
-    return build_audience(
+def build_book_audience(book: CashBook) -> Audience:
+    return Audience(
         roles=[Role.ADMIN, Role.TRUSTEE],
         manager_location_ids=[book.location_id] if book.location_id else [],
     )

@@ -13,7 +13,7 @@ from rappo.core.database import session
 from rappo.core.dates import get_now
 from rappo.core.records import check_version, get_record
 from rappo.entities.actor import Actor
-from rappo.entities.live import build_audience
+from rappo.entities.audiences import filter_audience
 from rappo.entities.models import Membership
 from rappo.entities.permissions import Role
 from rappo.notifications.services import notify_members
@@ -50,10 +50,11 @@ def _announce_comment(actor: Actor, entry: CashEntry) -> None:
     book = session.get_one(CashBook, entry.cash_book_id)
     comments = select_comments(CommentParentType.CASH_ENTRY, entry.id)
     has_commented = Membership.user_id.in_(comments.with_only_columns(Comment.author_id))
-    is_responsible = build_audience(roles=[Role.ADMIN], user_ids=[entry.created_by_id])
+    is_responsible = (Membership.role == Role.ADMIN) | (Membership.user_id == entry.created_by_id)
+    readers = ledger.build_book_audience(book)
     notify_members(
         actor,
-        ledger.build_book_audience(book) & (is_responsible | has_commented),
+        filter_audience(actor.entity_id, readers, is_responsible | has_commented),
         "cash_entry_commented",
         {"purpose": "cash-entry", "id": entry.id},
         description=entry.description,

@@ -6,7 +6,8 @@ from typing import Any
 from rappo.audit.services import record_audit_event
 from rappo.creditors.models import CreditorInvoice
 from rappo.entities.actor import Actor
-from rappo.entities.live import build_audience, publish_change
+from rappo.entities.audiences import Audience
+from rappo.entities.live import publish_change
 from rappo.entities.permissions import Role
 from rappo.notifications.services import notify_members
 
@@ -27,11 +28,11 @@ def record_change(actor: Actor, invoice: CreditorInvoice, action: str, **payload
 
 
 def publish_creditors_change(actor: Actor) -> None:
-    publish_change(actor.entity_id, "creditors", build_audience(roles=READER_ROLES))
+    publish_change(actor.entity_id, "creditors", Audience(roles=READER_ROLES))
 
 
 def notify_roles(
     actor: Actor, invoice: CreditorInvoice, kind: str, roles: Collection[Role] = READER_ROLES
 ) -> None:
     link = {"purpose": "invoice", "id": invoice.id}
-    notify_members(actor, build_audience(roles=roles), kind, link, supplier=invoice.supplier)
+    notify_members(actor, Audience(roles=roles), kind, link, supplier=invoice.supplier)

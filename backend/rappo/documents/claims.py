@@ -13,7 +13,8 @@ from rappo.documents.live import RESOURCE, build_document_audience
 from rappo.documents.models import Document, DocumentPurpose
 from rappo.documents.queries import select_visible_documents
 from rappo.entities.actor import Actor
-from rappo.entities.live import build_audience, publish_change
+from rappo.entities.audiences import Audience
+from rappo.entities.live import publish_change
 from rappo.entities.permissions import Permission, Role
 
 
@@ -63,7 +64,7 @@ def grant_document_access(documents: Collection[Document], user_ids: Collection[
         if document.is_claimed:
             raise DocumentInUseError(document.id)
         document.approver_ids = sorted({*document.approver_ids, *user_ids})
-    publish_change(locked_documents[0].entity_id, RESOURCE, build_audience(user_ids=user_ids))
+    publish_change(locked_documents[0].entity_id, RESOURCE, Audience(user_ids=user_ids))
 
 
 def _check_claimable(actor: Actor, document: Document, purpose: DocumentPurpose) -> None:

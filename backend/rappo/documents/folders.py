@@ -20,7 +20,8 @@ from rappo.documents.queries import (
     select_visible_folder_records,
 )
 from rappo.entities.actor import Actor
-from rappo.entities.live import build_audience, publish_change
+from rappo.entities.audiences import Audience
+from rappo.entities.live import publish_change
 
 MAX_PATH_LENGTH = 400
 
@@ -151,5 +152,5 @@ def _delete_folder_records(actor: Actor, path: str) -> Collection[DocumentFolder
 def _publish_folder_change(
     actor: Actor, creator_ids: Collection[UUID], documents: Collection[Document] = ()
 ) -> None:
-    audience = build_audience(user_ids=creator_ids) | build_document_audience(documents)
+    audience = Audience(user_ids=creator_ids) | build_document_audience(documents)
     publish_change(actor.entity_id, RESOURCE, audience)

@@ -1,15 +1,14 @@
 from collections.abc import Collection
 
-from sqlalchemy import ColumnElement
-
 from rappo.documents.models import Document
-from rappo.entities.live import build_audience, publish_change
+from rappo.entities.audiences import Audience
+from rappo.entities.live import publish_change
 from rappo.entities.permissions import Role
 
 RESOURCE = "documents"
 
 
-def build_document_audience(documents: Collection[Document]) -> ColumnElement[bool]:
+def build_document_audience(documents: Collection[Document]) -> Audience:
     """Match the members who uploaded or can see one of `documents`."""
     roles = {Role.ADMIN}
     user_ids = set()
@@ -21,7 +20,7 @@ def build_document_audience(documents: Collection[Document]) -> ColumnElement[bo
                 roles.add(role)
             elif document.location_id:
                 location_ids.add(document.location_id)
-    return build_audience(roles=roles, user_ids=user_ids, manager_location_ids=location_ids)
+    return Audience(roles=roles, user_ids=user_ids, manager_location_ids=location_ids)
 
 
 def publish_document_change(document: Document) -> None:

@@ -12,11 +12,12 @@ from rappo.core.dates import get_now
 from rappo.core.records import get_record
 from rappo.employees.models import Employee, PayrollField, ProfileChange
 from rappo.entities.actor import Actor
-from rappo.entities.live import build_audience, publish_change
+from rappo.entities.audiences import Audience
+from rappo.entities.live import publish_change
 from rappo.entities.permissions import Permission, Role
 from rappo.notifications.services import notify_members
 
-ADMINS = build_audience(roles=[Role.ADMIN])
+ADMINS = Audience(roles=[Role.ADMIN])
 
 
 def select_visible_profile_changes(actor: Actor) -> Select[ProfileChange]:

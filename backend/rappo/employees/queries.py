@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from sqlalchemy import Select, select
+from sqlalchemy import Select, bindparam, select
 from sqlalchemy.orm import contains_eager, selectinload
 
 from rappo.core.database import session
@@ -8,6 +8,7 @@ from rappo.core.errors import NotFoundError
 from rappo.core.records import get_record
 from rappo.employees.models import Employee, WorkingTimeModel
 from rappo.entities.actor import Actor
+from rappo.entities.actor_statements import execute_for_actor
 from rappo.entities.models import Membership
 from rappo.entities.permissions import Role
 
@@ -15,10 +16,14 @@ EMPLOYEE_SORT_COLUMNS = (Employee.first_name, Employee.last_name, Employee.id)
 
 
 def select_visible_employees(actor: Actor) -> Select[Employee]:
+    return _select_without_contracts(actor).options(selectinload(Employee.contracts))
+
+
+def _select_without_contracts(actor: Actor) -> Select[Employee]:
     statement = (
         select(Employee)
         .join(Employee.membership)
-        .options(contains_eager(Employee.membership), selectinload(Employee.contracts))
+        .options(contains_eager(Employee.membership))
         .where(Employee.entity_id == actor.entity_id)
     )
     is_own_record = Employee.membership_id == actor.membership.id
@@ -30,7 +35,7 @@ def select_visible_employees(actor: Actor) -> Select[Employee]:
 
 
 def select_visible_employee_ids(actor: Actor) -> Select[UUID]:
-    return select_visible_employees(actor).with_only_columns(Employee.id)
+    return _select_without_contracts(actor).with_only_columns(Employee.id)
 
 
 def get_employee(actor: Actor, employee_id: UUID | None, *, lock: bool = False) -> Employee:
@@ -38,15 +43,25 @@ def get_employee(actor: Actor, employee_id: UUID | None, *, lock: bool = False) 
 
     `lock` serializes all writes to the employee's records until the commit.
     """
-    statement = select_visible_employees(actor).where(
-        Employee.id == employee_id if employee_id else Employee.membership_id == actor.membership.id
-    )
-    if lock:
-        statement = statement.with_for_update(of=Employee, key_share=True)
-    employee = session.scalar(statement)
+    employee: Employee | None = execute_for_actor(
+        actor,
+        _select_locked_employee if lock else _select_employee,
+        employee_id=employee_id,
+        membership_id=None if employee_id else actor.membership.id,
+    ).scalar()
     if employee is None:
         raise NotFoundError(f"employee {employee_id or 'of the caller'} not found")
     return employee
+
+
+def _select_employee(actor: Actor) -> Select[Employee]:
+    has_id = Employee.id == bindparam("employee_id")
+    has_membership = Employee.membership_id == bindparam("membership_id")
+    return _select_without_contracts(actor).where(has_id | has_membership)
+
+
+def _select_locked_employee(actor: Actor) -> Select[Employee]:
+    return _select_employee(actor).with_for_update(of=Employee, key_share=True)
 
 
 def find_employee_by_membership(membership: Membership) -> Employee | None:

@@ -1,7 +1,7 @@
 from collections.abc import Collection
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, or_, select
+from sqlalchemy import ColumnElement, Date, Select, bindparam, or_, select
 from sqlalchemy.orm import contains_eager, joinedload
 
 from rappo.accounts.models import User
@@ -9,14 +9,18 @@ from rappo.core.database import session
 from rappo.core.dates import get_today
 from rappo.core.errors import NotFoundError
 from rappo.entities.actor import Actor
+from rappo.entities.actor_statements import execute_for_actor
 from rappo.entities.models import Entity, Location, Membership, MembershipStatus
 from rappo.entities.permissions import Role
+
+# Evaluated when a statement runs, so that one built at import stays correct.
+TODAY = bindparam("today", callable_=get_today, type_=Date)
 
 
 def build_status_filter(status: MembershipStatus) -> ColumnElement[bool]:
     """Match the memberships with `status` whose `access_end_date` has not passed."""
     return (Membership.status == status) & or_(
-        Membership.access_end_date.is_(None), Membership.access_end_date >= get_today()
+        Membership.access_end_date.is_(None), Membership.access_end_date >= TODAY
     )
 
 
@@ -53,9 +57,14 @@ def select_visible_members(actor: Actor) -> Select[Membership]:
 
 
 def check_members_visible(actor: Actor, user_ids: Collection[UUID]) -> None:
-    members = session.scalars(select_visible_members(actor).where(Membership.user_id.in_(user_ids)))
-    if missing_ids := set(user_ids) - {member.user_id for member in members}:
+    visible_ids = execute_for_actor(actor, _select_visible_user_ids, user_ids=list(user_ids))
+    if missing_ids := set(user_ids) - set(visible_ids.scalars()):
         raise NotFoundError(f"member with user_id {missing_ids.pop()} not found")
+
+
+def _select_visible_user_ids(actor: Actor) -> Select[UUID | None]:
+    members = select_visible_members(actor).where(Membership.user_id.in_(bindparam("user_ids")))
+    return members.with_only_columns(Membership.user_id)
 
 
 def select_visible_locations(actor: Actor) -> Select[Location]:

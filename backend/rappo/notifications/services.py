@@ -1,9 +1,10 @@
 from collections.abc import Mapping
+from functools import cache
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, func, literal, select, update
-from sqlalchemy.dialects.postgresql import JSONB, insert
+from sqlalchemy import ColumnElement, Select, bindparam, func, select, update
+from sqlalchemy.dialects.postgresql import insert
 
 from rappo.accounts.models import User
 from rappo.core.database import session
@@ -11,40 +12,49 @@ from rappo.core.dates import get_now
 from rappo.core.records import get_record
 from rappo.core.serialization import convert_to_json_value
 from rappo.entities.actor import Actor
-from rappo.entities.live import publish_user_change
+from rappo.entities.audiences import AUDIENCE_USER_IDS, Audience
+from rappo.entities.live import emit_change, publish_user_change, select_session_ids
 from rappo.entities.models import Membership
-from rappo.entities.queries import build_active_membership_filter
 from rappo.notifications.models import Notification, NotificationSettings
 from rappo.notifications.queries import build_unread_filter, select_visible_notifications
 
 
 def notify_members(
-    actor: Actor, audience: ColumnElement[bool], kind: str, link: Mapping[str, Any], **values: Any
+    actor: Actor, audience: Audience, kind: str, link: Mapping[str, Any], **values: Any
 ) -> None:
     """Notify the active members in `audience`, except `actor`.
 
     `link` opens the record, as in `{"purpose": "task", "id": task.id}`. `values` fill the
     placeholders of the app's text `notifications.kinds.<kind>`.
     """
+    parameters = audience.build_parameters(actor.entity_id) | {
+        "actor_id": actor.user_id,
+        "kind": kind,
+        "text_values": convert_to_json_value(values),
+        "link": convert_to_json_value(link),
+        "created_at": get_now(),
+    }
+    emit_change(session.scalars(_build_notify_statement(), parameters), "notifications")
+
+
+@cache
+def _build_notify_statement() -> Select[UUID]:
+    """Insert a notification per recipient, and select the ids of the recipients' sessions."""
     columns: dict[str, Any] = {
         "id": func.gen_random_uuid(),
         "entity_id": Membership.entity_id,
         "user_id": Membership.user_id,
-        "actor_id": literal(actor.user_id),
-        "kind": literal(kind),
-        "text_values": literal(convert_to_json_value(values), JSONB),
-        "link": literal(convert_to_json_value(link), JSONB),
-        "created_at": literal(get_now()),
     }
-    rows = select(*columns.values()).where(
-        Membership.entity_id == actor.entity_id,
-        Membership.user_id != actor.user_id,
-        build_active_membership_filter(),
-        audience,
+    for name in ("actor_id", "kind", "text_values", "link", "created_at"):
+        columns[name] = bindparam(name, type_=Notification.__table__.c[name].type)
+    rows = AUDIENCE_USER_IDS.where(Membership.user_id != columns["actor_id"])
+    notifications = (
+        insert(Notification)
+        .from_select(list(columns), rows.with_only_columns(*columns.values()))
+        .returning(Notification.user_id)
+        .cte()
     )
-    statement = insert(Notification).from_select(list(columns), rows)
-    if user_ids := session.scalars(statement.returning(Notification.user_id)).all():
-        publish_user_change(user_ids, "notifications")
+    return select_session_ids(select(notifications.c.user_id))
 
 
 def mark_notification_read(user: User, notification_id: UUID) -> None:

@@ -13,7 +13,8 @@ from rappo.core.errors import FieldError
 from rappo.core.money import ZERO_AMOUNT
 from rappo.core.records import check_version, find_created_record, get_record, insert_record
 from rappo.entities.actor import Actor
-from rappo.entities.live import build_audience, publish_change
+from rappo.entities.audiences import Audience
+from rappo.entities.live import publish_change
 from rappo.entities.models import Location
 from rappo.entities.permissions import Role
 from rappo.entities.queries import select_visible_locations
@@ -103,7 +104,5 @@ def _record_change(actor: Actor, day: RevenueDay, action: str, cash_amount: Deci
         amount=day.sales_amount,
         lines=[[line.kind, line.type_name, line.amount] for line in day.lines],
     )
-    audience = build_audience(
-        roles=[Role.ADMIN, Role.TRUSTEE], manager_location_ids=[day.location_id]
-    )
+    audience = Audience(roles=[Role.ADMIN, Role.TRUSTEE], manager_location_ids=[day.location_id])
     publish_change(actor.entity_id, "revenue", audience)

@@ -1,10 +1,8 @@
 """Notifications about a week. They omit the approver's comment, which may mention health."""
 
-from sqlalchemy import ColumnElement
-
 from rappo.core.dates import format_week
 from rappo.entities.actor import Actor
-from rappo.entities.live import build_audience
+from rappo.entities.audiences import Audience
 from rappo.entities.permissions import Role
 from rappo.notifications.services import notify_members
 from rappo.timekeeping.models import Week
@@ -12,16 +10,16 @@ from rappo.timekeeping.models import Week
 
 def notify_approvers(actor: Actor, week: Week, kind: str) -> None:
     location_ids = week.employee.membership.location_ids
-    audience = build_audience(roles=[Role.ADMIN], manager_location_ids=location_ids)
+    audience = Audience(roles=[Role.ADMIN], manager_location_ids=location_ids)
     _notify_audience(actor, audience, week, kind)
 
 
 def notify_employee(actor: Actor, week: Week, kind: str) -> None:
-    audience = build_audience(user_ids=[week.employee.membership.user_id])
+    audience = Audience(user_ids=[week.employee.membership.user_id])
     _notify_audience(actor, audience, week, kind)
 
 
-def _notify_audience(actor: Actor, audience: ColumnElement[bool], week: Week, kind: str) -> None:
+def _notify_audience(actor: Actor, audience: Audience, week: Week, kind: str) -> None:
     link = {
         "purpose": "week",
         "employee_id": week.employee_id,

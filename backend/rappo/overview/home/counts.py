@@ -3,14 +3,14 @@
 from collections.abc import Callable
 from typing import Any
 
-from sqlalchemy import Select, func, select
+from sqlalchemy import Executable, Select, func, select
 
 from rappo.absences.queries import select_leave_requests_to_decide, select_unread_reports
 from rappo.approvals.queries import select_pending_approvals
-from rappo.core.database import session
 from rappo.creditors.queries import select_invoices_to_check
 from rappo.employees.profile_changes import select_unacknowledged_profile_changes
 from rappo.entities.actor import Actor
+from rappo.entities.actor_statements import execute_for_actor
 from rappo.entities.permissions import Permission
 from rappo.tasks.queries import select_open_tasks
 from rappo.timekeeping.queries import select_weeks_to_approve
@@ -28,6 +28,11 @@ COUNTED_QUERIES: dict[str, tuple[Callable[[Actor], Select[Any]], Permission | No
 
 
 def count_open_items(actor: Actor) -> dict[str, int]:
+    counts = execute_for_actor(actor, _select_counts).one()
+    return dict.fromkeys(COUNTED_QUERIES, 0) | counts._asdict()
+
+
+def _select_counts(actor: Actor) -> Executable:
     counts = [
         select_items(actor)
         .with_only_columns(func.count(), maintain_column_froms=True)
@@ -36,4 +41,4 @@ def count_open_items(actor: Actor) -> dict[str, int]:
         for name, (select_items, permission) in COUNTED_QUERIES.items()
         if permission is None or actor.has_permission(permission)
     ]
-    return dict.fromkeys(COUNTED_QUERIES, 0) | session.execute(select(*counts)).one()._asdict()
+    return select(*counts)

@@ -6,6 +6,7 @@ from typing import Any
 
 from sqlalchemy import (
     Date,
+    Executable,
     Numeric,
     Row,
     Select,
@@ -20,12 +21,12 @@ from sqlalchemy import (
 
 from rappo.approvals.models import ApprovalRequest
 from rappo.approvals.queries import select_approvals_to_decide
-from rappo.core.database import session
 from rappo.core.dates import ONE_WEEK, get_today
 from rappo.creditors.models import CreditorInvoice
 from rappo.creditors.queries import build_due_filter, select_visible_invoices
 from rappo.employees.models import Employee
 from rappo.entities.actor import Actor
+from rappo.entities.actor_statements import execute_for_actor
 from rappo.entities.permissions import Permission
 from rappo.tasks.models import Task
 from rappo.tasks.queries import select_open_tasks
@@ -45,13 +46,16 @@ class UpNextKind(StrEnum):
 
 def list_up_next(actor: Actor) -> Sequence[Row[Any]]:
     """Return rows of `kind`, `id`, `title`, `due` and `amount`. A week's `id` is its ISO week."""
+    return execute_for_actor(actor, _select_up_next).all()
+
+
+def _select_up_next(actor: Actor) -> Executable:
     statements = [_select_approvals(actor), _select_tasks(actor)]
     if actor.has_permission(Permission.TRACK_TIME):
         statements.append(_select_returned_weeks(actor))
     if actor.has_permission(Permission.MANAGE_ACCOUNTING):
         statements.append(_select_due_invoices(actor))
-    statement = union_all(*statements).order_by(column("due"), column("kind")).limit(MAX_ITEM_COUNT)
-    return session.execute(statement).all()
+    return union_all(*statements).order_by(column("due"), column("kind")).limit(MAX_ITEM_COUNT)
 
 
 def _select_items(
