@@ -1,7 +1,7 @@
 from datetime import date
 from uuid import UUID
 
-from sqlalchemy import Select, Text, cast, or_, select
+from sqlalchemy import Select, Uuid, case, cast, select
 
 from rappo.audit.models import AuditEvent
 from rappo.core.dates import ONE_DAY, build_timestamp
@@ -16,13 +16,13 @@ def select_visible_audit_events(actor: Actor) -> Select[AuditEvent]:
     statement = select(AuditEvent).where(AuditEvent.entity_id == actor.entity_id)
     if actor.role is Role.ADMIN:
         return statement
-    visible_ids = select_visible_documents(actor).with_only_columns(cast(Document.id, Text))
-    return statement.where(
-        or_(
-            AuditEvent.object_type.not_in(list_object_types(AuditArea.DOCUMENTS)),
-            AuditEvent.object_id.in_(visible_ids),
-        )
-    )
+    is_document_event = AuditEvent.object_type.in_(list_object_types(AuditArea.DOCUMENTS))
+    # CASE keeps the cast away from other events, whose object_id need not be a UUID.
+    document_id = case((is_document_event, cast(AuditEvent.object_id, Uuid)))
+    documents = select_visible_documents(actor).where(Document.id == document_id)
+    # PostgreSQL would run IN or EXISTS by reading all of the entity's documents first.
+    visible_id = documents.with_only_columns(Document.id).scalar_subquery()
+    return statement.where(~is_document_event | visible_id.is_not(None))
 
 
 def filter_audit_events(
