@@ -34,6 +34,7 @@ from rappo.core.database import Base
 from rappo.core.dates import get_now
 from rappo.core.money import ZERO_AMOUNT, round_cash_amount
 from rappo.core.records import EntityRecord, Versioned
+from rappo.core.search import build_search_index
 from rappo.extraction.models import AiStatus, Extraction
 
 CASH_ACCOUNT_NUMBER = "1000"
@@ -84,7 +85,9 @@ class CashEntrySource(StrEnum):
 
 class CashEntry(Versioned, EntityRecord):
     __tablename__ = "cash_entry"
+    search_column_names = ("description", "category", "number", "amount", "cash_amount")
     __table_args__ = (
+        build_search_index(__tablename__, search_column_names),
         UniqueConstraint("cash_book_id", "number"),
         CheckConstraint("amount > 0 OR (amount = 0 AND source = 'count')", name="amount"),
         Index(None, "cash_book_id", "date", "number"),

@@ -80,14 +80,12 @@ def filter_cash_entries(
     if entry_filter:
         statement = statement.where(ENTRY_FILTERS[entry_filter])
     if search:
-        texts = (CashEntry.description, CashEntry.category)
-        numbers = (CashEntry.number, CashEntry.amount, CashEntry.cash_amount)
         # Amounts are typed as they are displayed, such as 1'234,50.
         number_search = search.translate(
             str.maketrans(",", ".", "'\N{RIGHT SINGLE QUOTATION MARK}")
         )
         statement = statement.where(
-            or_(*(build_search_filter(text, *texts, *numbers) for text in {search, number_search}))
+            or_(*(build_search_filter(text, CashEntry) for text in {search, number_search}))
         )
     return statement
 

@@ -9,6 +9,7 @@ from sqlalchemy.orm import Mapped, mapped_column, validates
 
 from rappo.core.dates import get_now
 from rappo.core.records import EntityRecord, Versioned
+from rappo.core.search import build_search_index
 from rappo.extraction.models import AiStatus
 
 
@@ -31,7 +32,9 @@ def build_match_key(text: str | None) -> str:
 
 class CreditorInvoice(Versioned, EntityRecord):
     __tablename__ = "creditor_invoice"
+    search_column_names = ("supplier", "invoice_no", "amount")
     __table_args__ = (
+        build_search_index(__tablename__, search_column_names),
         Index(None, "entity_id", "invoice_date", "id"),
         Index(None, "entity_id", "status", "payment_date", "id"),
         Index(None, "entity_id", "supplier_key", "invoice_no_key"),

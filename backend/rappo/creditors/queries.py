@@ -1,6 +1,6 @@
 from datetime import date
 
-from sqlalchemy import ColumnElement, Select, Text, cast, exists, false, func, select
+from sqlalchemy import ColumnElement, Select, exists, false, func, select
 
 from rappo.core.dates import ONE_DAY, get_today
 from rappo.core.pagination import Page, fetch_page
@@ -49,12 +49,7 @@ def fetch_invoices(
     search: str = "",
 ) -> Page[CreditorInvoice]:
     """Sort open invoices by urgency, paid ones by latest payment, and others newest first."""
-    columns = [
-        CreditorInvoice.supplier,
-        CreditorInvoice.invoice_no,
-        cast(CreditorInvoice.amount, Text),
-    ]
-    statement = select_visible_invoices(actor).where(build_search_filter(search, *columns))
+    statement = select_visible_invoices(actor).where(build_search_filter(search, CreditorInvoice))
     if status:
         statement = statement.where(CreditorInvoice.status == status)
     if is_overdue:

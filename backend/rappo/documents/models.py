@@ -9,6 +9,7 @@ from sqlalchemy.orm import Mapped, mapped_column, relationship
 from rappo.accounts.models import User
 from rappo.core.dates import get_now
 from rappo.core.records import EntityRecord, Versioned
+from rappo.core.search import build_search_index
 
 MAX_PREVIEW_PAGE_COUNT = 50
 PDF_MIME_TYPE = "application/pdf"
@@ -34,7 +35,9 @@ class PreviewStatus(StrEnum):
 
 class Document(Versioned, EntityRecord):
     __tablename__ = "document"
+    search_column_names = ("name", "folder")
     __table_args__ = (
+        build_search_index(__tablename__, search_column_names),
         Index(None, "entity_id", "purpose", "folder", "uploaded_at", "id"),
         Index(None, "entity_id", "purpose", "uploaded_at", "id"),
         Index(None, "entity_id", "sha256"),

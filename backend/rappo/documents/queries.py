@@ -31,7 +31,7 @@ def select_general_documents(
     """Select the visible documents of `folder`, or of the whole tree if it is None."""
     statement = select_visible_documents(actor).where(
         Document.purpose == DocumentPurpose.GENERAL,
-        build_search_filter(search, Document.name, Document.folder),
+        build_search_filter(search, Document),
     )
     return statement if folder is None else statement.where(Document.folder == folder)
 

@@ -9,6 +9,7 @@ from rappo.accounts.models import User
 from rappo.core.database import Base
 from rappo.core.dates import get_now
 from rappo.core.records import EntityRecord, Versioned
+from rappo.core.search import build_search_index
 
 
 class TaskStatus(StrEnum):
@@ -20,7 +21,9 @@ class TaskStatus(StrEnum):
 
 class Task(Versioned, EntityRecord):
     __tablename__ = "task"
+    search_column_names = ("title", "description")
     __table_args__ = (
+        build_search_index(__tablename__, search_column_names),
         Index(None, "entity_id", "status", "due_sort_key", "created_at", "id"),
         Index(None, "entity_id", "updated_at", "id"),
         Index(None, "assignee_id", "status"),

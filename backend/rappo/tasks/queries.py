@@ -48,7 +48,7 @@ def fetch_tasks(
         select_visible_tasks(actor)
         .where(
             _build_filter_criterion(actor, task_filter),
-            build_search_filter(search, Task.title, Task.description),
+            build_search_filter(search, Task),
         )
         .options(with_expression(Task.comment_count, comment_count))
     )

@@ -149,7 +149,7 @@ class ClockAction(StrEnum):
 class ClockEvent(EntityRecord):
     __tablename__ = "clock_event"
 
-    employee_id: Mapped[UUID] = mapped_column(ForeignKey("employee.id"))
+    employee_id: Mapped[UUID] = mapped_column(ForeignKey("employee.id"), index=True)
     # No foreign key: the event stays on record when its entry is deleted.
     time_entry_id: Mapped[UUID]
     action: Mapped[ClockAction]

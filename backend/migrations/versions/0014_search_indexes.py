@@ -1,0 +1,28 @@
+"""Trigram indexes for text search, and an index for the deletion of an invited employee."""
+
+from alembic import op
+
+revision = "0014"
+down_revision = "0013"
+
+SEARCH_TEXTS_BY_TABLE = {
+    "task": "title, description",
+    "document": "name, folder",
+    "cash_entry": "description, category, number::text, amount::text, cash_amount::text",
+    "creditor_invoice": "supplier, invoice_no, amount::text",
+}
+
+
+def upgrade() -> None:
+    op.execute("CREATE EXTENSION IF NOT EXISTS pg_trgm")
+    # An index needs an immutable function. After a change to unaccent's rules, run REINDEX.
+    op.execute(
+        "CREATE FUNCTION fold_text(VARIADIC texts text[]) RETURNS text IMMUTABLE PARALLEL SAFE "
+        "RETURN lower(unaccent('unaccent', array_to_string(texts, ' ')))"
+    )
+    for table_name, texts in SEARCH_TEXTS_BY_TABLE.items():
+        op.execute(
+            f"CREATE INDEX ix_{table_name}_search ON {table_name} "
+            f"USING gin (fold_text({texts}) gin_trgm_ops)"
+        )
+    op.create_index("ix_clock_event_employee_id", "clock_event", ["employee_id"])
