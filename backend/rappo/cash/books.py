@@ -16,7 +16,7 @@ from rappo.cash.receipts import update_receipt_locations
 from rappo.core.database import session
 from rappo.core.errors import ConflictError, FieldError, NotFoundError
 from rappo.core.money import round_cash_amount
-from rappo.core.records import apply_changes, get_record, insert_record
+from rappo.core.records import acquire_lock, apply_changes, get_record, insert_record
 from rappo.core.translations import translate_section
 from rappo.entities.actor import Actor
 from rappo.entities.models import Location
@@ -35,6 +35,8 @@ def create_first_cash_book(founder: Actor) -> None:
 
 def assign_first_cash_book(actor: Actor, location: Location) -> None:
     """Give the first book to `location` if that is the entity's only location."""
+    # Two locations that are created concurrently must not both count as the only one.
+    acquire_lock(f"first_location:{actor.entity_id}")
     if session.scalar(select_visible_locations(actor).where(Location.id != location.id).limit(1)):
         return
     statement = select_visible_cash_books(actor).where(~CashBook.is_archived)
