@@ -9,7 +9,8 @@ from rappo.core.records import acquire_lock
 from rappo.core.threads import run_in_thread
 from rappo.core.translations import Language
 from rappo.entities.actor import Actor
-from rappo.entities.live import build_audience, publish_change
+from rappo.entities.audiences import Audience
+from rappo.entities.live import publish_change
 from rappo.entities.models import Location
 from rappo.entities.permissions import Role
 from rappo.entities.queries import select_visible_locations
@@ -100,7 +101,7 @@ def _record_import(actor: Actor, plan: RevenuePlan) -> None:
         last_date=plan.last_date,
         amount=plan.sales_amount,
     )
-    audience = build_audience(
+    audience = Audience(
         roles=[Role.ADMIN, Role.TRUSTEE],
         manager_location_ids={row.location_id for row in plan.new_rows},
     )
