@@ -26,14 +26,17 @@ def test_database_rejects_change_of_audit_events(app, statement):
 def test_concurrent_writes_keep_chain_intact(company):
     run_concurrently([lambda name=name: company.create_location(name) for name in "ABCDE"])
 
-    assert verify_chain(company) == ChainVerification(is_intact=True, valid_event_count=6)
+    # The entity, five locations, and the cash book that the first location takes over.
+    assert verify_chain(company) == ChainVerification(is_intact=True, valid_event_count=7)
 
 
 def test_rejected_request_writes_no_event(company):
     company.create_location("A")
+    event_count = verify_chain(company).valid_event_count
+
     company.admin.post("/locations", name="A")
 
-    assert verify_chain(company).valid_event_count == 2
+    assert verify_chain(company).valid_event_count == event_count
 
 
 def test_verification_finds_changed_event(company):
