@@ -1,7 +1,7 @@
 """A ZIP of database rows and uploaded files, which holds one batch of rows in memory."""
 
 import json
-from collections.abc import Mapping
+from collections.abc import Iterator, Mapping
 from mimetypes import guess_extension
 from pathlib import PurePosixPath
 from typing import Any, BinaryIO
@@ -27,8 +27,12 @@ def write_data_archive(
 ) -> None:
     """Write each statement's rows to `records/<key>.json`, and the files of the key `document`."""
     with ZipFile(file, "w") as archive:
-        for name in context.track_progress(sorted(statements), end_pct=RECORDS_PROGRESS_PCT):
-            _add_records(archive, f"records/{name}.json", statements[name])
+        for index, name in enumerate(sorted(statements)):
+            with open_member(archive, f"records/{name}.json") as member:
+                for chunk in _generate_json_chunks(statements[name]):
+                    member.write(chunk.encode())
+                    # Without a report per chunk, a large table would make the export look stalled.
+                    context.report_progress(RECORDS_PROGRESS_PCT * index // len(statements))
         documents = session.execute(statements["document"].with_only_columns(*FILE_COLUMNS)).all()
         missing_paths = []
         for document in context.track_progress(documents, start_pct=RECORDS_PROGRESS_PCT):
@@ -42,15 +46,15 @@ def write_data_archive(
             archive.writestr("missing-files.txt", "\n".join(missing_paths))
 
 
-def _add_records(archive: ZipFile, path: str, statement: RowStatement) -> None:
-    """Write a JSON array with one row per line."""
-    rows = session.execute(statement, execution_options={"yield_per": ROW_BATCH_SIZE})
-    with open_member(archive, path) as member:
-        member.write(b"[")
-        for index, row in enumerate(rows):
-            line = json.dumps(convert_to_json_value(row._asdict()), ensure_ascii=False)
-            member.write((b",\n" if index else b"\n") + line.encode())
-        member.write(b"\n]\n")
+def _generate_json_chunks(statement: RowStatement) -> Iterator[str]:
+    """Yield a JSON array with one row per line, in one chunk per batch of rows."""
+    result = session.execute(statement, execution_options={"yield_per": ROW_BATCH_SIZE})
+    yield "["
+    for index, batch in enumerate(result.partitions()):
+        records = convert_to_json_value([row._asdict() for row in batch])
+        lines = (json.dumps(record, ensure_ascii=False) for record in records)
+        yield (",\n" if index else "\n") + ",\n".join(lines)
+    yield "\n]\n"
 
 
 def _build_file_path(document: Row[*tuple[Any, ...]]) -> str:

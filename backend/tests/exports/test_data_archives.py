@@ -61,6 +61,15 @@ def test_entity_export_holds_records_and_their_child_rows(company):
     assert list_values(archive, "pause", "time_entry_id") == [entry["id"]]
 
 
+def test_rows_of_several_batches_form_one_array(company, monkeypatch):
+    monkeypatch.setattr("rappo.exports.data_archive.ROW_BATCH_SIZE", 2)
+    location_ids = {company.create_location(name) for name in ("Bern", "Genève", "Zürich")}
+
+    archive = download_archive(company.admin, "entity-data")
+
+    assert set(list_values(archive, "location")) == location_ids
+
+
 def test_entity_export_keeps_original_bytes_of_files_with_same_name(company):
     contents = [build_pdf(["First"]), build_pdf(["Second"])]
     documents = [

@@ -17,25 +17,27 @@ function AccessSection({ employee }) {
   return (
     <>
       <SectionHeader title={t('employees.access')} />
-      <RowGroup>
-        {!hasLeft && (
-          <Row
-            icon="shield-account-outline"
-            title={t('employees.roleAndLocations')}
-            subtitle={t(`employees.roleDescriptions.${employee.role}`)}
-            onPress={() => openRoute('MembershipForm', { employee })}
-          />
-        )}
-        {employee.end_date && (
-          <Row
-            icon="calendar-end-outline"
-            tone="warning"
-            title={t('leavers.endDate')}
-            subtitle={formatDay(employee.end_date)}
-            onPress={() => setIsRemoving(true)}
-          />
-        )}
-      </RowGroup>
+      {(!hasLeft || Boolean(employee.end_date)) && (
+        <RowGroup>
+          {!hasLeft && (
+            <Row
+              icon="shield-account-outline"
+              title={t('employees.roleAndLocations')}
+              subtitle={t(`employees.roleDescriptions.${employee.role}`)}
+              onPress={() => openRoute('MembershipForm', { employee })}
+            />
+          )}
+          {employee.end_date && (
+            <Row
+              icon="calendar-end-outline"
+              tone="warning"
+              title={t('leavers.endDate')}
+              subtitle={formatDay(employee.end_date)}
+              onPress={() => setIsRemoving(true)}
+            />
+          )}
+        </RowGroup>
+      )}
       {!employee.end_date && (
         <OnlineButton
           variant="danger"
