@@ -1,4 +1,5 @@
 import * as Haptics from 'expo-haptics';
+import { Keyboard } from 'react-native';
 import { create } from 'zustand';
 
 /** The snackbar and the dialog that `FeedbackHost` renders. */
@@ -9,13 +10,19 @@ export function showSuccess(message) {
   useFeedbackStore.setState({ snackbarMessage: message });
 }
 
+export function dismissDialog() {
+  useFeedbackStore.getState().dialog?.close();
+}
+
 /**
  * Resolves with the `value` of the pressed option, or with undefined if the dialog is dismissed.
  * @param {{title: string, message?: string, dismissLabel?: string,
  *   options?: {value: *, label: string, variant?: string}[]}} dialog
  */
 export function showDialog(dialog) {
-  useFeedbackStore.getState().dialog?.close();
+  dismissDialog();
+  // The keyboard would cover the dialog's buttons.
+  Keyboard.dismiss();
   return new Promise((resolve) => {
     function close(value) {
       useFeedbackStore.setState({ dialog: null });

@@ -1,5 +1,6 @@
+import { useLayoutEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { Keyboard, ScrollView, useWindowDimensions, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { Modal, Portal } from 'react-native-paper';
 import Animated, { SlideInDown } from 'react-native-reanimated';
@@ -29,6 +30,12 @@ export function BottomSheet({ title, onDismiss, footer, children }) {
     maxHeight: useWindowDimensions().height - insets.top - TOP_MARGIN,
     paddingBottom: Math.max(keyboardHeight, insets.bottom) + SCREEN_PADDING,
   };
+
+  // Runs before the portal mounts `children`, so a field with `autoFocus` keeps its keyboard.
+  useLayoutEffect(() => {
+    Keyboard.dismiss();
+  }, []);
+
   return (
     <Portal>
       <Modal

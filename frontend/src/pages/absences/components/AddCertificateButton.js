@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
 
 import { Button } from '../../../components';
 import { FileSourceSheet } from '../../documents/components/FileSourceSheet';
@@ -9,19 +8,13 @@ import { FileSourceSheet } from '../../documents/components/FileSourceSheet';
 export function AddCertificateButton({ onPick }) {
   const { t } = useTranslation();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-
-  function openSheet() {
-    Keyboard.dismiss();
-    setIsSheetOpen(true);
-  }
-
   return (
     <>
       <Button
         variant="tonal"
         icon="camera-outline"
         label={t('reports.certificates.add')}
-        onPress={openSheet}
+        onPress={() => setIsSheetOpen(true)}
       />
       {isSheetOpen && (
         <FileSourceSheet

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import {
   Avatar,
@@ -32,11 +32,6 @@ export function ApproversField({ name, members }) {
       description: t(`roles.${member.role}`),
       leading: <Avatar name={member.name} />,
     }));
-
-  function openSheet() {
-    Keyboard.dismiss();
-    setIsAdding(true);
-  }
 
   function addApprover(id) {
     onChange([...approvers, { id, name: members.find((member) => member.user_id === id).name }]);
@@ -82,7 +77,7 @@ export function ApproversField({ name, members }) {
             variant="tonal"
             icon="account-plus-outline"
             label={t('approvals.addApprover')}
-            onPress={openSheet}
+            onPress={() => setIsAdding(true)}
           />
         )}
       </FieldFrame>

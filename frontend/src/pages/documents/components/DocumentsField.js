@@ -2,7 +2,6 @@ import { randomUUID } from 'expo-crypto';
 import { useEffect, useState } from 'react';
 import { useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
 
 import { DocumentPickerSheet } from './DocumentPickerSheet';
 import { DocumentRow } from './DocumentRow';
@@ -65,11 +64,6 @@ export function DocumentsField({ name, label, hint }) {
     }
   });
 
-  function openPicker() {
-    Keyboard.dismiss();
-    setOpenSheet('picker');
-  }
-
   return (
     <>
       <SectionHeader title={label} />
@@ -91,7 +85,11 @@ export function DocumentsField({ name, label, hint }) {
           {upload ? (
             <UploadProgressRow {...upload} />
           ) : (
-            <Row icon="paperclip" title={t('documents.add')} onPress={openPicker} />
+            <Row
+              icon="paperclip"
+              title={t('documents.add')}
+              onPress={() => setOpenSheet('picker')}
+            />
           )}
         </RowGroup>
       </FieldFrame>
