@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
@@ -5,15 +6,19 @@ import { getContentPadding, ScreenFrame } from './ScreenFrame';
 import { useRefreshControl } from './useRefreshControl';
 import { GAP, SCREEN_PADDING } from '../../theme';
 
-// Keeps the focused field and its error message above the footer.
-const KEYBOARD_OFFSET = 120;
+// The space below the caret for the rest of the focused field and its error message.
+const FIELD_CLEARANCE = 44;
 
 /** A scrolling screen. It takes the props of `ScreenFrame`. */
 export function Screen({ onRefresh, children, ...frameProps }) {
+  const [footerHeight, setFooterHeight] = useState(0);
   return (
-    <ScreenFrame {...frameProps}>
+    <ScreenFrame
+      {...frameProps}
+      onFooterLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
+    >
       <KeyboardAwareScrollView
-        bottomOffset={KEYBOARD_OFFSET}
+        bottomOffset={footerHeight + FIELD_CLEARANCE}
         keyboardShouldPersistTaps="handled"
         refreshControl={useRefreshControl(onRefresh)}
         contentContainerStyle={[styles.content, getContentPadding(frameProps)]}

@@ -28,6 +28,7 @@ export function ScreenFrame({
   footer,
   floatingAction,
   offlineMessage,
+  onFooterLayout,
   children,
 }) {
   const styles = useStyles();
@@ -48,7 +49,7 @@ export function ScreenFrame({
         style={[footer && styles.footer, { paddingBottom: bottomInset }]}
       >
         {(footer || hasOfflineBanner) && (
-          <View style={styles.footerContent}>
+          <View style={styles.footerContent} onLayout={onFooterLayout}>
             {hasOfflineBanner && <OfflineBanner message={offlineMessage} />}
             {footer}
           </View>
