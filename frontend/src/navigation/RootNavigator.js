@@ -9,6 +9,7 @@ import { useSynchronization } from '../offline/useSynchronization';
 import { linkScreens, signedOutScreens } from '../pages/auth';
 import { noMembershipScreens } from '../pages/entities';
 import { useLanguageSync } from '../pages/settings/hooks';
+import { dismissDialog } from '../stores/feedbackStore';
 import { setActiveEntity } from '../stores/preferencesStore';
 import { useUser } from '../stores/sessionStore';
 import { usePalette } from '../theme';
@@ -35,11 +36,14 @@ export function RootNavigator() {
     [background],
   );
   const entityId = membership?.entity_id;
+  const stackKey = `${user?.id}:${entityId}`;
 
   // Remembers the entity that opened by default, so that a new membership does not replace it.
   useEffect(() => {
     if (entityId) setActiveEntity(entityId);
   }, [entityId]);
+  // A dialog renders outside of the stack, and must not outlive the screen that opened it.
+  useEffect(() => dismissDialog, [stackKey]);
   useSynchronization();
   useLanguageSync();
   useLinkNavigation(isNavigatorReady);
@@ -54,7 +58,7 @@ export function RootNavigator() {
     >
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         {/* A new key resets the stack, so that no screen outlives its user or entity. */}
-        <Stack.Group navigationKey={`${user?.id}:${entityId}`}>
+        <Stack.Group navigationKey={stackKey}>
           {Object.entries(screens).map(([name, component]) => (
             <Stack.Screen key={name} name={name} component={component} />
           ))}

@@ -22,6 +22,8 @@ export function useAction(sendRequest, { confirmation, successMessage } = {}) {
       if (successMessage) showSuccess(successMessage);
     } catch (error) {
       setIsRunning(false);
+      // The sign-in screen has replaced the caller, and explains why.
+      if (error.code === 'unauthorized') return;
       const shouldRetry = await showDialog({
         title: t('states.actionFailed'),
         message: getErrorMessage(error),
