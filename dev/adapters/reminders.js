@@ -2,4 +2,5 @@
 export const reminders = {
   requestPermission: async () => false,
   cancelReminder: async () => {},
+  cancelAllReminders: async () => {},
 };

@@ -42,4 +42,8 @@ export const reminders = {
   cancelReminder(id) {
     return Notifications.cancelScheduledNotificationAsync(id);
   },
+
+  cancelAllReminders() {
+    return Notifications.cancelAllScheduledNotificationsAsync();
+  },
 };

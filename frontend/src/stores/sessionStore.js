@@ -43,7 +43,7 @@ export async function updateSessionUser(user) {
   await AsyncStorage.setItem(USER_KEY, JSON.stringify(user));
 }
 
-/** Removes the session and everything read with it. The offline queue is kept. */
+/** Removes the session, its reminders and everything read with it. The offline queue is kept. */
 export async function endSession({ isExpired = false } = {}) {
   useSessionStore.setState({ ...SIGNED_OUT_STATE, isExpired });
   await Promise.all([
@@ -51,5 +51,6 @@ export async function endSession({ isExpired = false } = {}) {
     AsyncStorage.removeItem(USER_KEY),
     clearReadCache(),
     adapters.files.clearDownloads(),
+    adapters.reminders.cancelAllReminders(),
   ]);
 }

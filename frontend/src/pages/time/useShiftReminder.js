@@ -5,14 +5,13 @@ import { useTranslation } from 'react-i18next';
 
 import { adapters } from '../../adapters/registry';
 import { useMembership } from '../../api/memberships';
-import { getUserId } from '../../stores/sessionStore';
 
 const REMINDER_DELAY_HOURS = 12;
 
 /** Keeps a reminder scheduled for the running `shift` of the active entity, and none without it. */
 export function useShiftReminder(shift) {
   const { t } = useTranslation();
-  const { id, user_id: userId, entity } = useMembership();
+  const { id, entity } = useMembership();
   const start = shift?.start;
 
   useEffect(() => {
@@ -33,8 +32,6 @@ export function useShiftReminder(shift) {
     scheduleReminder(addHours(start, REMINDER_DELAY_HOURS));
     return () => {
       isCurrent = false;
-      // The reminder outlasts a switch to another entity, but not the user's session.
-      if (getUserId() !== userId) adapters.reminders.cancelReminder(id);
     };
-  }, [id, userId, entity.name, start, t]);
+  }, [id, entity.name, start, t]);
 }
