@@ -22,7 +22,10 @@ function handleNetworkState({ isConnected }) {
 
 function handleAppState(appState) {
   focusManager.setFocused(appState === 'active');
-  if (appState === 'active') replayQueue();
+  if (appState !== 'active') return;
+  // iOS delivers no network events to an app in the background.
+  NetInfo.refresh();
+  replayQueue();
 }
 
 function handleSocketConnect() {

@@ -10,6 +10,9 @@ let interceptRequest = null;
 
 export const netInfoMock = {
   configure() {},
+  refresh() {
+    listeners.forEach((listener) => listener({ isConnected }));
+  },
   addEventListener(listener) {
     listeners.add(listener);
     listener({ isConnected });
@@ -17,9 +20,10 @@ export const netInfoMock = {
   },
 };
 
-export function setConnected(newIsConnected) {
+/** With `isSilent`, the app gets no event, as when it is in the background. */
+export function setConnected(newIsConnected, { isSilent = false } = {}) {
   isConnected = newIsConnected;
-  listeners.forEach((listener) => listener({ isConnected }));
+  if (!isSilent) netInfoMock.refresh();
 }
 
 /** Routes each request through `interceptor(config, sendRequest)`, until it is set to null. */
