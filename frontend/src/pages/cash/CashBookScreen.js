@@ -11,8 +11,9 @@ import { MonthCard } from './components/MonthCard';
 import { useAllCashBooksQuery, useCashEntriesQuery, useCashMonthQuery } from './hooks';
 import { ModuleHeader } from '../../navigation/ModuleHeader';
 import { formatDayTitle } from '../../utils/dateFormats';
-import { getMonth, getMonthEnd, getToday, shiftMonth } from '../../utils/dates';
+import { getMonth, getMonthEnd, shiftMonth } from '../../utils/dates';
 import { useDebouncedValue } from '../../utils/useDebouncedValue';
+import { useToday } from '../../utils/useToday';
 
 const SEARCH_MONTH_COUNT = 12;
 
@@ -28,7 +29,7 @@ function selectBook(books, cashMonth, { cash_book_id: chosenId, filter }) {
 /** `route.params` may hold a `month`, a `filter` and a `cash_book_id`. */
 export function CashBookScreen({ navigation, route: { params = {} } }) {
   const { t } = useTranslation();
-  const today = getToday();
+  const today = useToday();
   const { month = getMonth(today), filter } = params;
   // Null while the search bar is hidden.
   const [searchText, setSearchText] = useState(null);

@@ -16,6 +16,7 @@ import { ModuleHeader } from '../../navigation/ModuleHeader';
 import { openRoute } from '../../navigation/navigationRef';
 import { GAP } from '../../theme';
 import { getMonth } from '../../utils/dates';
+import { useToday } from '../../utils/useToday';
 import { RevenueImportLink } from '../imports/components/ImportLinks';
 
 const INTERVALS = ['day', 'week'];
@@ -25,7 +26,8 @@ export function RevenueScreen() {
   const entityName = useMembership().entity.name;
   const [interval, selectInterval] = useState('day');
   const [chosenPeriod, setChosenPeriod] = useState(null);
-  const period = chosenPeriod ?? getPresetPeriods().fourWeeks;
+  const today = useToday();
+  const period = chosenPeriod ?? getPresetPeriods(today).fourWeeks;
   const reportQuery = useRevenueReportQuery({ ...period, interval });
   const report = reportQuery.data;
   const hasRevenue = report?.locations.length > 0;

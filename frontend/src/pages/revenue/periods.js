@@ -1,15 +1,7 @@
-import {
-  getMonth,
-  getMonthEnd,
-  getToday,
-  getWeekStart,
-  shiftDay,
-  shiftMonth,
-} from '../../utils/dates';
+import { getMonth, getMonthEnd, getWeekStart, shiftDay, shiftMonth } from '../../utils/dates';
 
 /** Returns the `{from, to}` of each preset period. */
-export function getPresetPeriods() {
-  const today = getToday();
+export function getPresetPeriods(today) {
   const monday = getWeekStart(today);
   const lastMonth = shiftMonth(getMonth(today), -1);
   const year = Number(today.slice(0, 4));

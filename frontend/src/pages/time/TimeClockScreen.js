@@ -11,13 +11,14 @@ import { RejectedShifts } from './components/RejectedShifts';
 import { WeekCard } from './components/WeekCard';
 import { useWeekQuery } from './hooks';
 import { ModuleHeader } from '../../navigation/ModuleHeader';
-import { getIsoWeek, getLocalDay, getToday } from '../../utils/dates';
+import { getIsoWeek, getLocalDay } from '../../utils/dates';
 import { MonthButton } from '../balances/components/MonthButton';
+import { useToday } from '../../utils/useToday';
 
 export function TimeClockScreen() {
   const { t } = useTranslation();
   const membership = useMembership();
-  const currentWeek = getIsoWeek(getToday());
+  const currentWeek = getIsoWeek(useToday());
   // Null follows the current week, also when the app stays open past Sunday.
   const [pastWeek, setPastWeek] = useState(null);
   const isoWeek = pastWeek ?? currentWeek;

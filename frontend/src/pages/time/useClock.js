@@ -8,7 +8,8 @@ import { clipPauses, findOverlappingEntry, isOverlong } from './shifts';
 import { useMembership } from '../../api/memberships';
 import { useAction } from '../../components';
 import { showDialog } from '../../stores/feedbackStore';
-import { countMinutes, getIsoWeek, getToday } from '../../utils/dates';
+import { countMinutes, getIsoWeek } from '../../utils/dates';
+import { useToday } from '../../utils/useToday';
 
 /** Returns a function that cuts `entry` to `start` and `end`, or deletes it if nothing remains. */
 function useShortenEntry() {
@@ -33,7 +34,7 @@ export function useClock() {
   const { t } = useTranslation();
   const membership = useMembership();
   const shift = useRunningShift();
-  const entries = useWeekQuery(membership.employee_id, getIsoWeek(getToday())).data?.entries ?? [];
+  const entries = useWeekQuery(membership.employee_id, getIsoWeek(useToday())).data?.entries ?? [];
   const shortenEntry = useShortenEntry();
   const [isAskingForEnd, setIsAskingForEnd] = useState(false);
 

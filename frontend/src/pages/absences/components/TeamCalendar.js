@@ -3,16 +3,17 @@ import { useTranslation } from 'react-i18next';
 
 import { AbsenceTimeline } from './AbsenceTimeline';
 import { Card, EmptyState, PeriodSwitcher, QueryView, Screen } from '../../../components';
-import { getToday, getWeekStart, shiftDay } from '../../../utils/dates';
+import { getWeekStart, shiftDay } from '../../../utils/dates';
 import { formatPeriod } from '../days';
 import { useTeamAbsencesQuery } from '../hooks';
+import { useToday } from '../../../utils/useToday';
 
 const DAY_COUNT = 14;
 
 /** The screen that shows who is away, two weeks at a time. */
 export function TeamCalendar({ header, filterPills }) {
   const { t } = useTranslation();
-  const today = getToday();
+  const today = useToday();
   const [firstDay, setFirstDay] = useState(getWeekStart(today));
   const range = { from: firstDay, to: shiftDay(firstDay, DAY_COUNT - 1) };
   const query = useTeamAbsencesQuery(range);

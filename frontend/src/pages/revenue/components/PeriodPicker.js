@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { DateField, FieldRow, FormSheet, OptionSheet, TextLink } from '../../../components';
 import { formatDayRange } from '../../../utils/dateFormats';
+import { useToday } from '../../../utils/useToday';
 import { getPresetPeriods } from '../periods';
 import { formatPeriod } from '../reportTexts';
 
@@ -34,7 +35,7 @@ export function PeriodPicker({ period, onChange }) {
   const { t } = useTranslation();
   const [sheet, setSheet] = useState(null);
   const closeSheet = () => setSheet(null);
-  const presets = getPresetPeriods();
+  const presets = getPresetPeriods(useToday());
   const presetOptions = Object.entries(presets).map(([value, preset]) => ({
     value,
     label: t(`revenue.periods.${value}`),
