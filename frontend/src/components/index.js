@@ -30,6 +30,7 @@ export { QueryView } from './feedback/QueryView';
 export { useAction } from './feedback/useAction';
 export { CommentSheet } from './forms/CommentSheet';
 export { DateField, TimeField } from './forms/DateTimeField';
+export { DeleteButton } from './forms/DeleteButton';
 export { FieldButton } from './forms/FieldButton';
 export { FieldFrame, FieldRow, useFieldBoxStyle } from './forms/FieldFrame';
 export { FormError } from './forms/FormError';

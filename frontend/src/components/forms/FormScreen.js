@@ -4,6 +4,7 @@ import { FormProvider, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { confirmDiscard } from './confirmDiscard';
+import { DeleteButton } from './DeleteButton';
 import { FormError } from './FormError';
 import { useSubmit } from './useSubmit';
 import { useIsOnline } from '../../stores/connectionStore';
@@ -17,21 +18,22 @@ import { Screen } from '../layout/Screen';
  *
  * `onSubmit(values)` saves. It throws to show an error (see `useSubmit` for `errorFields`), or
  * returns false to stay on the screen. After any other result, `onSaved(result)` runs, which by
- * default goes back. `footer` appears above the submit button. With `hasDraft`, the screen stores
- * its values itself, so leaving it asks nothing.
+ * default goes back. `footer` appears above the submit button.
+ *
+ * `deletion` holds the props of a `DeleteButton`. The screen closes once it has succeeded.
  */
 export function FormScreen({
   form,
   title,
   subtitle,
-  headerActions,
   submitLabel,
   submitVariant,
   successMessage,
   errorFields,
   isSubmitDisabled = false,
   canSubmitOffline = false,
-  hasDraft = false,
+  shouldConfirmDiscard = true,
+  deletion,
   onSubmit,
   onSaved,
   footer,
@@ -42,8 +44,9 @@ export function FormScreen({
   const isOnline = useIsOnline();
   const { isDirty, isSubmitting } = useFormState({ control: form.control });
   const [saved, setSaved] = useState(null);
+  const [isDeleted, setIsDeleted] = useState(false);
 
-  usePreventRemove(isDirty && !saved && !hasDraft, async ({ data }) => {
+  usePreventRemove(shouldConfirmDiscard && isDirty && !saved && !isDeleted, async ({ data }) => {
     if (await confirmDiscard()) navigation.dispatch(data.action);
   });
 
@@ -52,6 +55,9 @@ export function FormScreen({
   useEffect(() => {
     if (saved) leaveScreen();
   }, [saved]);
+  useEffect(() => {
+    if (isDeleted) navigation.goBack();
+  }, [isDeleted, navigation]);
 
   async function saveValues(values) {
     const result = await onSubmit(values);
@@ -61,10 +67,16 @@ export function FormScreen({
   }
   const submitForm = useSubmit(form, saveValues, errorFields);
 
+  async function deleteRecord() {
+    await deletion.onDelete();
+    setIsDeleted(true);
+  }
+  const deleteButton = deletion && <DeleteButton {...deletion} onDelete={deleteRecord} />;
+
   return (
     <FormProvider {...form}>
       <Screen
-        header={<DetailHeader isForm title={title} subtitle={subtitle} actions={headerActions} />}
+        header={<DetailHeader isForm title={title} subtitle={subtitle} actions={deleteButton} />}
         footer={
           <>
             <FormError onRetry={submitForm} />

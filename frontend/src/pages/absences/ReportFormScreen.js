@@ -83,7 +83,7 @@ function ReportForm({ type, employee, draft, onSaved }) {
       successMessage={isConnected ? t('reports.sending') : t('reports.queued')}
       offlineMessage={t('reports.offline')}
       canSubmitOffline
-      hasDraft
+      shouldConfirmDiscard={false}
       onSubmit={sendReport}
       onSaved={onSaved}
     >

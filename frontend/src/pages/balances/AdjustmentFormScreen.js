@@ -7,13 +7,11 @@ import {
   Card,
   DateField,
   FormScreen,
-  HeaderButton,
   HoursField,
   Notice,
   SegmentedField,
   SelectField,
   TextField,
-  useAction,
 } from '../../components';
 import { getToday } from '../../utils/dates';
 import { formatHours, parseHours } from '../../utils/hours';
@@ -63,7 +61,7 @@ function AdjustmentFields() {
 }
 
 /** Edits `adjustment` of `employee`. Without an `id`, it holds the initial values of a new one. */
-export function AdjustmentFormScreen({ navigation, route }) {
+export function AdjustmentFormScreen({ route }) {
   const { t } = useTranslation();
   const { employee, adjustment } = route.params;
   const id = useClientId();
@@ -77,36 +75,19 @@ export function AdjustmentFormScreen({ navigation, route }) {
     return createAdjustment({ ...buildAdjustment(values), id, employee_id: employee.id });
   }
 
-  async function deleteAndClose() {
-    form.reset(undefined, { keepValues: true });
-    await deleteAdjustment(adjustment.id);
-    navigation.goBack();
-  }
-  const deleteAction = useAction(deleteAndClose, {
-    confirmation: {
-      title: t('balances.deleteTitle'),
-      message: t('balances.deleteMessage'),
-      confirmLabel: t('common.delete'),
-      isDestructive: true,
-    },
+  const deletion = {
+    title: t('balances.deleteTitle'),
+    message: t('balances.deleteMessage'),
     successMessage: t('balances.deleted'),
-  });
+    onDelete: () => deleteAdjustment(adjustment.id),
+  };
 
   return (
     <FormScreen
       form={form}
       title={t('balances.adjust')}
       subtitle={employee.name}
-      headerActions={
-        adjustment.id && (
-          <HeaderButton
-            icon="trash-can-outline"
-            label={t('common.delete')}
-            disabled={deleteAction.isDisabled}
-            onPress={deleteAction.run}
-          />
-        )
-      }
+      deletion={adjustment.id && deletion}
       successMessage={t('balances.saved')}
       errorFields={ERROR_FIELDS}
       onSubmit={saveAdjustment}

@@ -1,12 +1,10 @@
-import { useEffect, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { getErrorMessage } from '../../api/errorMessages';
 import { Notice } from '../../components';
-import { DiscardProposalButton } from './components/DiscardProposalButton';
 import { InvoiceForm } from './components/InvoiceForm';
-import { useCreateInvoice, useInvoiceExtractionQuery } from './hooks';
+import { useCreateInvoice, useDiscardProposal, useInvoiceExtractionQuery } from './hooks';
 import { buildEmptyValues, hasForeignAmount } from './invoiceValues';
 import { useInvoiceMatches } from './useInvoiceMatches';
 import { useInvoiceProposal } from './useInvoiceProposal';
@@ -36,11 +34,12 @@ function ProposalNotice({ extractionQuery: { data: extraction, error, refetch } 
 }
 
 /** Confirms an upload as an invoice. It opens while the file is still in the upload queue. */
-export function InvoiceProposalScreen({ navigation, route }) {
+export function InvoiceProposalScreen({ route }) {
   const { t } = useTranslation();
   const { document_id: documentId } = route.params;
   const id = useClientId();
   const createInvoice = useCreateInvoice();
+  const discardProposal = useDiscardProposal();
   const form = useForm({ defaultValues: buildEmptyValues() });
   const isUploaded = useQueuedUploads('invoice').every((item) => item.id !== documentId);
   const extractionQuery = useInvoiceExtractionQuery(documentId, { enabled: isUploaded });
@@ -50,28 +49,23 @@ export function InvoiceProposalScreen({ navigation, route }) {
     extractionQuery.data,
     matchesQuery.data?.previous_category_id,
   );
-  const [isDiscarded, setIsDiscarded] = useState(false);
-
-  // Leaving in an effect ensures that `hasDraft` has switched off the form's own confirmation.
-  useEffect(() => {
-    if (isDiscarded) navigation.goBack();
-  }, [isDiscarded, navigation]);
+  const deletion = {
+    label: t('creditors.discard'),
+    title: t('creditors.discardTitle'),
+    message: t('creditors.discardMessage'),
+    successMessage: t('creditors.discarded'),
+    disabled: !isUploaded,
+    onDelete: () => discardProposal(documentId),
+  };
 
   return (
     <InvoiceForm
       form={form}
       title={t('creditors.confirmTitle')}
       subtitle={t('creditors.confirmSubtitle')}
-      headerActions={
-        <DiscardProposalButton
-          documentId={documentId}
-          disabled={!isUploaded}
-          onDiscarded={() => setIsDiscarded(true)}
-        />
-      }
+      deletion={deletion}
       submitLabel={t('creditors.confirm')}
       successMessage={t('creditors.confirmed')}
-      hasDraft={isDiscarded}
       isSubmitDisabled={!isUploaded}
       documentId={documentId}
       isUploaded={isUploaded}

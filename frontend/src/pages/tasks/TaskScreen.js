@@ -11,13 +11,13 @@ import { getTaskPath } from './services';
 import { useTaskMoves } from './useTaskMoves';
 import {
   Card,
+  DeleteButton,
   DetailHeader,
   HeaderButton,
   OnlineButton,
   QueryScreen,
   Screen,
   Text,
-  useAction,
 } from '../../components';
 import { useIsOnline } from '../../stores/connectionStore';
 import { CommentThread } from '../comments/components/CommentThread';
@@ -27,26 +27,19 @@ function TaskHeader({ task, onEdit }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isOnline = useIsOnline();
-  const deleteAction = useAction(useDeleteTask(navigation.goBack), {
-    confirmation: {
-      title: t('tasks.deleteTitle'),
-      message: t('tasks.deleteMessage'),
-      confirmLabel: t('common.delete'),
-      isDestructive: true,
-    },
-    successMessage: t('tasks.deleted'),
-  });
+  const deleteTask = useDeleteTask(navigation.goBack);
   return (
     <DetailHeader
       title={t('tasks.task')}
       actions={
         <>
           {task.can_delete && (
-            <HeaderButton
-              icon="trash-can-outline"
+            <DeleteButton
               label={t('tasks.delete')}
-              disabled={!isOnline || deleteAction.isRunning}
-              onPress={() => deleteAction.run(task.id)}
+              title={t('tasks.deleteTitle')}
+              message={t('tasks.deleteMessage')}
+              successMessage={t('tasks.deleted')}
+              onDelete={() => deleteTask(task.id)}
             />
           )}
           <HeaderButton

@@ -1,16 +1,7 @@
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import {
-  Card,
-  DateField,
-  FieldRow,
-  FormScreen,
-  HeaderButton,
-  Notice,
-  TimeField,
-  useAction,
-} from '../../components';
+import { Card, DateField, FieldRow, FormScreen, Notice, TimeField } from '../../components';
 import { PauseFields } from './components/PauseFields';
 import { ReasonField } from './components/ReasonField';
 import { buildFormValues, EMPTY_PAUSE, resolveEntryTimes } from './entryForm';
@@ -63,7 +54,7 @@ function WorkedTimeNotice() {
  * Edits `entry`, or creates one on `day` for `employee`. With `rejectedShift`, the form starts
  * from that shift's times, and saving removes it from the offline queue.
  */
-export function TimeEntryFormScreen({ navigation, route }) {
+export function TimeEntryFormScreen({ route }) {
   const { t } = useTranslation();
   const { entry, rejectedShift, employee, day, balanceStartDate } = route.params;
   const id = useClientId();
@@ -98,37 +89,20 @@ export function TimeEntryFormScreen({ navigation, route }) {
     return true;
   }
 
-  async function deleteEntry() {
-    form.reset(undefined, { keepValues: true });
-    await deleteTimeEntry(entry.id);
-    navigation.goBack();
-  }
-  const deleteAction = useAction(deleteEntry, {
-    confirmation: {
-      title: t('entries.deleteTitle'),
-      message: t('entries.deleteMessage'),
-      confirmLabel: t('common.delete'),
-      isDestructive: true,
-    },
+  const deletion = {
+    label: t('entries.delete'),
+    title: t('entries.deleteTitle'),
+    message: t('entries.deleteMessage'),
     successMessage: t('entries.deleted'),
-  });
+    onDelete: () => deleteTimeEntry(entry.id),
+  };
 
   return (
     <FormScreen
       form={form}
       title={initialTimes ? t('entries.edit') : t('entries.new')}
       subtitle={employee?.name}
-      headerActions={
-        entry &&
-        !rejectedShift && (
-          <HeaderButton
-            icon="trash-can-outline"
-            label={t('entries.delete')}
-            disabled={deleteAction.isDisabled}
-            onPress={deleteAction.run}
-          />
-        )
-      }
+      deletion={entry && !rejectedShift && deletion}
       submitLabel={t('entries.save')}
       successMessage={t('entries.saved')}
       errorFields={ERROR_FIELDS}

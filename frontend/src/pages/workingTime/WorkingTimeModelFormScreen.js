@@ -4,13 +4,11 @@ import { useTranslation } from 'react-i18next';
 import {
   Card,
   FormScreen,
-  HeaderButton,
   HoursField,
   SectionHeader,
   SelectField,
   SwitchField,
   TextField,
-  useAction,
 } from '../../components';
 import { SeasonFields } from './components/SeasonFields';
 import { TermFields } from './components/TermFields';
@@ -38,34 +36,14 @@ function buildModel(values) {
   };
 }
 
-function DeleteButton({ modelId, name, onDeleted }) {
-  const { t } = useTranslation();
-  const deleteModel = useDeleteWorkingTimeModel();
-  const deletion = useAction(() => deleteModel(modelId).then(onDeleted), {
-    confirmation: {
-      title: t('workingTime.deleteTitle', { name }),
-      confirmLabel: t('common.delete'),
-      isDestructive: true,
-    },
-    successMessage: t('workingTime.deleted'),
-  });
-  return (
-    <HeaderButton
-      icon="trash-can-outline"
-      label={t('common.delete')}
-      disabled={deletion.isDisabled || deletion.isRunning}
-      onPress={deletion.run}
-    />
-  );
-}
-
 /** Edits the param `model`, or creates it if it has no id. */
-export function WorkingTimeModelFormScreen({ navigation, route }) {
+export function WorkingTimeModelFormScreen({ route }) {
   const { t } = useTranslation();
   const { id: modelId, ...model } = route.params.model;
   const clientId = useClientId();
   const createModel = useCreateWorkingTimeModel();
   const updateModel = useUpdateWorkingTimeModel();
+  const deleteModel = useDeleteWorkingTimeModel();
   const form = useForm({
     defaultValues: {
       ...model,
@@ -86,17 +64,18 @@ export function WorkingTimeModelFormScreen({ navigation, route }) {
       : createModel({ ...buildModel(values), id: clientId });
   }
 
+  const deletion = {
+    title: t('workingTime.deleteTitle', { name: model.name }),
+    successMessage: t('workingTime.deleted'),
+    onDelete: () => deleteModel(modelId),
+  };
+
   return (
     <FormScreen
       form={form}
       title={modelId ? model.name : t('workingTime.newModel')}
       subtitle={t('workingTime.model')}
-      headerActions={
-        modelId &&
-        !model.is_default && (
-          <DeleteButton modelId={modelId} name={model.name} onDeleted={navigation.goBack} />
-        )
-      }
+      deletion={modelId && !model.is_default && deletion}
       successMessage={t('common.saved')}
       errorFields={{ name_taken: 'name' }}
       onSubmit={saveModel}

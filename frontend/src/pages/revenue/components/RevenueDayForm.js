@@ -1,10 +1,9 @@
-import { useNavigation } from '@react-navigation/native';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { DayFields } from './DayFields';
 import { LineSection } from './LineSection';
-import { FormScreen, HeaderButton, Notice, useAction } from '../../../components';
+import { FormScreen, Notice } from '../../../components';
 import { askConfirmation } from '../../../stores/feedbackStore';
 import { formatDayTitle } from '../../../utils/dateFormats';
 import { joinParts } from '../../../utils/text';
@@ -27,7 +26,6 @@ function DifferenceNotice({ difference }) {
 
 export function RevenueDayForm({ locations, defaultValues }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const id = useClientId();
   const createRevenueDay = useCreateRevenueDay();
   const updateRevenueDay = useUpdateRevenueDay();
@@ -56,20 +54,12 @@ export function RevenueDayForm({ locations, defaultValues }) {
     });
   }
 
-  async function deleteDay() {
-    loadSavedDay();
-    await deleteRevenueDay(savedDay.id);
-    navigation.goBack();
-  }
-  const deleteAction = useAction(deleteDay, {
-    confirmation: {
-      title: t('revenue.deleteTitle'),
-      message: t('revenue.deleteMessage'),
-      confirmLabel: t('common.delete'),
-      isDestructive: true,
-    },
+  const deletion = {
+    title: t('revenue.deleteTitle'),
+    message: t('revenue.deleteMessage'),
     successMessage: t('revenue.deleted'),
-  });
+    onDelete: () => deleteRevenueDay(savedDay.id),
+  };
 
   return (
     <FormScreen
@@ -79,16 +69,7 @@ export function RevenueDayForm({ locations, defaultValues }) {
         locations.find((location) => location.id === locationId)?.name,
         formatDayTitle(date, 'long'),
       )}
-      headerActions={
-        savedDay && (
-          <HeaderButton
-            icon="trash-can-outline"
-            label={t('common.delete')}
-            disabled={deleteAction.isDisabled}
-            onPress={deleteAction.run}
-          />
-        )
-      }
+      deletion={savedDay && deletion}
       footer={<DifferenceNotice difference={difference} />}
       submitLabel={t('revenue.saveDay')}
       successMessage={t('revenue.saved')}
