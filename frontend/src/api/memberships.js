@@ -1,18 +1,17 @@
-import { useQuery } from '@tanstack/react-query';
-
-import { userApi } from './client';
-import { buildQueryOptions } from './queryOptions';
+import { useUserQuery } from './userQueries';
 import { usePreferencesStore } from '../stores/preferencesStore';
-import { useUser } from '../stores/sessionStore';
 
 /** @returns {Promise<import('./schema').Membership[]>} */
-async function fetchMemberships() {
-  return (await userApi.get('/memberships')).items;
+async function fetchMemberships(api) {
+  return (await api.get('/memberships')).items;
 }
 
 export function useMembershipsQuery() {
-  const options = { key: ['memberships'], resources: ['memberships'], queryFn: fetchMemberships };
-  return useQuery(buildQueryOptions(useUser()?.id, null, options));
+  return useUserQuery({
+    key: ['memberships'],
+    resources: ['memberships'],
+    fetchData: fetchMemberships,
+  });
 }
 
 /** Returns the membership in the active entity, or undefined if the user has none. */

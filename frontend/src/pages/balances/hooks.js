@@ -7,7 +7,7 @@ import { WEEK_RESOURCES } from '../time/hooks';
 
 export function useMonthQuery(employeeId, month) {
   return useEntityQuery({
-    key: ['employeeMonth', employeeId, month],
+    key: ['employee-month', employeeId, month],
     resources: WEEK_RESOURCES,
     fetchData: (api) => services.fetchMonth(api, employeeId, month),
   });
@@ -23,7 +23,7 @@ export function useShareStatement() {
 
 export function useAdjustmentsQuery(employeeId) {
   return useEntityListQuery({
-    key: ['balanceAdjustments', employeeId],
+    key: ['balance-adjustments', employeeId],
     resources: ['time'],
     fetchPage: (api, cursor) => services.fetchAdjustments(api, employeeId, cursor),
   });

@@ -1,18 +1,14 @@
-import { useQuery } from '@tanstack/react-query';
-
 import { fetchClients, fetchMonthChecklist } from './services';
 import { useEntityQuery } from '../../api/hooks';
 import { ALL_RESOURCES } from '../../api/queryClient';
-import { buildQueryOptions } from '../../api/queryOptions';
-import { useUser } from '../../stores/sessionStore';
+import { useUserQuery } from '../../api/userQueries';
 
 export function useClientsQuery(month) {
-  const options = {
+  return useUserQuery({
     key: ['clients', month],
     resources: ALL_RESOURCES,
-    queryFn: () => fetchClients(month),
-  };
-  return useQuery(buildQueryOptions(useUser()?.id, null, options));
+    fetchData: (api) => fetchClients(api, month),
+  });
 }
 
 export function useMonthChecklistQuery(month) {

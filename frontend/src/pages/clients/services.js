@@ -1,8 +1,6 @@
-import { userApi } from '../../api/client';
-
 /** @returns {Promise<import('../../api/schema').Client[]>} */
-export async function fetchClients(month) {
-  return (await userApi.get('/clients', { month })).items;
+export async function fetchClients(api, month) {
+  return (await api.get('/clients', { month })).items;
 }
 
 /** @returns {Promise<import('../../api/schema').MonthChecklist>} */

@@ -1,19 +1,13 @@
 import { useIsFocused } from '@react-navigation/native';
-import { focusManager, useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query';
+import { focusManager, useMutation } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
 import * as services from './services';
-import { userApi } from '../../api/client';
 import { useEntityMutation } from '../../api/hooks';
-import { buildQueryOptions, PAGINATION_OPTIONS } from '../../api/queryOptions';
-import { useUser } from '../../stores/sessionStore';
+import { useUserListQuery, useUserQuery } from '../../api/userQueries';
 
 const RESOURCES = ['notifications'];
 const SETTINGS_RESOURCES = ['notification_settings'];
-
-function useUserQueryOptions(options) {
-  return buildQueryOptions(useUser()?.id, null, options);
-}
 
 /** Returns a function that marks as read in the background. After an error, the item stays unread. */
 function useReadMarker(sendRequest) {
@@ -22,23 +16,20 @@ function useReadMarker(sendRequest) {
 }
 
 export function useNotificationsQuery() {
-  return useInfiniteQuery(
-    useUserQueryOptions({
-      ...PAGINATION_OPTIONS,
-      key: ['notifications'],
-      resources: RESOURCES,
-      queryFn: ({ pageParam }) => services.fetchNotifications(userApi, pageParam),
-    }),
-  );
+  return useUserListQuery({
+    key: ['notifications'],
+    resources: RESOURCES,
+    fetchPage: services.fetchNotifications,
+  });
 }
 
 export function useUnreadCount() {
-  const options = useUserQueryOptions({
+  const query = useUserQuery({
     key: ['unread-count'],
     resources: RESOURCES,
-    queryFn: () => services.fetchUnreadCount(userApi),
+    fetchData: services.fetchUnreadCount,
   });
-  return useQuery(options).data ?? 0;
+  return query.data ?? 0;
 }
 
 export function useMarkNotificationRead() {
@@ -60,13 +51,11 @@ export function useMarkAllRead() {
 }
 
 export function useNotificationSettingsQuery() {
-  return useQuery(
-    useUserQueryOptions({
-      key: ['notification-settings'],
-      resources: SETTINGS_RESOURCES,
-      queryFn: () => services.fetchSettings(userApi),
-    }),
-  );
+  return useUserQuery({
+    key: ['notification-settings'],
+    resources: SETTINGS_RESOURCES,
+    fetchData: services.fetchSettings,
+  });
 }
 
 export function useUpdateNotificationSettings() {
