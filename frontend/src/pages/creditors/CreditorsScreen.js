@@ -14,7 +14,7 @@ import {
 import { InvoiceRow, ProposalRow } from './components/InvoiceRows';
 import { SummaryCard } from './components/SummaryCard';
 import { useInvoicesQuery, useInvoiceSummaryQuery, useProposalsQuery } from './hooks';
-import { enqueueInvoiceUpload } from './invoiceUploads';
+import { enqueueInvoiceUploads } from './invoiceUploads';
 import { ModuleHeader } from '../../navigation/ModuleHeader';
 import { useIsOnline } from '../../stores/connectionStore';
 import { useDebouncedValue } from '../../utils/useDebouncedValue';
@@ -70,8 +70,7 @@ export function CreditorsScreen({ navigation, route }) {
   const query = showsProposals ? proposalsQuery : invoicesQuery;
 
   async function uploadFiles(files) {
-    const documentIds = [];
-    for (const file of files) documentIds.push(await enqueueInvoiceUpload(membership, file));
+    const documentIds = await enqueueInvoiceUploads(membership, files);
     if (isOnline && documentIds.length === 1) {
       navigation.navigate('InvoiceProposal', { document_id: documentIds[0] });
     } else {

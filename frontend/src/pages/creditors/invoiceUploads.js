@@ -1,9 +1,5 @@
-import { randomUUID } from 'expo-crypto';
-
 import { startExtraction } from './services';
-import { adapters } from '../../adapters/registry';
-import { enqueueItem } from '../../offline/queue';
-import { uploadQueueHandler } from '../documents/uploadQueue';
+import { enqueueUploads, uploadQueueHandler } from '../documents/uploadQueue';
 
 export const INVOICE_UPLOAD_KIND = 'invoiceUpload';
 
@@ -15,10 +11,7 @@ export const invoiceUploadHandler = {
   },
 };
 
-/** Queues the upload and extraction of a file, and returns the id that its document will have. */
-export async function enqueueInvoiceUpload(membership, pickedFile) {
-  const id = randomUUID();
-  const payload = { file: await adapters.files.persistFile(pickedFile), purpose: 'invoice' };
-  await enqueueItem(membership, { id, kind: INVOICE_UPLOAD_KIND, payload });
-  return id;
+/** Queues the upload and extraction of each file, and returns the ids of their documents. */
+export function enqueueInvoiceUploads(membership, files) {
+  return enqueueUploads(membership, files, { purpose: 'invoice', kind: INVOICE_UPLOAD_KIND });
 }

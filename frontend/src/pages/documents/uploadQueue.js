@@ -11,12 +11,19 @@ import { useQueueItems } from '../../offline/queueStore';
 /** The sent fraction of each running upload, by queue item id. */
 const useProgressStore = create(() => ({}));
 
-/** Queues one upload per file. Another `kind` needs a handler that wraps `uploadQueueHandler`. */
+/**
+ * Queues one upload per file, and returns the ids that their documents will have. Another `kind`
+ * needs a handler that wraps `uploadQueueHandler`.
+ */
 export async function enqueueUploads(membership, files, { purpose, folder, kind = 'upload' }) {
+  const documentIds = [];
   for (const pickedFile of files) {
+    const id = randomUUID();
     const file = await adapters.files.persistFile(pickedFile);
-    await enqueueItem(membership, { id: randomUUID(), kind, payload: { file, purpose, folder } });
+    await enqueueItem(membership, { id, kind, payload: { file, purpose, folder } });
+    documentIds.push(id);
   }
+  return documentIds;
 }
 
 /** Resolves with the document, whose id is that of the item. */
