@@ -1,4 +1,14 @@
-import { createAdmin, expectText, fill, openModule, pick, press, renderApp } from '../support';
+import {
+  createAdmin,
+  expectNoText,
+  expectText,
+  fill,
+  openModule,
+  pick,
+  press,
+  pressInDialog,
+  renderApp,
+} from '../support';
 
 async function openSetting(admin, label) {
   await renderApp(admin);
@@ -26,6 +36,23 @@ it('creates a model with a season from a preset', async () => {
     workdays: [1, 2, 3, 4, 5, 6],
     seasons: [{ first_day: '2027-05-01', last_day: '2027-09-30', weekly_hours: '43.50' }],
   });
+});
+
+it('closes a changed form without a second question after deleting its model', async () => {
+  await openSetting(await createAdmin(), 'Working-time models');
+  await press('New model');
+  await press('Construction');
+  await fill('Name', 'Site crew');
+  await press('Save');
+  await expectText('Saved');
+  await press('Site crew');
+  await fill('Name', 'Crew');
+
+  await press('Delete');
+  await pressInDialog('Delete');
+
+  await expectNoText('Site crew');
+  await expectText('New model');
 });
 
 it('strikes a holiday in later years too', async () => {

@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { timeoutManager } from '@tanstack/react-query';
 import { cleanup, configure, render, screen } from '@testing-library/react-native';
 import * as Linking from 'expo-linking';
+import { AppState } from 'react-native';
 
 import { sendTestRequest, setConnected, setRequestInterceptor } from './network';
 import { nativeAdapters } from '../../src/adapters/nativeAdapters';
@@ -34,6 +35,7 @@ beforeEach(() => {
 
 afterEach(async () => {
   cleanup();
+  AppState.addEventListener.mockClear();
   setConnected(true);
   setRequestInterceptor(null);
   useFeedbackStore.setState(useFeedbackStore.getInitialState());
@@ -67,4 +69,11 @@ export async function restartApp(options) {
 export function openUrl(url) {
   const [, handleUrlEvent] = Linking.addEventListener.mock.lastCall;
   handleUrlEvent({ url });
+}
+
+/** Tells the app that it is in the foreground again. */
+export function resumeApp() {
+  for (const [eventName, listener] of AppState.addEventListener.mock.calls) {
+    if (eventName === 'change') listener('active');
+  }
 }
