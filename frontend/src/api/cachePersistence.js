@@ -8,7 +8,7 @@ import appConfig from '../../app.json';
 const MAX_CACHE_LENGTH = 1_000_000;
 
 /** Serializes the most recently fetched queries that fit within `MAX_CACHE_LENGTH`. */
-export function serializeCache(cache) {
+function serializeCache(cache) {
   // Queries of the user, such as the memberships, go first: no screen opens without them.
   const rankedQueries = [...cache.clientState.queries].sort(
     (first, second) =>

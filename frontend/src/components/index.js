@@ -26,9 +26,10 @@ export { BottomSheet } from './feedback/BottomSheet';
 export { EmptyState, NoMatchState } from './feedback/EmptyState';
 export { Notice } from './feedback/Notice';
 export { OptionSheet } from './feedback/OptionSheet';
-export { QueryView } from './feedback/QueryView';
+export { hasQueryData, QueryFallback, QueryView } from './feedback/QueryView';
 export { useAction } from './feedback/useAction';
 export { CommentSheet } from './forms/CommentSheet';
+export { confirmDiscard } from './forms/confirmDiscard';
 export { DateField, TimeField } from './forms/DateTimeField';
 export { DeleteButton } from './forms/DeleteButton';
 export { FieldButton } from './forms/FieldButton';
@@ -39,7 +40,7 @@ export { FormSheet } from './forms/FormSheet';
 export { SegmentedField } from './forms/SegmentedField';
 export { SelectField } from './forms/SelectField';
 export { SwitchField } from './forms/SwitchField';
-export { TextField } from './forms/TextField';
+export { NEXT_FIELD_PROPS, TextField } from './forms/TextField';
 export {
   AmountField,
   EmailField,
@@ -58,3 +59,4 @@ export { ListScreen } from './layout/ListScreen';
 export { QueryScreen } from './layout/QueryScreen';
 export { Screen } from './layout/Screen';
 export { ScreenFrame } from './layout/ScreenFrame';
+export { useRefreshControl } from './layout/useRefreshControl';

@@ -6,6 +6,7 @@ import {
   Card,
   DetailHeader,
   EmptyState,
+  hasQueryData,
   MonthSwitcher,
   Notice,
   QueryView,
@@ -17,7 +18,6 @@ import { MonthCalendar } from './components/MonthCalendar';
 import { MonthSections } from './components/MonthSections';
 import { useMonthQuery, useShareStatement } from './hooks';
 import { listStats } from './monthFigures';
-import { hasQueryData } from '../../components/feedback/QueryView';
 import { getMonth, getToday } from '../../utils/dates';
 import { joinParts } from '../../utils/text';
 import { formatWorkload } from '../employees/formatWorkload';

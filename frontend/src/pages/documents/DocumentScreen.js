@@ -14,10 +14,10 @@ import {
   EmptyState,
   Notice,
   OnlineButton,
+  QueryFallback,
   QueryScreen,
   ScreenFrame,
 } from '../../components';
-import { QueryFallback } from '../../components/feedback/QueryView';
 import { SCREEN_PADDING } from '../../theme';
 
 function Pages({ document }) {

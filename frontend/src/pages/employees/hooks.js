@@ -33,7 +33,7 @@ export function usePresenceQuery() {
   });
 }
 
-export function useProfileChangesQuery() {
+function useProfileChangesQuery() {
   return useEntityQuery({
     key: ['profile-changes'],
     resources: RESOURCES,

@@ -12,8 +12,8 @@ import { WeekCard } from './components/WeekCard';
 import { useWeekQuery } from './hooks';
 import { ModuleHeader } from '../../navigation/ModuleHeader';
 import { getIsoWeek, getLocalDay } from '../../utils/dates';
-import { MonthButton } from '../balances/components/MonthButton';
 import { useToday } from '../../utils/useToday';
+import { MonthButton } from '../balances/components/MonthButton';
 
 export function TimeClockScreen() {
   const { t } = useTranslation();

@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { AbsenceTimeline } from './AbsenceTimeline';
 import { Card, EmptyState, PeriodSwitcher, QueryView, Screen } from '../../../components';
 import { getWeekStart, shiftDay } from '../../../utils/dates';
+import { useToday } from '../../../utils/useToday';
 import { formatPeriod } from '../days';
 import { useTeamAbsencesQuery } from '../hooks';
-import { useToday } from '../../../utils/useToday';
 
 const DAY_COUNT = 14;
 

@@ -5,8 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
 
-import { Icon, Touchable, useAction, useFieldBoxStyle } from '../../../components';
-import { confirmDiscard } from '../../../components/forms/confirmDiscard';
+import { confirmDiscard, Icon, Touchable, useAction, useFieldBoxStyle } from '../../../components';
 import { createStyles, MIN_TARGET_SIZE, RADII, TEXT_VARIANTS, usePalette } from '../../../theme';
 
 const EMPTY_DRAFT = { body: '' };

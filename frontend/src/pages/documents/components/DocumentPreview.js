@@ -3,8 +3,7 @@ import { Image, View } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
 
 import { getErrorMessage } from '../../../api/errorMessages';
-import { Icon, Text, Touchable } from '../../../components';
-import { hasQueryData } from '../../../components/feedback/QueryView';
+import { hasQueryData, Icon, Text, Touchable } from '../../../components';
 import { openRoute } from '../../../navigation/navigationRef';
 import { createStyles, RADII } from '../../../theme';
 import { useDocumentQuery, usePagesQuery } from '../hooks';

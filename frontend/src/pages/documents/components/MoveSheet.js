@@ -2,8 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { ActionButton, Icon, OptionSheet } from '../../../components';
-import { QueryFallback } from '../../../components/feedback/QueryView';
+import { ActionButton, Icon, OptionSheet, QueryFallback } from '../../../components';
 import { getFolderName, isInSubtree, ROOT_PATH } from '../folderPaths';
 import { useFoldersQuery } from '../hooks';
 

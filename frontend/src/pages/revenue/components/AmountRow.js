@@ -5,13 +5,13 @@ import { TextInput, View } from 'react-native';
 import {
   FieldFrame,
   Icon,
+  NEXT_FIELD_PROPS,
   Text,
   Touchable,
   useAmountValidation,
   useField,
   useFieldBoxStyle,
 } from '../../../components';
-import { NEXT_FIELD_PROPS } from '../../../components/forms/TextField';
 import {
   createStyles,
   MIN_TARGET_SIZE,

@@ -4,8 +4,7 @@ import { View } from 'react-native';
 import { ActivityIndicator, useTheme } from 'react-native-paper';
 
 import { DraggableTaskCard } from './DraggableTaskCard';
-import { Text } from '../../../components';
-import { useRefreshControl } from '../../../components/layout/useRefreshControl';
+import { Text, useRefreshControl } from '../../../components';
 import { createStyles, RADII, SCREEN_PADDING } from '../../../theme';
 import { formatTaskCount } from '../columns';
 
