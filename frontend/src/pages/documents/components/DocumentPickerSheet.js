@@ -55,8 +55,11 @@ function DocumentOptions({ documents, selectedIds, emptyMessage, onToggle }) {
   });
 }
 
-/** Searches the documents of all folders, newest first. */
-export function DocumentPickerSheet({ title, onUpload, onDismiss, ...optionProps }) {
+/**
+ * Holds the search text inside the sheet's portal. From outside, the text would reach the input
+ * one commit late, and the native input would revert each keystroke first.
+ */
+function DocumentSearch(optionProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const [searchText, setSearchText] = useState('');
@@ -64,16 +67,7 @@ export function DocumentPickerSheet({ title, onUpload, onDismiss, ...optionProps
   const query = useDocumentsQuery({ search });
   const emptyMessage = search ? t('states.noMatchTitle') : t('documents.emptyTitle');
   return (
-    <BottomSheet
-      title={title}
-      onDismiss={onDismiss}
-      footer={
-        <ButtonRow>
-          <OnlineButton variant="tonal" label={t('documents.upload')} onPress={onUpload} />
-          <Button label={t('common.done')} onPress={onDismiss} />
-        </ButtonRow>
-      }
-    >
+    <>
       <View style={styles.searchFrame}>
         <SearchBar
           placeholder={t('documents.search')}
@@ -93,6 +87,25 @@ export function DocumentPickerSheet({ title, onUpload, onDismiss, ...optionProps
           onPress={query.fetchNextPage}
         />
       )}
+    </>
+  );
+}
+
+/** Searches the documents of all folders, newest first. */
+export function DocumentPickerSheet({ title, onUpload, onDismiss, ...optionProps }) {
+  const { t } = useTranslation();
+  return (
+    <BottomSheet
+      title={title}
+      onDismiss={onDismiss}
+      footer={
+        <ButtonRow>
+          <OnlineButton variant="tonal" label={t('documents.upload')} onPress={onUpload} />
+          <Button label={t('common.done')} onPress={onDismiss} />
+        </ButtonRow>
+      }
+    >
+      <DocumentSearch {...optionProps} />
     </BottomSheet>
   );
 }
