@@ -7,6 +7,7 @@ import { FormError } from './FormError';
 import { useSubmit } from './useSubmit';
 import { showSuccess } from '../../stores/feedbackStore';
 import { GAP } from '../../theme';
+import { Button } from '../controls/Button';
 import { OnlineButton } from '../controls/OnlineButton';
 import { Text } from '../display/Text';
 import { BottomSheet } from '../feedback/BottomSheet';
@@ -21,12 +22,14 @@ export function FormSheet({
   successMessage,
   errorFields,
   isSubmitDisabled = false,
+  canSubmitOffline = false,
   onSubmit,
   onDismiss,
   children,
 }) {
   const { t } = useTranslation();
   const { isDirty, isSubmitting } = useFormState({ control: form.control });
+  const SubmitButton = canSubmitOffline ? Button : OnlineButton;
 
   async function saveValues(values) {
     await onSubmit(values);
@@ -44,7 +47,7 @@ export function FormSheet({
       title={title}
       onDismiss={handleDismiss}
       footer={
-        <OnlineButton
+        <SubmitButton
           label={submitLabel ?? t('common.save')}
           variant={submitVariant}
           isLoading={isSubmitting}

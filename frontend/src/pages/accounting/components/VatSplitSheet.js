@@ -38,6 +38,7 @@ export function VatSplitSheet({ day, amount, lines, onSubmit, onDismiss }) {
       message={t('accounting.vat.splitMessage')}
       submitLabel={t('common.done')}
       isSubmitDisabled={!remainder.isZero()}
+      canSubmitOffline
       onSubmit={(values) => onSubmit(parseLines(values.lines))}
       onDismiss={onDismiss}
     >

@@ -16,6 +16,7 @@ function CustomPeriodSheet({ period, onChange, onDismiss }) {
       form={form}
       title={t('revenue.periods.custom')}
       submitLabel={t('revenue.showPeriod')}
+      canSubmitOffline
       onSubmit={onChange}
       onDismiss={onDismiss}
     >

@@ -1,7 +1,7 @@
-import { FormProvider, useForm } from 'react-hook-form';
+import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { BottomSheet, Button, Notice, Text, TimeField, useSubmit } from '../../../components';
+import { FormSheet, Notice, TimeField } from '../../../components';
 import { countMinutes } from '../../../utils/dates';
 import { useNow } from '../../../utils/useNow';
 import { buildFormValues, resolveEntryTimes } from '../entryForm';
@@ -13,25 +13,24 @@ function ShiftEndSheet({ shift, onConfirm, onDismiss }) {
   const resolveEnd = (end) => resolveEntryTimes({ ...buildFormValues(shift), end }).end;
   const validateEnd = (end) =>
     countMinutes(resolveEnd(end), new Date()) >= 0 || t('clock.overlong.futureEnd');
-  const submitForm = useSubmit(form, ({ end }) => onConfirm(resolveEnd(end)));
   return (
-    <BottomSheet
+    <FormSheet
+      form={form}
       title={t('clock.overlong.title')}
+      message={t('clock.overlong.message', { start: shift.start })}
+      canSubmitOffline
+      onSubmit={({ end }) => onConfirm(resolveEnd(end))}
       onDismiss={onDismiss}
-      footer={<Button label={t('common.save')} onPress={submitForm} />}
     >
-      <Text tone="neutral">{t('clock.overlong.message', { start: shift.start })}</Text>
-      <FormProvider {...form}>
-        <TimeField
-          name="end"
-          label={t('entries.end')}
-          icon="clock-outline"
-          initialValue="17:00"
-          isRequired
-          validate={validateEnd}
-        />
-      </FormProvider>
-    </BottomSheet>
+      <TimeField
+        name="end"
+        label={t('entries.end')}
+        icon="clock-outline"
+        initialValue="17:00"
+        isRequired
+        validate={validateEnd}
+      />
+    </FormSheet>
   );
 }
 
