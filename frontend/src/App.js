@@ -14,6 +14,7 @@ import { ErrorBoundary } from './components/feedback/ErrorBoundary';
 import { FeedbackHost } from './components/feedback/FeedbackHost';
 import { features, queueHandlers } from './features';
 import { initI18n } from './i18n/setup';
+import { subscribeToUrls } from './navigation/links';
 import { RootNavigator } from './navigation/RootNavigator';
 import { registerQueueHandlers } from './offline/queue';
 import { restoreQueue } from './offline/queueStore';
@@ -53,6 +54,9 @@ function AppContent({ adapters }) {
 }
 
 export function App({ adapters }) {
+  // Outside of the error boundary, so that its restart does not open the launch URL again.
+  useEffect(() => subscribeToUrls(), []);
+
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider>

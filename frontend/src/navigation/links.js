@@ -1,3 +1,4 @@
+import * as Linking from 'expo-linking';
 import { create } from 'zustand';
 
 /** The link that waits for the navigator, for a sign-in or for an entity switch. */
@@ -16,4 +17,16 @@ export function openLink({ purpose, params }) {
 
 export function openRouteInEntity(entityId, routeName, params) {
   useLinkStore.setState({ link: { routeName, params: { ...params, entity_id: entityId } } });
+}
+
+function handleUrl(url) {
+  const link = url && parseLink(url);
+  if (link) openLink(link);
+}
+
+/** Opens the URL that launched the app, and all later ones. Returns a function that unsubscribes. */
+export function subscribeToUrls() {
+  Linking.getInitialURL().then(handleUrl);
+  const subscription = Linking.addEventListener('url', (event) => handleUrl(event.url));
+  return () => subscription.remove();
 }

@@ -1,35 +1,23 @@
-import * as Linking from 'expo-linking';
 import { useEffect } from 'react';
 
 import { useMembership, useMembershipsQuery } from '../api/memberships';
 import { linkRoutes } from '../features';
-import { openLink, parseLink, useLinkStore } from './links';
+import { useLinkStore } from './links';
 import { openRoute } from './navigationRef';
 import { linkScreens } from '../pages/auth';
 import { setActiveEntity } from '../stores/preferencesStore';
-
-function handleUrl(url) {
-  const link = url && parseLink(url);
-  if (link) openLink(link);
-}
 
 function findRouteName({ purpose, routeName }) {
   return Object.hasOwn(linkRoutes, purpose) ? linkRoutes[purpose] : routeName;
 }
 
-/** Opens the URLs that the operating system delivers, and the links passed to `openLink`. */
+/** Navigates to the link that was last passed to `openLink`, once that is possible. */
 export function useLinkNavigation(isNavigatorReady) {
   const link = useLinkStore((state) => state.link);
   const { data: memberships, isLoading: areMembershipsLoading } = useMembershipsQuery();
   const activeMembership = useMembership();
   // The first memberships reset the stack, which would close a screen opened before.
   const canNavigate = isNavigatorReady && !areMembershipsLoading;
-
-  useEffect(() => {
-    Linking.getInitialURL().then(handleUrl);
-    const subscription = Linking.addEventListener('url', (event) => handleUrl(event.url));
-    return () => subscription.remove();
-  }, []);
 
   useEffect(() => {
     const routeName = link && findRouteName(link);
