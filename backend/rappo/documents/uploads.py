@@ -65,7 +65,8 @@ def create_document(
         file.write(data)
     insert_record(document)
     if purpose is DocumentPurpose.GENERAL:
-        record_audit_event(actor, document, "uploaded", name=document.name, sha256=document.sha256)
+        # The file may still become a certificate, whose name can hold a health detail.
+        record_audit_event(actor, document, "uploaded", sha256=document.sha256)
     publish_document_change(document)
     enqueue_job(render_preview, str(document.id))
     return document

@@ -4,6 +4,7 @@ from pathlib import Path
 import pytest
 
 from tests.support.api import get_body, get_error, get_items
+from tests.support.audit import list_audit_events
 from tests.support.database import count_queries, execute_sql
 from tests.support.documents import upload_document
 
@@ -125,6 +126,17 @@ def test_every_change_is_audited(app, company):
     actions = [action for (action,) in execute_sql(app, statement, id=document["id"])]
 
     assert actions == ["uploaded", "renamed", "moved", "shared", "deleted"]
+
+
+def test_upload_events_name_stored_and_deleted_documents(company):
+    upload_document(company.admin, "stored.pdf")
+    document = upload_document(company.admin, "deleted.pdf")
+    company.admin.delete(f"/documents/{document['id']}")
+
+    events = list_audit_events(company.admin, area="documents")
+
+    names = [event["payload"]["name"] for event in events if event["action"] == "uploaded"]
+    assert names == ["deleted.pdf", "stored.pdf"]
 
 
 def test_deletion_removes_the_original_and_its_preview(app, company):

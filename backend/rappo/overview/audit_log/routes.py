@@ -7,6 +7,7 @@ from rappo.entities.authorization import get_actor, require_permission
 from rappo.entities.permissions import Permission
 from rappo.overview.audit_log import queries, schemas
 from rappo.overview.audit_log.commands import verify_audit_chains
+from rappo.overview.audit_log.upload_names import add_upload_names
 
 blueprint = Blueprint("audit_log", __name__, cli_group="audit")
 blueprint.cli.add_command(verify_audit_chains)
@@ -20,7 +21,8 @@ blueprint.cli.add_command(verify_audit_chains)
 def list_audit_events(filters: Payload, query: Payload) -> Page[AuditEventDetails]:
     statement = queries.filter_audit_events(get_actor(), **filters)
     page = fetch_page(statement, [AuditEvent.at, AuditEvent.sequence], descending=True, **query)
-    return Page(describe_audit_events(get_actor(), page.items), page.next_cursor)
+    items = describe_audit_events(get_actor(), page.items)
+    return Page(add_upload_names(get_actor().entity_id, items), page.next_cursor)
 
 
 @blueprint.get("/audit-verification")
