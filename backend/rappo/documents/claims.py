@@ -1,11 +1,13 @@
 """How the records of other packages take over a document or extend its visibility."""
 
 from collections.abc import Collection
+from datetime import timedelta
 from uuid import UUID
 
 from sqlalchemy import select
 
 from rappo.core.database import session
+from rappo.core.dates import get_now
 from rappo.core.errors import NotFoundError
 from rappo.core.records import get_record
 from rappo.documents.errors import DocumentInUseError
@@ -16,6 +18,8 @@ from rappo.entities.actor import Actor
 from rappo.entities.audiences import Audience
 from rappo.entities.live import publish_change
 from rappo.entities.permissions import Permission, Role
+
+UNCLAIMED_RETENTION = timedelta(days=7)
 
 
 def claim_document(
@@ -76,3 +80,12 @@ def _check_claimable(actor: Actor, document: Document, purpose: DocumentPurpose)
     is_uploader = document.uploaded_by == actor.user_id
     if not is_uploader and not actor.has_permission(Permission.MANAGE_ACCOUNTING):
         raise NotFoundError(f"document {document.id} not found")
+    # An employee can delete a certificate, but must not delete a document of the folder tree.
+    if purpose is DocumentPurpose.CERTIFICATE and _is_used_in_folder_tree(document):
+        raise DocumentInUseError(document.id)
+
+
+def _is_used_in_folder_tree(document: Document) -> bool:
+    """Return whether a general document was changed or is older than `UNCLAIMED_RETENTION`."""
+    is_old = document.uploaded_at <= get_now() - UNCLAIMED_RETENTION
+    return document.purpose is DocumentPurpose.GENERAL and (document.version > 1 or is_old)

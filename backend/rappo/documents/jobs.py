@@ -9,6 +9,7 @@ from rappo.core.database import commit_transaction, session
 from rappo.core.dates import get_now
 from rappo.core.jobs import define_job, enqueue_job
 from rappo.core.storage import delete_file
+from rappo.documents.claims import UNCLAIMED_RETENTION
 from rappo.documents.decoding import UnreadableDocumentError
 from rappo.documents.errors import DocumentInUseError
 from rappo.documents.live import publish_document_change
@@ -18,7 +19,6 @@ from rappo.documents.services import purge_document
 
 MAX_PREVIEW_ATTEMPT_COUNT = 5
 PREVIEW_RETRY_DELAY = timedelta(minutes=3)
-UNCLAIMED_RETENTION = timedelta(days=7)
 BATCH_SIZE = 200
 
 
