@@ -3,7 +3,7 @@
 from collections.abc import Collection
 from uuid import UUID
 
-from sqlalchemy import Select, delete
+from sqlalchemy import Select, delete, select, update
 
 from rappo.absences.models import Report, ReportCertificate
 from rappo.core.database import session
@@ -51,6 +51,16 @@ def set_certificate_readers(
         purpose=DocumentPurpose.CERTIFICATE,
         visible_roles=[Role.TRUSTEE] if is_shared else [],
         visible_user_ids=[user_id] if user_id else [],
+    )
+
+
+def grant_certificate_access(employee_id: UUID, user_id: UUID) -> None:
+    """Let `user_id` read the certificates that were attached before the employee had an account."""
+    document_ids = (
+        select(ReportCertificate.document_id).join(Report).where(Report.employee_id == employee_id)
+    )
+    session.execute(
+        update(Document).where(Document.id.in_(document_ids)).values(visible_user_ids=[user_id])
     )
 
 

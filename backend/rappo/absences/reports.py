@@ -14,7 +14,7 @@ from rappo.absences.queries import lock_absence, select_visible_reports
 from rappo.absences.report_access import has_full_report_access
 from rappo.audit.services import record_audit_event
 from rappo.core.database import session
-from rappo.core.dates import get_now, get_today
+from rappo.core.dates import ONE_DAY, get_now, get_today
 from rappo.core.errors import ConflictError, NotFoundError
 from rappo.core.records import (
     apply_changes,
@@ -24,6 +24,7 @@ from rappo.core.records import (
     get_record,
     insert_record,
 )
+from rappo.employees.models import Employee
 from rappo.employees.queries import get_employee
 from rappo.entities.actor import Actor
 from rappo.entities.audiences import Audience
@@ -73,6 +74,20 @@ def update_report(actor: Actor, report_id: UUID, *, version: int, **values: Any)
     else:
         _notify(actor, report, "updated", _build_full_access_audience(report))
     return report
+
+
+def end_previous_open_reports(actor: Actor, employee: Employee) -> None:
+    """End the open reports of the previous employment with it, unless the new one adjoins it."""
+    previous_day = employee.start_date - ONE_DAY
+    end_date = employee.get_nearest_contract(previous_day).valid_until
+    if end_date is None or end_date >= previous_day:
+        return
+    statement = select_visible_reports(actor).where(
+        Report.employee_id == employee.id, Report.to_date.is_(None), Report.from_date <= end_date
+    )
+    for report in session.scalars(statement).all():
+        report.to_date = end_date
+        _record_change(actor, report, "updated")
 
 
 def acknowledge_report(actor: Actor, report_id: UUID, *, version: int | None = None) -> Report:

@@ -2,6 +2,7 @@
 
 from dataclasses import dataclass
 
+from rappo.absences.certificates import grant_certificate_access
 from rappo.accounts.link_tokens import get_link_token, redeem_link_token
 from rappo.accounts.models import LinkPurpose, User
 from rappo.accounts.queries import find_user_by_email
@@ -66,6 +67,7 @@ def activate_membership(membership: Membership, user: User) -> None:
     if employee := find_employee_by_membership(membership):
         employee.first_name = user.first_name
         employee.last_name = user.last_name
+        grant_certificate_access(employee.id, user.id)
     actor = Actor(user, membership)
     record_audit_event(actor, membership, "invite_accepted", role=membership.role)
     publish_change(membership.entity_id, "employees")

@@ -6,6 +6,7 @@ from uuid import UUID
 
 from sqlalchemy import select
 
+from rappo.absences.reports import end_previous_open_reports
 from rappo.accounts.link_tokens import create_link, revoke_link_tokens
 from rappo.accounts.models import LinkPurpose
 from rappo.accounts.queries import find_user_by_email
@@ -53,7 +54,8 @@ def create_invite(
     membership.invite_language = language or actor.user.language
     insert_record(membership)
     if role is not Role.TRUSTEE:
-        start_employment(membership, **employment_terms)
+        employee = start_employment(membership, **employment_terms)
+        end_previous_open_reports(actor, employee)
     _send_invite_mail(actor, membership)
     _record_change(actor, membership, "invited")
     return membership
