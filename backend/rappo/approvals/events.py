@@ -7,8 +7,9 @@ from uuid import UUID
 from rappo.approvals.models import ApprovalRequest
 from rappo.audit.services import record_audit_event
 from rappo.entities.actor import Actor
-from rappo.entities.audiences import Audience
+from rappo.entities.audiences import Audience, filter_audience
 from rappo.entities.live import publish_change
+from rappo.entities.models import Membership
 from rappo.entities.permissions import Role
 from rappo.notifications.services import notify_members
 
@@ -35,15 +36,16 @@ def record_change(actor: Actor, request: ApprovalRequest, action: str, **payload
 
 
 def publish_approval_change(request: ApprovalRequest) -> None:
-    audience = Audience(roles=[Role.ADMIN, Role.TRUSTEE], user_ids=request.approver_ids)
-    publish_change(request.entity_id, "approvals", audience)
+    publish_change(request.entity_id, "approvals", _build_reader_audience(request))
 
 
 def notify_users(
     actor: Actor, request: ApprovalRequest, kind: str, user_ids: Collection[UUID | None]
 ) -> None:
     link = {"purpose": "approval", "id": request.id}
-    notify_members(actor, Audience(user_ids=user_ids), kind, link, title=request.title)
+    readers = _build_reader_audience(request)
+    audience = filter_audience(request.entity_id, readers, Membership.user_id.in_(user_ids))
+    notify_members(actor, audience, kind, link, title=request.title)
 
 
 def notify_open_approver(actor: Actor, request: ApprovalRequest) -> None:
@@ -54,3 +56,7 @@ def notify_participants(actor: Actor, request: ApprovalRequest, kind: str) -> No
     """Notify the requester and the approvers whose step has opened."""
     approver_ids = [step.approver_id for step in request.steps if step.opened_at]
     notify_users(actor, request, kind, [request.requester_id, *approver_ids])
+
+
+def _build_reader_audience(request: ApprovalRequest) -> Audience:
+    return Audience(roles=[Role.ADMIN, Role.TRUSTEE], user_ids=request.approver_ids)

@@ -5,6 +5,7 @@ import pytest
 from tests.support.api import get_body, get_error, get_field_errors, run_concurrently
 from tests.support.approvals import create_approval, post_decision, put_approval
 from tests.support.audit import list_audit_actions
+from tests.support.employees import put_membership
 from tests.support.notifications import list_notification_kinds
 
 
@@ -102,3 +103,13 @@ def test_decision_is_published_to_readers_only(company, approval, live_events):
 
     readers = (company.admin, company.trustee, company.employee)
     assert recipient_ids == {reader.user_id for reader in readers}
+
+
+def test_demoted_requester_is_not_notified_of_the_decision(company):
+    requester = company.create_member("admin")
+    approval = create_approval(requester, [company.admin])
+    get_body(put_membership(company.admin, requester, role="employee"))
+
+    get_body(post_decision(company.admin, approval))
+
+    assert list_notification_kinds(requester) == []
