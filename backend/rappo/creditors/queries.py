@@ -6,6 +6,7 @@ from rappo.core.dates import ONE_DAY, get_today
 from rappo.core.pagination import Page, fetch_page
 from rappo.core.search import build_search_filter
 from rappo.creditors.models import OPEN_STATUSES, CreditorInvoice, InvoiceStatus
+from rappo.documents.models import Document, DocumentPurpose
 from rappo.entities.actor import Actor
 from rappo.entities.permissions import Permission
 from rappo.extraction.models import Extraction, ExtractionKind
@@ -26,6 +27,7 @@ def select_invoices_to_check(actor: Actor) -> Select[CreditorInvoice]:
 def select_unconfirmed_extractions(actor: Actor) -> Select[Extraction]:
     return select_visible_extractions(actor).where(
         Extraction.kind == ExtractionKind.INVOICE,
+        Document.purpose.in_([DocumentPurpose.GENERAL, DocumentPurpose.INVOICE]),
         ~exists().where(CreditorInvoice.document_id == Extraction.document_id),
     )
 

@@ -1,4 +1,5 @@
 from tests.support.api import get_body, get_items
+from tests.support.cash import create_cash_entry
 from tests.support.creditors import INVOICE_PDF, create_invoice, create_proposal
 from tests.support.database import count_queries
 from tests.support.documents import upload_document
@@ -65,3 +66,12 @@ def test_list_query_count_does_not_grow_with_rows(app, company):
     create_proposal(company.trustee)
 
     assert count_queries(app, lambda: list_proposals(company.admin)) == expected_count
+
+
+def test_proposal_leaves_the_list_once_its_document_is_a_receipt(company):
+    document = upload_document(company.admin, data=INVOICE_PDF)
+    get_body(company.admin.post("/extract", document_id=document["id"], kind="invoice"))
+
+    create_cash_entry(company.admin, document_id=document["id"])
+
+    assert get_items(company.admin.get("/creditors/proposals")) == []
