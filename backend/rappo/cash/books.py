@@ -1,4 +1,5 @@
 import datetime
+from collections.abc import Callable
 from decimal import Decimal
 from typing import Any
 from uuid import UUID
@@ -69,9 +70,17 @@ def update_cash_book(actor: Actor, cash_book_id: UUID, **values: Any) -> CashBoo
 
 
 def set_opening_balance(
-    actor: Actor, cash_book_id: UUID, *, date: datetime.date, amount: Decimal
+    actor: Actor,
+    cash_book_id: UUID,
+    *,
+    date: datetime.date,
+    amount: Decimal,
+    on_moved_earlier: Callable[[Actor, CashBook, datetime.date], None] | None = None,
 ) -> CashBook:
-    """Set the cash at the start of `date`. A manager may enter it, but not change it."""
+    """Set the cash at the start of `date`. A manager may enter it, but not change it.
+
+    `on_moved_earlier` gets the previous opening date, and may add entries before the balance check.
+    """
     check_month_open(actor.entity_id, date)
     book = ledger.lock_cash_book(actor, cash_book_id)
     amount = round_cash_amount(amount)
@@ -87,10 +96,13 @@ def set_opening_balance(
     if first_entry_date and date > first_entry_date:
         message = f"date is {date}, expected <= date of the first entry {first_entry_date}"
         raise FieldError("date", "after_first_entry", message, date=first_entry_date)
+    previous_date = book.opening_date
     changes = apply_changes(book, {"opening_date": date, "opening_balance": amount})
     record_audit_event(
         actor, book, "opening_balance_set", name=book.name, amount=amount, changes=changes
     )
+    if on_moved_earlier and previous_date and date < previous_date:
+        on_moved_earlier(actor, book, previous_date)
     ledger.finish_write(actor, book)
     return book
 

@@ -45,11 +45,6 @@ def fetch_cash_books(actor: Actor) -> list[CashBook]:
     return list(session.scalars(statement.order_by(CashBook.position)))
 
 
-def get_opening_date(cash_book_id: UUID) -> date | None:
-    """Return the day of the book's opening balance, or None while it has none."""
-    return session.get_one(CashBook, cash_book_id).opening_date
-
-
 def select_visible_cash_entries(actor: Actor) -> Select[CashEntry]:
     statement = select(CashEntry).where(CashEntry.entity_id == actor.entity_id)
     if actor.has_permission(Permission.MANAGE_ACCOUNTING):

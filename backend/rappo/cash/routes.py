@@ -48,14 +48,6 @@ def update_cash_book(payload: Payload, cash_book_id: UUID) -> CashBook:
     return books.update_cash_book(get_actor(), cash_book_id, **payload)
 
 
-@blueprint.put("/cash/books/<uuid:cash_book_id>/opening-balance")
-@require_permission(Permission.USE_CASH_BOOK)
-@blueprint.arguments(schemas.CashOpeningBalanceSchema)
-@blueprint.response(200, schemas.CashBookSchema)
-def set_cash_opening_balance(payload: Payload, cash_book_id: UUID) -> CashBook:
-    return books.set_opening_balance(get_actor(), cash_book_id, **payload)
-
-
 @blueprint.post("/cash/books/<uuid:cash_book_id>/counts")
 @require_permission(Permission.USE_CASH_BOOK)
 @blueprint.arguments(schemas.CashCountSchema)

@@ -1,11 +1,13 @@
 """The cash book entry that follows a revenue day's cash."""
 
+from datetime import date
 from decimal import Decimal
 from uuid import UUID
 
 from sqlalchemy import func, select
 
-from rappo.cash.models import CashBook, CashEntry, CashEntrySource
+from rappo.cash import ledger
+from rappo.cash.models import CashBook, CashEntry, CashEntrySource, build_amount_values
 from rappo.cash.postings import post_cash_entry
 from rappo.cash.queries import IS_NOT_VOIDED
 from rappo.core.database import session
@@ -18,7 +20,6 @@ def post_cash_takings(actor: Actor, day: RevenueDay, cash_amount: Decimal) -> No
     cash_book_id = None if day.is_imported else _find_cash_book_id(day)
     if cash_book_id is None:
         return
-    texts = translate_section("rappo.revenue", "cash_takings", actor.user.language)
     post_cash_entry(
         actor,
         cash_book_id,
@@ -26,8 +27,33 @@ def post_cash_takings(actor: Actor, day: RevenueDay, cash_amount: Decimal) -> No
         source_id=day.id,
         day=day.date,
         signed_amount=cash_amount,
-        description=texts["description"],
+        description=_get_description(actor),
     )
+
+
+def post_earlier_takings(actor: Actor, book: CashBook, previous_opening_date: date) -> None:
+    """Post the days that `book` covers since its opening date was moved back."""
+    statement = select(RevenueDay).where(
+        RevenueDay.location_id == book.location_id,
+        RevenueDay.date >= book.opening_date,
+        RevenueDay.date < previous_opening_date,
+        ~RevenueDay.is_imported,
+    )
+    for day in session.scalars(statement.order_by(RevenueDay.date)).all():
+        if day.cash_amount and _find_cash_book_id(day) == book.id:
+            ledger.insert_entry(
+                actor,
+                book,
+                source=CashEntrySource.REVENUE,
+                source_id=day.id,
+                date=day.date,
+                description=_get_description(actor),
+                **build_amount_values(day.cash_amount),
+            )
+
+
+def _get_description(actor: Actor) -> str:
+    return translate_section("rappo.revenue", "cash_takings", actor.user.language)["description"]
 
 
 def _find_cash_book_id(day: RevenueDay) -> UUID | None:

@@ -156,3 +156,14 @@ def test_query_count_does_not_grow_with_days(app, company):
     create_revenue_day(company, "2027-03-02")
 
     assert count_queries(app, list_days) == initial_count
+
+
+def test_earlier_opening_date_posts_the_days_that_it_now_covers(company):
+    set_opening_balance(company.admin, "500.00", "2027-03-10")
+    for day in ("2027-03-04", "2027-03-05", "2027-03-10"):
+        create_revenue_day(company, day, "100.00")
+    create_cash_entry(company.admin, "-550.00", "2027-03-10")
+
+    book = set_opening_balance(company.admin, "400.00", "2027-03-05")
+
+    assert book["balance"] == "50.00"

@@ -1,10 +1,14 @@
 from uuid import UUID
 
+from rappo.cash.books import set_opening_balance
+from rappo.cash.models import CashBook
+from rappo.cash.schemas import CashBookSchema, CashOpeningBalanceSchema
 from rappo.core.api import Blueprint, Payload
 from rappo.core.pagination import Page, PageQuerySchema, build_page_schema, fetch_page
 from rappo.entities.authorization import get_actor, require_permission
 from rappo.entities.permissions import Permission
 from rappo.revenue import queries, reports, schemas, services
+from rappo.revenue.cash_takings import post_earlier_takings
 from rappo.revenue.models import RevenueDay
 
 blueprint = Blueprint("days", __name__)
@@ -51,3 +55,14 @@ def delete_revenue_day(day_id: UUID) -> None:
 @blueprint.response(200, schemas.RevenueReportSchema)
 def get_revenue_report(query: Payload) -> reports.RevenueReport:
     return reports.build_revenue_report(get_actor(), **query)
+
+
+# A cash route that is defined here because the cash package cannot import this one.
+@blueprint.put("/cash/books/<uuid:cash_book_id>/opening-balance")
+@require_permission(Permission.USE_CASH_BOOK)
+@blueprint.arguments(CashOpeningBalanceSchema)
+@blueprint.response(200, CashBookSchema)
+def set_cash_opening_balance(payload: Payload, cash_book_id: UUID) -> CashBook:
+    return set_opening_balance(
+        get_actor(), cash_book_id, on_moved_earlier=post_earlier_takings, **payload
+    )
