@@ -1,11 +1,13 @@
 /** Creates invoices for payment files on the test backend. */
-const { createDocument } = require('./testDocuments');
+const { randomUUID } = require('node:crypto');
+
+const { buildPdf, createDocument } = require('./testDocuments');
 
 const DEBTOR_IBAN = 'CH93 0076 2011 6238 5295 7';
 
 async function createPayableInvoice(admin, overrides) {
   const invoice = await admin.api.post('/creditors', {
-    document_id: (await createDocument(admin)).id,
+    document_id: (await createDocument(admin, { data: buildPdf(randomUUID()) })).id,
     supplier: 'Alpina AG',
     supplier_address: { postal_code: '6003', town: 'Luzern', country: 'CH' },
     invoice_no: '1001',

@@ -82,15 +82,16 @@ test('the invoices to pay', async ({ app, t }) => {
   await app.press(t('exports.kinds.payments.title'));
   await app.expectText(t('exports.payments.invoices'));
   await app.capture('payment-file');
-  await app.getText(t('exports.payments.excludedHint')).scrollIntoViewIfNeeded();
-  await app.capture('payment-file-excluded');
 });
 
 test('a first and a second payment file', async ({ app, t }) => {
   const admin = await createAdmin();
   await createPayableInvoice(admin);
+  await createPayableInvoice(admin, { supplier: 'Wäscherei Limmat', supplier_address: null });
   await openExports(app, admin);
   await app.press(t('exports.kinds.payments.title'));
+  await app.getText(t('exports.payments.excludedHint')).scrollIntoViewIfNeeded();
+  await app.capture('payment-file-excluded');
   await app.fill(t('exports.payments.debtorIban'), DEBTOR_IBAN);
   await app.press(t('exports.payments.create'));
   await app.expectText(t('exports.statuses.done'));
