@@ -8,7 +8,7 @@ import { buildFileFormData } from '../documents/services';
 const MAX_FILE_BYTES = 5 * 1024 * 1024;
 const XLSX_MIME_TYPE = 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet';
 const UPLOAD_TIMEOUT_MS = 120_000;
-const TIMEOUT_PER_ROW_MS = 100;
+const TIMEOUT_PER_ROW_MS = 250;
 
 /** Not `api.upload`, whose inactivity timeout would expire while the server saves many rows. */
 async function postFile(api, url, file, timeout) {
