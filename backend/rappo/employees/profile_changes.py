@@ -60,7 +60,7 @@ def acknowledge_profile_change(actor: Actor, change_id: UUID) -> ProfileChange:
         record_audit_event(
             actor, employee, "change_acknowledged", name=employee.name, fields=[change.field]
         )
-        publish_change(actor.entity_id, "employees", ADMINS)
+        publish_change(actor.entity_id, "employees", Audience(roles=[Role.ADMIN, Role.TRUSTEE]))
     return change
 
 

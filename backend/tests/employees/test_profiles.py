@@ -148,3 +148,13 @@ def test_query_count_does_not_grow_with_changes(app, company):
     patch_profile(company.manager, child_count=1)
 
     assert count_queries(app, lambda: list_changes(company)) == initial_count
+
+
+def test_trustee_is_told_that_a_change_was_acknowledged(company, live_events):
+    expected_ids = {company.admin.user_id, company.trustee.user_id}
+    patch_profile(company.employee, iban=IBAN)
+    path = f"/profile-changes/{list_changes(company)[0]['id']}/acknowledge"
+
+    recipient_ids = live_events.get_recipient_ids("employees", lambda: company.admin.post(path))
+
+    assert recipient_ids == expected_ids
