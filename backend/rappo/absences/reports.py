@@ -55,7 +55,7 @@ def create_report(
     if attachment_id:
         certificates.attach_certificate(actor, report, attachment_id)
     _record_change(actor, report, "submitted")
-    _notify(actor, report, "submitted", build_absence_audience(employee))
+    _notify_audience(actor, report, "submitted", build_absence_audience(employee))
     return report
 
 
@@ -70,9 +70,9 @@ def update_report(actor: Actor, report_id: UUID, *, version: int, **values: Any)
     apply_changes(report, changes)
     _record_change(actor, report, "updated")
     if SCHEDULE_FIELDS & changes.keys():
-        _notify(actor, report, "updated", build_absence_audience(report.employee))
+        _notify_audience(actor, report, "updated", build_absence_audience(report.employee))
     else:
-        _notify(actor, report, "updated", _build_full_access_audience(report))
+        _notify_audience(actor, report, "updated", _build_full_access_audience(report))
     return report
 
 
@@ -103,7 +103,7 @@ def acknowledge_report(actor: Actor, report_id: UUID, *, version: int | None = N
     session.flush()
     _record_change(actor, report, "acknowledged", affects_credits=False)
     audience = Audience(user_ids=[report.employee.membership.user_id])
-    _notify(actor, report, "acknowledged", audience)
+    _notify_audience(actor, report, "acknowledged", audience)
     return report
 
 
@@ -122,7 +122,7 @@ def add_report_certificate(actor: Actor, report_id: UUID, document_id: UUID) -> 
     certificates.attach_certificate(actor, report, document_id)
     _reset_acknowledgement(actor, report)
     _record_change(actor, report, "updated", affects_credits=False)
-    _notify(actor, report, "updated", _build_full_access_audience(report))
+    _notify_audience(actor, report, "updated", _build_full_access_audience(report))
 
 
 def share_report_certificate(
@@ -184,6 +184,6 @@ def _record_change(
     publish_absence_change(report.employee, affects_credits=affects_credits)
 
 
-def _notify(actor: Actor, report: Report, action: str, audience: Audience) -> None:
+def _notify_audience(actor: Actor, report: Report, action: str, audience: Audience) -> None:
     link = {"purpose": "report", "id": report.id}
     notify_members(actor, audience, f"report_{action}", link, name=report.employee.name)

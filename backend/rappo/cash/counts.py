@@ -1,4 +1,4 @@
-"""Cash counts. A count is an entry that books the difference between the till and the book."""
+"""Cash counts. A count is an entry for the difference between counted cash and balance."""
 
 from collections.abc import Collection
 from datetime import date

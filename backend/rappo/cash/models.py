@@ -121,7 +121,7 @@ class CashEntry(Versioned, EntityRecord):
     date: Mapped[datetime.date]
     direction: Mapped[Direction]
     amount: Mapped[Decimal] = mapped_column(Numeric(12, 2))
-    # What the till moves by: `amount` rounded to 0.05, negative for an expense.
+    # The change of the balance: `amount` rounded to 0.05, negative for an expense.
     cash_amount: Mapped[Decimal] = mapped_column(Numeric(12, 2))
     description: Mapped[str]
     # `{rate, amount}` with gross amounts that add up to `amount`. Empty without VAT.

@@ -40,12 +40,12 @@ def comment_on_cash_entry(actor: Actor, entry_id: UUID, **values: Any) -> Commen
         actor,
         CommentParentType.CASH_ENTRY,
         entry.id,
-        on_created=lambda: _announce_comment(actor, entry),
+        on_created=lambda: _publish_comment(actor, entry),
         **values,
     )
 
 
-def _announce_comment(actor: Actor, entry: CashEntry) -> None:
+def _publish_comment(actor: Actor, entry: CashEntry) -> None:
     """Notify the admins, the entry's creator and earlier commenters, if they can see the book."""
     book = session.get_one(CashBook, entry.cash_book_id)
     comments = select_comments(CommentParentType.CASH_ENTRY, entry.id)

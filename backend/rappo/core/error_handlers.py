@@ -86,7 +86,7 @@ def _flatten_field_errors(
 
 
 def _handle_integrity_error(error: Any) -> Response:
-    """Answer 409 with the `reason_code` in the `info` of the violated constraint."""
+    """Return 409 with the `reason_code` in the `info` of the violated constraint."""
     constraint_name = error.orig.diag.constraint_name
     table = Base.metadata.tables[error.orig.diag.table_name]
     constraints: list[Constraint | Index] = [*table.constraints, *table.indexes]

@@ -20,7 +20,7 @@ NEGATIVE_BALANCE = (409, "negative_balance")
 @pytest.mark.parametrize(
     ("amount", "expected"), [("12.32", "-12.30"), ("12.33", "-12.35"), ("0.02", "0.00")]
 )
-def test_till_moves_by_the_rounded_amount(admin, amount, expected):
+def test_balance_changes_by_the_rounded_amount(admin, amount, expected):
     set_opening_balance(admin, "100.00")
 
     entry = create_cash_entry(admin, f"-{amount}")

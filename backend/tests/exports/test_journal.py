@@ -99,7 +99,7 @@ def test_only_a_count_with_a_difference_is_posted(admin):
     assert export_postings(admin) == [("6700", "1000", "2.40", "")]
 
 
-def test_till_posts_to_its_own_account(admin):
+def test_cash_book_posts_to_its_own_account(admin):
     bar_till = cash.create_cash_book(admin, account_number="1001")
     cash.create_cash_entry(admin, "20.00", cash_book_id=bar_till["id"])
 
