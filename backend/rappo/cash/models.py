@@ -93,6 +93,22 @@ class CashEntry(Versioned, EntityRecord):
         Index(None, "cash_book_id", "date", "number"),
         Index(None, "entity_id", "date", "number", "id"),
         Index(
+            "ix_cash_entry_unreviewed",
+            "entity_id",
+            "date",
+            postgresql_where=text(
+                "source_id IS NULL AND reviewed_at IS NULL AND voided_at IS NULL"
+            ),
+        ),
+        Index(
+            "ix_cash_entry_missing_receipt",
+            "entity_id",
+            "date",
+            postgresql_where=text(
+                "source = 'manual' AND document_id IS NULL AND voided_at IS NULL"
+            ),
+        ),
+        Index(
             "ix_cash_entry_count",
             "cash_book_id",
             "date",

@@ -3,7 +3,7 @@ from decimal import Decimal
 from enum import StrEnum, auto
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ForeignKey, Index, Numeric
+from sqlalchemy import CheckConstraint, ForeignKey, Index, Numeric, text
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column, validates
 
@@ -35,6 +35,15 @@ class CreditorInvoice(Versioned, EntityRecord):
     search_column_names = ("supplier", "invoice_no", "amount")
     __table_args__ = (
         build_search_index(__tablename__, search_column_names),
+        Index(
+            "ix_creditor_invoice_open",
+            "entity_id",
+            "status",
+            "due_date",
+            "booking_date",
+            "amount",
+            postgresql_where=text("status IN ('to_check', 'approved')"),
+        ),
         Index(None, "entity_id", "invoice_date", "id"),
         Index(None, "entity_id", "status", "payment_date", "id"),
         Index(None, "entity_id", "supplier_key", "invoice_no_key"),

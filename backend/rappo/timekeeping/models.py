@@ -39,6 +39,12 @@ class Week(Versioned, Base):
     __table_args__ = (
         Index(None, "entity_id", "status", "start_date", "employee_id"),
         Index(
+            "ix_week_unapproved",
+            "entity_id",
+            "start_date",
+            postgresql_where=text("status IN ('open', 'submitted', 'returned')"),
+        ),
+        Index(
             "ix_week_outdated",
             "entity_id",
             "start_date",
