@@ -1,5 +1,7 @@
 """gunicorn settings. `WEB_CONCURRENCY` sets the number of processes."""
 
+import gc
+
 import gevent
 from gunicorn.arbiter import Arbiter
 from psycogreen.gevent import patch_psycopg
@@ -23,3 +25,5 @@ def post_fork(_server: object, _worker: object) -> None:
 def post_worker_init(_worker: object) -> None:
     # With the default of 10 threads, a few uploads to a stalled store would block every sign-in.
     gevent.get_hub().threadpool.maxsize = 100
+    # A full collection would otherwise traverse all imported modules, and stall every request.
+    gc.freeze()

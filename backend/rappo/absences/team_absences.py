@@ -8,7 +8,11 @@ from rappo.absences.kinds import AbsencePeriod
 from rappo.absences.periods import load_absence_periods, mask_absence_kind
 from rappo.core.database import session
 from rappo.employees.models import Employee
-from rappo.employees.queries import EMPLOYEE_SORT_COLUMNS, select_visible_employees
+from rappo.employees.queries import (
+    EMPLOYEE_SORT_COLUMNS,
+    select_visible_employee_ids,
+    select_visible_employees,
+)
 from rappo.entities.actor import Actor
 
 # The longest leave request, widened to whole weeks.
@@ -23,20 +27,20 @@ class EmployeeAbsences:
 
 def list_team_absences(actor: Actor, *, from_date: date, to_date: date) -> list[EmployeeAbsences]:
     check_date_range(from_date, to_date, MAX_RANGE_DAYS)
-    statement = select_visible_employees(actor).order_by(*EMPLOYEE_SORT_COLUMNS)
-    employees = [
-        employee
-        for employee in session.scalars(statement)
-        if employee.end_date is None or employee.end_date >= from_date
-    ]
+    employee_ids = session.scalars(select_visible_employee_ids(actor)).all()
     periods_by_employee = load_absence_periods(
-        [employee.id for employee in employees], from_date, to_date, include_tentative=True
+        employee_ids, from_date, to_date, include_tentative=True
     )
+    absent_ids = [employee_id for employee_id, periods in periods_by_employee.items() if periods]
+    statement = select_visible_employees(actor).where(Employee.id.in_(absent_ids))
     return [
         EmployeeAbsences(
             employee,
-            [replace(item, kind=mask_absence_kind(actor, employee, item.kind)) for item in periods],
+            [
+                replace(item, kind=mask_absence_kind(actor, employee, item.kind))
+                for item in periods_by_employee[employee.id]
+            ],
         )
-        for employee in employees
-        if (periods := periods_by_employee[employee.id])
+        for employee in session.scalars(statement.order_by(*EMPLOYEE_SORT_COLUMNS))
+        if employee.end_date is None or employee.end_date >= from_date
     ]

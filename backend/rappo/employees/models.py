@@ -185,8 +185,10 @@ class Employee(Versioned, EntityRecord):
 
     def get_nearest_contract(self, day: date) -> EmploymentContract:
         """Return the last contract that started by `day`, or else the first one."""
-        started_contracts = [contract for contract in self.contracts if contract.valid_from <= day]
-        return started_contracts[-1] if started_contracts else self.contracts[0]
+        for contract in reversed(self.contracts):
+            if contract.valid_from <= day:
+                return contract
+        return self.contracts[0]
 
     def find_contract(self, day: date) -> EmploymentContract | None:
         """Return the contract in force on `day`, or None outside the employment."""

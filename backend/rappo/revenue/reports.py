@@ -1,6 +1,5 @@
 """The revenue report: sales per location, the split by type, and the days that are missing."""
 
-from collections import defaultdict
 from dataclasses import dataclass
 from datetime import date
 from decimal import Decimal
@@ -113,24 +112,26 @@ def _check_range(from_date: date, to_date: date) -> None:
 
 def _fetch_sales(actor: Actor, from_date: date, to_date: date) -> dict[UUID, Sales]:
     days = filter_revenue_days(actor, from_date=from_date - PREVIOUS_YEAR_OFFSET, to_date=to_date)
-    statement = days.with_only_columns(
-        RevenueDay.location_id, RevenueDay.date, RevenueDay.sales_amount
-    )
     last_previous_date = to_date - PREVIOUS_YEAR_OFFSET
-    statement = statement.where(
-        (RevenueDay.date >= from_date) | (RevenueDay.date <= last_previous_date)
+    # Arrays are read several times faster than a row per day.
+    columns = (func.array_agg(RevenueDay.date), func.array_agg(RevenueDay.sales_amount))
+    statement = (
+        days.where((RevenueDay.date >= from_date) | (RevenueDay.date <= last_previous_date))
+        .with_only_columns(RevenueDay.location_id, *columns)
+        .group_by(RevenueDay.location_id)
     )
-    current: dict[UUID, dict[date, Decimal]] = defaultdict(dict)
-    previous: dict[UUID, dict[date, Decimal]] = defaultdict(dict)
-    for location_id, day, amount in session.execute(statement).all():
-        if day >= from_date:
-            current[location_id][day] = amount
-        if day <= last_previous_date:
-            previous[location_id][day + PREVIOUS_YEAR_OFFSET] = amount
-    return {
-        location_id: Sales(current[location_id], previous[location_id])
-        for location_id in current.keys() | previous.keys()
-    }
+    sales_by_location = {}
+    for location_id, dates, amounts in session.execute(statement):
+        rows = list(zip(dates, amounts, strict=True))
+        sales_by_location[location_id] = Sales(
+            current={day: amount for day, amount in rows if day >= from_date},
+            previous={
+                day + PREVIOUS_YEAR_OFFSET: amount
+                for day, amount in rows
+                if day <= last_previous_date
+            },
+        )
+    return sales_by_location
 
 
 def _sum_by_type(days: Select[RevenueDay]) -> list[TypeTotal]:

@@ -170,7 +170,11 @@ def build_empty_week(employee: Employee, week_start: date) -> Week:
 
 
 def load_week(employee: Employee, week_start: date) -> Week:
-    week = session.get(Week, (employee.id, week_start))
+    return _complete_week(session.get(Week, (employee.id, week_start)), employee, week_start)
+
+
+def _complete_week(week: Week | None, employee: Employee, week_start: date) -> Week:
+    """Return the stored `week` with its employee set, or else an empty week."""
     if week is None:
         return build_empty_week(employee, week_start)
     # The session holds `employee` only weakly, and would otherwise load it again.
@@ -185,7 +189,8 @@ def load_weeks(keys: Collection[EmployeeDate]) -> dict[EmployeeDate, Week]:
         for week in session.scalars(WEEKS_STATEMENT, build_key_parameters(keys))
     }
     return {
-        (employee, monday): stored_weeks.get((employee.id, monday))
-        or build_empty_week(employee, monday)
+        (employee, monday): _complete_week(
+            stored_weeks.get((employee.id, monday)), employee, monday
+        )
         for employee, monday in keys
     }
