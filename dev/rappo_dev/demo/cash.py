@@ -72,10 +72,8 @@ def _open_cash_books(company: DemoCompany) -> list[CashBook]:
         company.admin, first_book.id, version=first_book.version, name=first_location.name
     )
     books = [first_book] + [
-        create_cash_book(
-            company.admin, name=location.name, location_id=location.id, account_number=str(number)
-        )
-        for number, location in enumerate(other_locations, start=1001)
+        create_cash_book(company.admin, name=location.name, location_id=location.id)
+        for location in other_locations
     ]
     for book in books:
         set_opening_balance(company.admin, book.id, date=FIRST_DAY, amount=OPENING_BALANCE)
