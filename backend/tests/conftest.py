@@ -1,12 +1,15 @@
 import os
 from datetime import UTC, datetime
 from functools import partial
+from unittest.mock import patch
 from uuid import uuid4
 
 import hypothesis
 import pytest
 import time_machine
 from alembic import command
+from argon2 import PasswordHasher
+from argon2.profiles import CHEAPEST
 
 from rappo.app import create_app
 from rappo.core.jobs import celery
@@ -31,6 +34,13 @@ def clock():
     """Start every test at `START_TIME`. `clock.shift` and `clock.move_to` change the time."""
     with time_machine.travel(START_TIME) as traveller:
         yield traveller
+
+
+@pytest.fixture(scope="session", autouse=True)
+def cheap_password_hashing():
+    """Nearly every test creates accounts, and the real parameters are slow by design."""
+    with patch("rappo.accounts.passwords._hasher", PasswordHasher.from_parameters(CHEAPEST)):
+        yield
 
 
 @pytest.fixture(scope="session")

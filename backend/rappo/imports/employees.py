@@ -11,6 +11,7 @@ from rappo.absences.leave_days import calculate_entitlement, round_days
 from rappo.absences.models import LeaveAccount, LeaveAdjustmentKind
 from rappo.audit.services import record_audit_event
 from rappo.core.database import session
+from rappo.core.errors import UnprocessableError
 from rappo.core.records import apply_changes
 from rappo.core.threads import run_in_thread
 from rappo.core.translations import Language
@@ -35,6 +36,8 @@ from rappo.onboarding.invites import create_invite
 from rappo.timekeeping.adjustments import create_adjustment
 from rappo.timekeeping.models import AdjustmentKind
 
+# Each new employee gets a mail, and the entity's memberships stay locked during the import.
+MAX_INVITE_COUNT = 500
 INVITE_KEYS = ("email", "role", "language", "first_name", "last_name", "start_date", *TERM_NAMES)
 
 
@@ -45,7 +48,11 @@ def build_employee_template(actor: Actor, language: Language) -> bytes:
 
 def plan_employee_import(actor: Actor, data: bytes, language: Language) -> ImportPlan[EmployeeRow]:
     context = _load_context(actor, language)
-    return run_in_thread(plan_employee_rows, data, context)
+    plan = run_in_thread(plan_employee_rows, data, context)
+    if plan.new_count > MAX_INVITE_COUNT:
+        message = f"new_count is {plan.new_count}, expected <= {MAX_INVITE_COUNT}"
+        raise UnprocessableError("import_too_many_invites", message, max=MAX_INVITE_COUNT)
+    return plan
 
 
 def import_employees(actor: Actor, data: bytes, language: Language) -> ImportPlan[EmployeeRow]:

@@ -156,3 +156,11 @@ def test_filled_template_imports(company, language, expected_title):
     result = get_body(post_import(company.admin, "employees", save_workbook(workbook)))
 
     assert (workbook.active["A1"].value, result["new_count"]) == (expected_title, 1)
+
+
+def test_preview_rejects_more_than_500_new_employees(company):
+    data = build_csv(HEADER, *(f"Zoé;Müller;{generate_email()}" for _ in range(501)))
+
+    response = post_preview(company.admin, "employees", data)
+
+    assert get_error(response) == (422, "import_too_many_invites")
