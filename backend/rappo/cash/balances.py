@@ -10,6 +10,7 @@ from uuid import UUID
 from sqlalchemy import (
     ColumnElement,
     Date,
+    Executable,
     RowMapping,
     Select,
     and_,
@@ -30,6 +31,7 @@ from rappo.cash.models import CashBook, CashEntry, CashMonth
 from rappo.cash.queries import ENTRY_FILTERS, IS_NOT_VOIDED, select_visible_cash_books
 from rappo.core.database import session
 from rappo.entities.actor import Actor
+from rappo.entities.actor_statements import execute_for_actor
 
 EarlierMonth = aliased(CashMonth)
 SUMMARY_MONTH = bindparam("summary_month", type_=Date)
@@ -107,7 +109,6 @@ def load_running_balances(entries: Sequence[CashEntry]) -> None:
         set_committed_value(entries_by_id[entry_id], "balance", balance)
 
 
-@cache
 def _build_summary_columns() -> list[ColumnElement[Any]]:
     opening_balance = _build_start_balance(SUMMARY_MONTH)
     income = func.coalesce(CashMonth.income, 0)
@@ -128,7 +129,11 @@ def _build_summary_columns() -> list[ColumnElement[Any]]:
 
 def summarize_month(actor: Actor, month: date) -> Sequence[RowMapping]:
     """Return the figures of `month` for each visible book."""
-    statement = (
+    return execute_for_actor(actor, _select_summaries, summary_month=month).mappings().all()
+
+
+def _select_summaries(actor: Actor) -> Executable:
+    return (
         select_visible_cash_books(actor)
         .with_only_columns(*_build_summary_columns(), maintain_column_froms=True)
         .outerjoin(
@@ -136,4 +141,3 @@ def summarize_month(actor: Actor, month: date) -> Sequence[RowMapping]:
         )
         .order_by(CashBook.position)
     )
-    return session.execute(statement, {"summary_month": month}).mappings().all()

@@ -7,7 +7,7 @@ from datetime import date
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import bindparam, func, select
 
 from rappo.accounting.month_locks import check_month_open
 from rappo.audit.services import record_audit_event
@@ -22,6 +22,10 @@ from rappo.entities.actor import Actor
 from rappo.entities.audiences import Audience
 from rappo.entities.live import publish_change
 from rappo.entities.permissions import Role
+
+LAST_NUMBER_STATEMENT = select(func.max(CashEntry.number)).where(
+    CashEntry.cash_book_id == bindparam("book_id")
+)
 
 
 def lock_cash_book(actor: Actor, cash_book_id: UUID | None) -> CashBook:
@@ -59,9 +63,7 @@ def check_not_voided(entry: CashEntry) -> None:
 
 def insert_entry(actor: Actor, book: CashBook, **values: Any) -> CashEntry:
     _check_not_before_opening(book, values["date"])
-    last_number = session.scalar(
-        select(func.max(CashEntry.number)).where(CashEntry.cash_book_id == book.id)
-    )
+    last_number = session.scalar(LAST_NUMBER_STATEMENT, {"book_id": book.id})
     entry = insert_record(
         CashEntry(
             entity_id=actor.entity_id,

@@ -4,7 +4,7 @@ from datetime import date
 from decimal import Decimal
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import bindparam, func, select
 
 from rappo.cash import ledger
 from rappo.cash.models import CashBook, CashEntry, CashEntrySource, build_amount_values
@@ -14,6 +14,20 @@ from rappo.core.database import session
 from rappo.core.translations import translate_section
 from rappo.entities.actor import Actor
 from rappo.revenue.models import RevenueDay
+
+POSTED_BOOK_ID = select(CashEntry.cash_book_id).where(
+    CashEntry.source == CashEntrySource.REVENUE,
+    CashEntry.source_id == bindparam("day_id"),
+    IS_NOT_VOIDED,
+)
+LOCATION_BOOK_ID = select(CashBook.id).where(
+    CashBook.location_id == bindparam("location_id"),
+    ~CashBook.is_archived,
+    CashBook.opening_date.is_(None) | (CashBook.opening_date <= bindparam("date")),
+)
+CASH_BOOK_STATEMENT = select(
+    func.coalesce(POSTED_BOOK_ID.scalar_subquery(), LOCATION_BOOK_ID.scalar_subquery())
+)
 
 
 def post_cash_takings(actor: Actor, day: RevenueDay, cash_amount: Decimal) -> None:
@@ -58,14 +72,5 @@ def _get_description(actor: Actor) -> str:
 
 def _find_cash_book_id(day: RevenueDay) -> UUID | None:
     """Return the book that holds the day's entry, or else the location's if it was open by then."""
-    posted_book_id = select(CashEntry.cash_book_id).where(
-        CashEntry.source == CashEntrySource.REVENUE, CashEntry.source_id == day.id, IS_NOT_VOIDED
-    )
-    location_book_id = select(CashBook.id).where(
-        CashBook.location_id == day.location_id,
-        ~CashBook.is_archived,
-        CashBook.opening_date.is_(None) | (CashBook.opening_date <= day.date),
-    )
-    return session.scalar(
-        select(func.coalesce(posted_book_id.scalar_subquery(), location_book_id.scalar_subquery()))
-    )
+    parameters = {"day_id": day.id, "location_id": day.location_id, "date": day.date}
+    return session.scalar(CASH_BOOK_STATEMENT, parameters)
