@@ -7,6 +7,7 @@ import { queryClient } from '../../api/queryClient';
 import { buildQueryKey } from '../../api/queryOptions';
 
 const SCHEMA_VERSION = 1;
+const STORAGE_KEY_PREFIX = 'rappo.reportDraft';
 
 /**
  * @typedef {object} ReportDraft
@@ -22,10 +23,21 @@ async function loadDraft(storageKey) {
   return draft?.schema_version === SCHEMA_VERSION ? draft : null;
 }
 
+/** Deletes the drafts of `userId` in all entities, with their certificate files. */
+export async function deleteReportDrafts(userId) {
+  const storageKeys = await AsyncStorage.getAllKeys();
+  const userPrefix = `${STORAGE_KEY_PREFIX}.${userId}.`;
+  for (const storageKey of storageKeys.filter((key) => key.startsWith(userPrefix))) {
+    const file = (await loadDraft(storageKey))?.values.certificate;
+    await AsyncStorage.removeItem(storageKey);
+    if (file) await adapters.files.deleteFile(file);
+  }
+}
+
 /** Reads and writes the user's draft of a report for `employeeId` in the active entity. */
 export function useReportDraft(employeeId) {
   const { user_id: userId, entity_id: entityId } = useMembership();
-  const storageKey = `rappo.reportDraft.${userId}.${entityId}.${employeeId}`;
+  const storageKey = `${STORAGE_KEY_PREFIX}.${userId}.${entityId}.${employeeId}`;
   const key = ['report-draft', employeeId];
   const query = useEntityQuery({
     key,

@@ -5,7 +5,8 @@ import { fetchInvitePreview, logOut, requestAccountDeletion } from './services';
 import { discardGroup } from '../../offline/queue';
 import { useQueueItems } from '../../offline/queueStore';
 import { askConfirmation, showSuccess } from '../../stores/feedbackStore';
-import { endSession } from '../../stores/sessionStore';
+import { endSession, getUserId } from '../../stores/sessionStore';
+import { deleteReportDrafts } from '../absences/reportDraft';
 
 /** Fetched once: accepting the invite makes `token` invalid. */
 export function useInvitePreviewQuery(token) {
@@ -42,9 +43,11 @@ export function useDeleteAccount() {
   const { t } = useTranslation();
   const unsentGroupIds = useUnsentGroupIds();
   return async function deleteAccount(deletion) {
+    const userId = getUserId();
     await requestAccountDeletion(deletion);
     await endSession();
     await Promise.all(unsentGroupIds.map(discardGroup));
+    await deleteReportDrafts(userId);
     showSuccess(t('accountDeletion.deleted'));
   };
 }
