@@ -1,22 +1,18 @@
 """Checks every operation of the OpenAPI document against the access table."""
 
 import re
-from importlib import import_module
-from pkgutil import iter_modules
 from uuid import uuid4
 
 import pytest
 
-from tests.access import rules
-from tests.access.table import ALL_ROLES, ANONYMOUS_OPERATIONS, ENTITY_OPERATIONS, USER_OPERATIONS
+from tests.access.all_rules import ANONYMOUS_OPERATIONS, ENTITY_OPERATIONS, USER_OPERATIONS
+from tests.access.table import ALL_ROLES
 from tests.support.accounts import sign_up
 from tests.support.api import ApiClient, get_error
+from tests.support.fuzzing import load_api_schema
 from tests.support.openapi import get_openapi_document
 
 RECORD_ID_PATTERN = re.compile(r"[0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12}")
-
-for rules_module in iter_modules(rules.__path__, f"{rules.__name__}."):
-    import_module(rules_module.name)
 
 
 @pytest.fixture(scope="module")
@@ -83,3 +79,4 @@ def test_entity_operation_accepts_allowed_role(company, operations, operation_id
     response = send_request(client, method, request)
 
     assert response.status_code < 300, response.text
+    load_api_schema(company.app).find_operation_by_id(operation_id).validate_response(response)
