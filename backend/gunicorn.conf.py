@@ -3,18 +3,23 @@
 import gc
 
 import gevent
-from gunicorn.arbiter import Arbiter
+from gunicorn.config import Config
+from gunicorn.glogging import Logger
 from psycogreen.gevent import patch_psycopg
 
 from rappo.core.logs.formatting import configure_logging
 
+
+class JsonLogger(Logger):
+    def setup(self, cfg: Config) -> None:
+        super().setup(cfg)
+        configure_logging(self.loglevel)
+
+
+logger_class = JsonLogger
 worker_class = "gevent"
 worker_connections = 4000
 keepalive = 75
-
-
-def on_starting(server: Arbiter) -> None:
-    configure_logging(server.cfg.loglevel.upper())
 
 
 def post_fork(_server: object, _worker: object) -> None:

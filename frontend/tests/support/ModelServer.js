@@ -36,7 +36,8 @@ export class ModelServer {
     let response;
     if (outcome === 'delivered') response = this.processRequest(config);
     if (outcome === 'responseLost') this.processRequest(config);
-    if (outcome === 'unavailable') response = { status: 503, data: { code: 'service_unavailable' } };
+    if (outcome === 'unavailable')
+      response = { status: 503, data: { code: 'service_unavailable' } };
     if (response?.status === 201) resolve(response);
     else reject({ config, response });
     return true;
