@@ -19,7 +19,7 @@ from gevent.fileobject import FileObjectThread  # type: ignore[import-untyped]
 
 from rappo.core.errors import ApiError
 from rappo.core.settings import get_settings
-from rappo.core.threads import run_in_thread
+from rappo.core.threads import SilentThreadPool, run_in_thread
 
 logger = logging.getLogger(__name__)
 
@@ -37,7 +37,7 @@ def open_file(storage_key: str, mode: str = "rb") -> Iterator[BinaryIO]:
     file_system, root_path = _get_file_system(get_settings().storage_url)
     try:
         raw_file = run_in_thread(file_system.open, f"{root_path}/{storage_key}", mode)
-        with FileObjectThread(raw_file, mode) as file:
+        with FileObjectThread(raw_file, mode, threadpool=SilentThreadPool()) as file:
             yield file
             if mode == "wb" and isinstance(file_system, LocalFileSystem):
                 # The file must be on disk before the row that refers to it is committed.

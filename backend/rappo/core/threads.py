@@ -1,5 +1,5 @@
-from collections.abc import Callable
-from typing import ParamSpec, TypeVar
+from collections.abc import Callable, Mapping
+from typing import Any, ParamSpec, TypeVar
 
 import gevent  # type: ignore[import-untyped]
 from gevent.util import wrap_errors  # type: ignore[import-untyped]
@@ -8,13 +8,25 @@ ParametersT = ParamSpec("ParametersT")
 ResultT = TypeVar("ResultT")
 
 
+class SilentThreadPool:
+    """gevent's thread pool, except that an exception is only raised and not also printed."""
+
+    def apply(
+        self,
+        function: Callable[..., ResultT],
+        args: tuple[Any, ...] = (),
+        kwargs: Mapping[str, Any] | None = None,
+    ) -> ResultT:
+        result: ResultT | Exception = gevent.get_hub().threadpool.apply(
+            wrap_errors(Exception, function), args, kwargs
+        )
+        if isinstance(result, Exception):
+            raise result
+        return result
+
+
 def run_in_thread(
     function: Callable[ParametersT, ResultT], *args: ParametersT.args, **kwargs: ParametersT.kwargs
 ) -> ResultT:
     """Call a blocking `function` on a native thread, so that other greenlets keep running."""
-    # gevent prints an exception that leaves the thread, with its message, to stderr.
-    wrapped_function = wrap_errors(Exception, function)
-    result: ResultT | Exception = gevent.get_hub().threadpool.apply(wrapped_function, args, kwargs)
-    if isinstance(result, Exception):
-        raise result
-    return result
+    return SilentThreadPool().apply(function, args, kwargs)
