@@ -3,6 +3,7 @@
 from marshmallow import Schema, fields
 
 from rappo.core.fields import Choice, Date, DecimalString, Integer, IsoWeek, Month, Text, Version
+from rappo.core.pagination import PageQuerySchema
 from rappo.employees.models import PayType
 from rappo.employees.schemas import EmployeeReferenceSchema
 from rappo.timekeeping.models import AdjustmentKind, WeekStatus
@@ -18,12 +19,13 @@ class BalanceAdjustmentInputSchema(Schema):
     note = Text(load_default="")
 
 
-class BalanceAdjustmentFilterSchema(Schema):
+class BalanceAdjustmentQuerySchema(PageQuerySchema):
     employee_id = fields.UUID(required=True)
 
 
-class BalanceAdjustmentCreateSchema(BalanceAdjustmentInputSchema, BalanceAdjustmentFilterSchema):
+class BalanceAdjustmentCreateSchema(BalanceAdjustmentInputSchema):
     id = fields.UUID()
+    employee_id = fields.UUID(required=True)
 
 
 class BalanceAdjustmentUpdateSchema(BalanceAdjustmentInputSchema):

@@ -154,11 +154,10 @@ def get_monthly_statement(employee_id: UUID, month: str) -> Payload:
 
 
 @blueprint.get("/balance-adjustments")
-@blueprint.arguments(PageQuerySchema, location="query")
-@blueprint.arguments(balance_schemas.BalanceAdjustmentFilterSchema, location="query")
+@blueprint.arguments(balance_schemas.BalanceAdjustmentQuerySchema, location="query")
 @blueprint.response(200, build_page_schema(balance_schemas.BalanceAdjustmentSchema))
-def list_balance_adjustments(query: Payload, filters: Payload) -> Page[BalanceAdjustment]:
-    statement = adjustments.select_employee_adjustments(get_actor(), **filters)
+def list_balance_adjustments(query: Payload) -> Page[BalanceAdjustment]:
+    statement = adjustments.select_employee_adjustments(get_actor(), query.pop("employee_id"))
     sort_columns = [BalanceAdjustment.day, BalanceAdjustment.id]
     return fetch_page(statement, sort_columns, descending=True, **query)
 
