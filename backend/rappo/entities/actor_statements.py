@@ -18,7 +18,7 @@ StatementBuilder = Callable[[Actor], Executable]
 
 def execute_for_actor(
     actor: Actor, build_statement: StatementBuilder, **parameters: Any
-) -> Result[Any]:
+) -> Result[*tuple[Any, ...]]:
     """Run `build_statement(actor)`, but build it only once per role and day.
 
     `build_statement` must be a module-level function. It receives an actor whose ids are bound

@@ -5,12 +5,12 @@ from datetime import date
 from decimal import Decimal
 from uuid import UUID
 
-from sqlalchemy import Select, func
+from sqlalchemy import Date, Executable, any_, bindparam, func, select
 
-from rappo.core.database import session
 from rappo.core.dates import ONE_DAY, get_today, list_dates
 from rappo.core.errors import FieldError
 from rappo.entities.actor import Actor
+from rappo.entities.actor_statements import execute_for_actor
 from rappo.entities.models import Location
 from rappo.entities.queries import select_visible_locations
 from rappo.revenue.calculations import (
@@ -23,9 +23,16 @@ from rappo.revenue.calculations import (
     sum_by_period,
 )
 from rappo.revenue.models import LineKind, RevenueDay, RevenueLine
-from rappo.revenue.queries import build_first_expected_date, filter_revenue_days
+from rappo.revenue.queries import (
+    build_first_expected_date,
+    select_visible_revenue_days,
+)
 
 MAX_REPORT_DAYS = 5 * 366
+
+FROM_DATE = bindparam("from_date", type_=Date)
+TO_DATE = bindparam("to_date", type_=Date)
+IS_IN_RANGE = RevenueDay.date.between(FROM_DATE, TO_DATE)
 
 
 @dataclass(frozen=True)
@@ -62,11 +69,7 @@ def build_revenue_report(
         {get_period_start(day, interval) for day in list_dates(from_date, to_date)}
     )
     sales_by_location = _fetch_sales(actor, from_date, to_date)
-    locations = session.execute(
-        select_visible_locations(actor)
-        .with_only_columns(Location.id, Location.name, build_first_expected_date())
-        .order_by(Location.name)
-    )
+    locations = execute_for_actor(actor, _select_locations)
     location_reports = []
     for location_id, name, first_expected_date in locations:
         if first_expected_date is None and location_id not in sales_by_location:
@@ -83,11 +86,12 @@ def build_revenue_report(
                 missing_dates=[day for day in expected_dates if day not in sales.current],
             )
         )
+    type_rows = execute_for_actor(actor, _select_type_totals, from_date=from_date, to_date=to_date)
     return RevenueReport(
         period_starts=period_starts,
         comparison=compare_with_previous_year(list(sales_by_location.values())),
         locations=location_reports,
-        type_totals=_sum_by_type(filter_revenue_days(actor, from_date=from_date, to_date=to_date)),
+        type_totals=[TypeTotal(*row) for row in type_rows],
     )
 
 
@@ -111,17 +115,10 @@ def _check_range(from_date: date, to_date: date) -> None:
 
 
 def _fetch_sales(actor: Actor, from_date: date, to_date: date) -> dict[UUID, Sales]:
-    days = filter_revenue_days(actor, from_date=from_date - PREVIOUS_YEAR_OFFSET, to_date=to_date)
     last_previous_date = to_date - PREVIOUS_YEAR_OFFSET
-    # Arrays are read several times faster than a row per day.
-    columns = (func.array_agg(RevenueDay.date), func.array_agg(RevenueDay.sales_amount))
-    statement = (
-        days.where((RevenueDay.date >= from_date) | (RevenueDay.date <= last_previous_date))
-        .with_only_columns(RevenueDay.location_id, *columns)
-        .group_by(RevenueDay.location_id)
-    )
+    location_rows = execute_for_actor(actor, _select_sales, from_date=from_date, to_date=to_date)
     sales_by_location = {}
-    for location_id, dates, amounts in session.execute(statement):
+    for location_id, dates, amounts in location_rows:
         rows = list(zip(dates, amounts, strict=True))
         sales_by_location[location_id] = Sales(
             current={day: amount for day, amount in rows if day >= from_date},
@@ -134,13 +131,34 @@ def _fetch_sales(actor: Actor, from_date: date, to_date: date) -> dict[UUID, Sal
     return sales_by_location
 
 
-def _sum_by_type(days: Select[RevenueDay]) -> list[TypeTotal]:
+def _select_sales(actor: Actor) -> Executable:
+    offset = PREVIOUS_YEAR_OFFSET.days
+    # Arrays are read faster than a row per day.
+    columns = (func.array_agg(RevenueDay.date), func.array_agg(RevenueDay.sales_amount))
+    return (
+        select_visible_revenue_days(actor)
+        .where(IS_IN_RANGE | RevenueDay.date.between(FROM_DATE - offset, TO_DATE - offset))
+        .with_only_columns(RevenueDay.location_id, *columns)
+        .group_by(RevenueDay.location_id)
+    )
+
+
+def _select_locations(actor: Actor) -> Executable:
+    return (
+        select_visible_locations(actor)
+        .with_only_columns(Location.id, Location.name, build_first_expected_date())
+        .order_by(Location.name)
+    )
+
+
+def _select_type_totals(actor: Actor) -> Executable:
     type_columns = (RevenueLine.kind, RevenueLine.type_name, RevenueLine.is_sales)
     amount = func.sum(RevenueLine.amount)
-    statement = (
-        days.join(RevenueDay.lines)
-        .with_only_columns(*type_columns, amount)
+    day_ids = select_visible_revenue_days(actor).where(IS_IN_RANGE).with_only_columns(RevenueDay.id)
+    # For a join, PostgreSQL would read the lines of all entities. An array goes through the index.
+    return (
+        select(*type_columns, amount)
+        .where(RevenueLine.revenue_day_id == any_(func.array(day_ids.scalar_subquery())))
         .group_by(*type_columns)
         .order_by(amount.desc(), RevenueLine.type_name)
     )
-    return [TypeTotal(*row) for row in session.execute(statement)]
