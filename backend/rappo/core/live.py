@@ -1,6 +1,7 @@
 """The Socket.IO server. Processes exchange its events through Redis."""
 
 import json
+import logging
 from typing import Any
 
 from flask import Flask, current_app
@@ -31,6 +32,9 @@ def init_live_events(app: Flask, settings: Settings) -> None:
         channel=channel,
         # Sockets authenticate with a bearer token and no cookie, so the origin grants nothing.
         cors_allowed_origins="*",
+        # By default, both libraries add a plain-text handler of their own.
+        logger=logging.getLogger("socketio"),
+        engineio_logger=logging.getLogger("engineio"),
     )
     app.extensions["live_publisher"] = LivePublisher(channel, write_only=True)
 
