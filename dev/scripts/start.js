@@ -30,7 +30,9 @@ function prepareBackend() {
 }
 
 function startProcesses() {
-  const serviceCommands = backend.buildServiceCommands(`--bind 0.0.0.0:${API_PORT} --reload`);
+  const serviceCommands = backend.buildServiceCommands(
+    `--bind 0.0.0.0:${API_PORT} --reload --log-level warning`,
+  );
   const services = Object.entries(serviceCommands).map(([name, command]) => ({
     name,
     command: `poetry run ${command}`,

@@ -91,7 +91,8 @@ def record_clock_event(
             occurred_at=occurred_at,
         )
     )
-    publish_employee_change(employee, "time")
+    # A running entry counts in no total, so only the few queries of "clock" need a refetch.
+    publish_employee_change(employee, "time" if entry.end else "clock")
     return None if entry.end else entry
 
 

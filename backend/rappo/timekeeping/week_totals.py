@@ -6,6 +6,7 @@ from datetime import date, timedelta
 from rappo.core.database import session
 from rappo.core.dates import ONE_DAY, ONE_WEEK, get_week_start, list_week_dates
 from rappo.core.serialization import convert_to_json_value
+from rappo.employees.live import publish_employee_change
 from rappo.employees.models import Employee
 from rappo.timekeeping.calculations.intervals import Interval, Shift
 from rappo.timekeeping.calculations.legal_limits import find_daily_warnings
@@ -26,6 +27,7 @@ def open_week_for_edit(employee: Employee, day: date) -> Week:
         raise WeekLockedError(week)
     if week.status is WeekStatus.SUBMITTED:
         week.status = WeekStatus.OPEN
+        publish_employee_change(employee, "time")
     session.add(week)
     return week
 

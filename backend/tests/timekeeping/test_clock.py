@@ -147,7 +147,7 @@ def test_clock_event_is_not_published_to_colleagues(company, live_events):
     expected_ids = {company.admin.user_id, company.manager.user_id, company.employee.user_id}
 
     recipient_ids = live_events.get_recipient_ids(
-        "time", lambda: post_events(company.employee, ("start", "14:00"))
+        "clock", lambda: post_events(company.employee, ("start", "14:00"))
     )
 
     assert recipient_ids == expected_ids

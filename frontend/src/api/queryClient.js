@@ -1,6 +1,6 @@
 import { QueryClient } from '@tanstack/react-query';
 
-/** As a query's `resources`: refetch after any change. */
+/** As a query's `resources`: refetch after any change except that of a running clock. */
 export const ALL_RESOURCES = 'all';
 
 export const queryClient = new QueryClient({
@@ -14,11 +14,15 @@ export const queryClient = new QueryClient({
   },
 });
 
+function dependsOnResource({ resources }, name) {
+  return resources === ALL_RESOURCES ? name !== 'clock' : resources.includes(name);
+}
+
 /** Refetches the queries that depend on `resources`: those of `entityId` and those of the user. */
 export function invalidateResources(entityId, resources) {
   return queryClient.invalidateQueries({
     predicate: ({ meta }) =>
       (!meta.entityId || meta.entityId === entityId) &&
-      (meta.resources === ALL_RESOURCES || resources.some((name) => meta.resources.includes(name))),
+      resources.some((name) => dependsOnResource(meta, name)),
   });
 }

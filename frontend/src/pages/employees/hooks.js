@@ -25,7 +25,7 @@ export function useEmployeeQuery(employeeId) {
 export function usePresenceQuery() {
   return useEntityQuery({
     key: ['presence'],
-    resources: [...RESOURCES, 'time', 'absences'],
+    resources: [...RESOURCES, 'clock', 'time', 'absences'],
     fetchData: services.fetchPresence,
     enabled: usePermission('read_employees'),
     // A stored result would show yesterday's presence as the current one.

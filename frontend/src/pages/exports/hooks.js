@@ -1,26 +1,19 @@
-import { useQuery } from '@tanstack/react-query';
-
 import { isInProgress } from './formatting';
 import * as services from './services';
 import { createApi } from '../../api/client';
 import { useEntityMutation, useEntityQuery } from '../../api/hooks';
 import { useMembership } from '../../api/memberships';
-import { buildQueryOptions } from '../../api/queryOptions';
-import { useUser } from '../../stores/sessionStore';
+import { useUserQuery } from '../../api/userQueries';
 
 const RESOURCES = ['exports'];
 const PROGRESS_POLL_INTERVAL_MS = 1000;
 
-/** Exports and their live events belong to the user who requested them, not to an entity. */
-function useUserExportQuery(options) {
-  return useQuery(buildQueryOptions(useUser()?.id, null, { resources: RESOURCES, ...options }));
-}
-
 export function useExportQuery(id) {
-  return useUserExportQuery({
+  return useUserQuery({
+    resources: RESOURCES,
     key: ['export', id],
     isPersisted: false,
-    queryFn: () => services.fetchExport(id),
+    fetchData: () => services.fetchExport(id),
     refetchInterval: ({ state }) =>
       state.data && isInProgress(state.data) ? PROGRESS_POLL_INTERVAL_MS : false,
   });
@@ -28,15 +21,16 @@ export function useExportQuery(id) {
 
 export function useRecentExportsQuery() {
   const entityId = useMembership().entity_id;
-  return useUserExportQuery({
+  return useUserQuery({
+    resources: RESOURCES,
     key: ['exports', entityId],
-    queryFn: () => services.fetchRecentExports(createApi(entityId)),
+    fetchData: () => services.fetchRecentExports(createApi(entityId)),
   });
 }
 
 export function useAccountingCheckQuery(month, period) {
   return useEntityQuery({
-    key: ['accountingCheck', month, period],
+    key: ['accounting-check', month, period],
     resources: ['accounting', 'cash', 'revenue', 'creditors'],
     fetchData: (api) => services.fetchAccountingCheck(api, month, period),
   });
@@ -44,7 +38,7 @@ export function useAccountingCheckQuery(month, period) {
 
 export function usePaymentProposalQuery() {
   return useEntityQuery({
-    key: ['paymentProposal'],
+    key: ['payment-proposal'],
     resources: [...RESOURCES, 'creditors'],
     fetchData: services.fetchPaymentProposal,
   });

@@ -12,7 +12,7 @@ import { useQueueItems } from '../../offline/queueStore';
 
 /** @type {import('../../offline/queue').QueueHandler} */
 export const clockQueueHandler = {
-  resources: ['time'],
+  resources: ['clock'],
   async sendItem(api, { userId, entityId, payload }) {
     const clock = await createClockEvent(api, payload.event);
     // The cache takes over before the item leaves the queue, so the clock never jumps back.

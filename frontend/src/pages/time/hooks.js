@@ -9,7 +9,7 @@ export const WEEK_RESOURCES = ['time', 'employees', 'absences'];
 export function useClockQuery() {
   return useEntityQuery({
     key: CLOCK_QUERY_KEY,
-    resources: ['time'],
+    resources: ['clock', 'time'],
     fetchData: services.fetchClock,
     enabled: usePermission('track_time'),
   });
@@ -18,8 +18,16 @@ export function useClockQuery() {
 export function useWeekQuery(employeeId, isoWeek) {
   return useEntityQuery({
     key: ['week', employeeId, isoWeek],
-    resources: WEEK_RESOURCES,
+    resources: ['clock', ...WEEK_RESOURCES],
     fetchData: (api) => services.fetchWeek(api, employeeId, isoWeek),
+  });
+}
+
+export function useTimeEntriesQuery(employeeId, firstDay) {
+  return useEntityQuery({
+    key: ['time-entries', employeeId, firstDay],
+    resources: ['time'],
+    fetchData: (api) => services.fetchTimeEntries(api, employeeId, firstDay),
   });
 }
 

@@ -1,3 +1,5 @@
+import { fetchAllPages } from '../../api/client';
+
 /** @returns {Promise<import('../../api/schema').Clock>} */
 export function fetchClock(api) {
   return api.get('/clock');
@@ -16,6 +18,11 @@ export function fetchWeek(api, employeeId, isoWeek) {
 /** @returns {Promise<import('../../api/schema').LeaverEntry[]>} */
 export async function fetchRunningLeaverEntries(api) {
   return (await api.get('/running-leaver-entries')).items;
+}
+
+/** @returns {Promise<import('../../api/schema').TimeEntry[]>} */
+export function fetchTimeEntries(api, employeeId, firstDay) {
+  return fetchAllPages(api, '/time-entries', { employee_id: employeeId, from: firstDay });
 }
 
 export function submitWeek(api, weekId) {

@@ -3,12 +3,12 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { enqueueClockEvent, useRunningShift } from './clockQueue';
-import { useDeleteTimeEntry, useUpdateTimeEntry, useWeekQuery } from './hooks';
+import { useDeleteTimeEntry, useUpdateTimeEntry, useTimeEntriesQuery } from './hooks';
 import { clipPauses, findOverlappingEntry, isOverlong } from './shifts';
 import { useMembership } from '../../api/memberships';
 import { useAction } from '../../components';
 import { showDialog } from '../../stores/feedbackStore';
-import { countMinutes, getIsoWeek } from '../../utils/dates';
+import { countMinutes, getWeekStart, shiftDay } from '../../utils/dates';
 import { useToday } from '../../utils/useToday';
 
 /** Returns a function that cuts `entry` to `start` and `end`, or deletes it if nothing remains. */
@@ -34,7 +34,8 @@ export function useClock() {
   const { t } = useTranslation();
   const membership = useMembership();
   const shift = useRunningShift();
-  const entries = useWeekQuery(membership.employee_id, getIsoWeek(useToday())).data?.entries ?? [];
+  const lastSunday = shiftDay(getWeekStart(useToday()), -1);
+  const entries = useTimeEntriesQuery(membership.employee_id, lastSunday).data ?? [];
   const shortenEntry = useShortenEntry();
   const [isAskingForEnd, setIsAskingForEnd] = useState(false);
 
