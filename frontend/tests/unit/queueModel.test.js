@@ -29,6 +29,7 @@ async function startApp(server, secureValues) {
   jest.resetModules();
   jest.doMock('@react-native-async-storage/async-storage', () => AsyncStorage);
   Object.assign(require('../../src/adapters/registry').adapters, {
+    reminders: { cancelAllReminders() {} },
     httpConfig: { adapter: (config) => server.receiveRequest(config) },
     files: { clearDownloads: jest.fn() },
     secureStorage: {

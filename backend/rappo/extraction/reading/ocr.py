@@ -7,6 +7,7 @@ from dataclasses import dataclass
 from statistics import fmean
 
 import cv2
+import numpy as np
 import pytesseract
 from cv2.typing import MatLike
 from PIL import Image
@@ -35,6 +36,12 @@ def _smooth_dots(image: MatLike) -> MatLike:
     return scale_image(cv2.GaussianBlur(image, (0, 0), 1.3), 0.75)
 
 
+def _darken_strokes(image: MatLike) -> MatLike:
+    """Turn the grey strokes of faded thermal print black, with a gamma of 3."""
+    gamma_table = (255 * np.linspace(0, 1, 256) ** 3).astype(np.uint8)
+    return cv2.LUT(cv2.GaussianBlur(image, (0, 0), 1.2), gamma_table)
+
+
 def _widen_glyphs(image: MatLike) -> MatLike:
     """Bring a narrow receipt font closer to the fonts on which Tesseract was trained."""
     return cv2.resize(sharpen_image(image), None, fx=1.25, fy=0.9)
@@ -47,6 +54,7 @@ OCR_PASSES = [
     OcrPass("deu", "--psm 6", sharpen_image),
     # By default, Tesseract skips a row that is over twice as high as most, as a total can be.
     OcrPass("eng", "--psm 4 -c textord_initialx_ile=0.98", _widen_glyphs),
+    OcrPass("eng", "--psm 6", _darken_strokes),
 ]
 
 
