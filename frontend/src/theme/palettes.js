@@ -5,13 +5,13 @@ const SHARED_COLORS = {
   headerControl: 'rgba(255, 255, 255, 0.18)',
   headerChip: 'rgba(6, 30, 74, 0.24)',
   badge: '#BE2433',
-  backdrop: 'rgba(8, 16, 30, 0.55)',
 };
 
 export const LIGHT_PALETTE = {
   ...SHARED_COLORS,
   headerGradient: ['#0B5ED7', '#1792FE'],
   page: '#EEF4FF',
+  backdrop: 'rgba(8, 16, 30, 0.55)',
   card: '#FFFFFF',
   inset: '#F3F6FB',
   hairline: '#E2E8F0',
@@ -34,6 +34,7 @@ export const DARK_PALETTE = {
   ...SHARED_COLORS,
   headerGradient: ['#0A3D8C', '#0F63B8'],
   page: '#0C1524',
+  backdrop: 'rgba(0, 0, 0, 0.7)',
   card: '#152238',
   inset: '#1C2D49',
   hairline: '#263957',

@@ -1,14 +1,15 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { createStyles, GAP, RADII } from '../../theme';
+import { createStyles, GAP, RADII, useIsSmallScreen } from '../../theme';
 import { Icon } from '../display/Icon';
 import { Text } from '../display/Text';
 
 function Illustration({ icon, tone }) {
+  const isSmallScreen = useIsSmallScreen();
   const styles = useStyles();
   return (
-    <View aria-hidden style={styles.circle}>
+    <View aria-hidden style={[styles.circle, isSmallScreen && styles.smallCircle]}>
       <View style={[styles.sheet, styles.backSheet]} />
       <View style={styles.sheet}>
         {['60%', '100%', '80%'].map((width) => (
@@ -68,6 +69,8 @@ const useStyles = createStyles((palette) => ({
     borderRadius: RADII.pill,
     backgroundColor: palette.illustration,
   },
+  // Keeps the action below the illustration in view.
+  smallCircle: { marginTop: -60, marginBottom: -16, transform: [{ scale: 0.7 }] },
   sheet: {
     width: 80,
     height: 104,

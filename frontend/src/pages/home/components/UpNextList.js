@@ -1,8 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
 import { useMembership } from '../../../api/memberships';
-import { DueDatePill, Row, RowGroup, SectionHeader } from '../../../components';
+import { DueDatePill, PillRow, Row, RowGroup, SectionHeader } from '../../../components';
 import { openRoute } from '../../../navigation/navigationRef';
+import { useIsSmallScreen } from '../../../theme';
 import { getWeekNumber, parseIsoWeek } from '../../../utils/dates';
 
 const KINDS = {
@@ -27,15 +28,19 @@ function ReturnedWeekRow({ item }) {
 
 function RecordRow({ item }) {
   const { t } = useTranslation();
+  const isSmallScreen = useIsSmallScreen();
   const { route, ...rowProps } = KINDS[item.kind];
+  const duePill = item.due && <DueDatePill day={item.due} />;
   return (
     <Row
       title={item.title}
       subtitle={t(`home.upNext.${item.kind}`, { amount: item.amount })}
-      trailing={item.due && <DueDatePill day={item.due} />}
+      trailing={isSmallScreen ? null : duePill}
       onPress={() => openRoute(route, { id: item.id })}
       {...rowProps}
-    />
+    >
+      {isSmallScreen && duePill && <PillRow>{duePill}</PillRow>}
+    </Row>
   );
 }
 

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { Button, ButtonRow, Card, Icon, Pill, Touchable } from '../../../components';
 import { openRoute } from '../../../navigation/navigationRef';
-import { createStyles, RADII } from '../../../theme';
+import { createStyles, RADII, useIsSmallScreen } from '../../../theme';
 import { findOpenPause } from '../shifts';
 import { useClock } from '../useClock';
 import { useShiftReminder } from '../useShiftReminder';
@@ -57,6 +57,7 @@ export function ClockCard() {
 /** The clock on Home. That screen stays mounted, so this card also maintains the reminder. */
 export function CompactClockCard() {
   const { t } = useTranslation();
+  const timerVariant = useIsSmallScreen() ? 'title' : 'display';
   const styles = useStyles();
   const clock = useClock();
   useShiftReminder(clock.shift);
@@ -65,7 +66,7 @@ export function CompactClockCard() {
       <View style={styles.compactRow}>
         <Touchable style={styles.compactDisplay} onPress={() => openRoute('TimeClock')}>
           <ClockStatus shift={clock.shift} />
-          <Timer variant="display" shift={clock.shift} />
+          <Timer variant={timerVariant} shift={clock.shift} />
         </Touchable>
         {listClockButtons(clock).map(({ action, icon, variant, onPress }) => (
           <Touchable
