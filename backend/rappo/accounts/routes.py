@@ -105,6 +105,9 @@ def update_user(payload: Payload) -> User:
 @blueprint.get("/links/<purpose>")
 @allow_anonymous
 @blueprint.response(200, {"type": "string"}, content_type="text/html")
+@blueprint.alt_response(
+    410, schema={"type": "string"}, content_type="text/html", description="See /links/export"
+)
 def get_link_page(purpose: str) -> Response:
     """Show a button that opens the link in the app. The token stays unused."""
     language = Language(request.accept_languages.best_match(list(Language), default=Language.DE))
