@@ -35,7 +35,7 @@ test('a manager enters the revenue, and finds its cash in the cash book', async 
   await app.press('Save day');
   await app.expectText('Day saved');
 
-  await app.press('Cash book');
+  await app.openModule('CashBook');
   await app.expectText('Cash takings');
   await app.expectText('+425.00');
 });
