@@ -2,6 +2,8 @@
 
 from uuid import UUID
 
+from sqlalchemy import select
+
 from rappo.accounts.link_tokens import LINK_LIFETIMES, create_link, get_link_token
 from rappo.accounts.models import LinkPurpose, User
 from rappo.core.database import session
@@ -12,7 +14,7 @@ from rappo.core.records import find_record, get_record
 from rappo.core.translations import translate_section
 from rappo.exports.events import audit_export
 from rappo.exports.models import Export, ExportStatus
-from rappo.exports.queries import select_visible_exports
+from rappo.exports.queries import IS_REQUESTER_DELETED, select_visible_exports
 
 
 def get_finished_export(user: User, export_id: UUID) -> Export:
@@ -38,5 +40,5 @@ def find_linked_export(token: str, *, redeem: bool) -> Export | None:
         return None
     if redeem:
         session.delete(link)
-    requester = session.get_one(Export, link.subject_id).user
-    return find_record(select_visible_exports(requester), link.subject_id)
+    export = find_record(select(Export).where(~IS_REQUESTER_DELETED), link.subject_id)
+    return find_record(select_visible_exports(export.user), export.id) if export else None

@@ -14,7 +14,8 @@ from rappo.core.storage import delete_file
 from rappo.exports.builders import store_export_file
 from rappo.exports.context import ExportContext
 from rappo.exports.events import publish_export_change
-from rappo.exports.models import Export, ExportStatus
+from rappo.exports.models import Export, ExportKind, ExportStatus
+from rappo.exports.queries import IS_REQUESTER_DELETED
 
 logger = logging.getLogger(__name__)
 
@@ -65,12 +66,18 @@ def recover_exports() -> None:
 
 @define_job(interval=timedelta(minutes=15))
 def delete_expired_export_files() -> None:
+    """Deleting an account expires its exports too."""
     statement = select(Export).where(
-        Export.status.in_([ExportStatus.DONE, ExportStatus.FAILED]), Export.expires_at <= get_now()
+        Export.status.in_([ExportStatus.DONE, ExportStatus.FAILED]),
+        (Export.expires_at <= get_now()) | IS_REQUESTER_DELETED,
     )
     for export in session.scalars(statement.limit(BATCH_SIZE).with_for_update(skip_locked=True)):
         delete_file(export.storage_key)
-        export.status = ExportStatus.EXPIRED
+        if export.kind is ExportKind.PERSONAL_DATA:
+            # No entity needs the row, and its `file_name` holds the user's name.
+            session.delete(export)
+        else:
+            export.status = ExportStatus.EXPIRED
 
 
 def _change_status(

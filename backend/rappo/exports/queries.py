@@ -9,6 +9,7 @@ from rappo.entities.queries import select_user_memberships
 from rappo.exports.models import EXPORT_PERMISSIONS, Export
 
 EXPORT_SORT_COLUMNS = (Export.created_at, Export.id)
+IS_REQUESTER_DELETED = Export.user.has(User.email == "")
 ALLOWED_ROLES_AND_KINDS = [
     (role, kind)
     for role, permissions in ROLE_PERMISSIONS.items()

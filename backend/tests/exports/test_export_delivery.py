@@ -8,6 +8,7 @@ import pytest
 from rappo.exports import jobs
 from rappo.exports.builders import BUILDERS
 from rappo.exports.models import ExportKind
+from tests.support.accounts import post_account_deletion, sign_up
 from tests.support.api import get_body, get_error, get_items, run_concurrently
 from tests.support.audit import list_audit_actions
 from tests.support.database import execute_sql
@@ -21,8 +22,16 @@ def export(company):
 
 @pytest.fixture
 def link_path(company, export, mailbox):
-    get_body(company.trustee.post(f"/exports/{export['id']}/mail"))
-    return f"/links/export?token={mailbox.get_link_token(company.trustee.email)}"
+    return request_link_path(company.trustee, export, mailbox)
+
+
+def request_link_path(client, export, mailbox):
+    get_body(client.post(f"/exports/{export['id']}/mail"))
+    return f"/links/export?token={mailbox.get_link_token(client.email)}"
+
+
+def is_file_stored(app, export):
+    return Path(app.extensions["settings"].storage_url, "exports", export["id"]).exists()
 
 
 def replace_builder(monkeypatch, write_file):
@@ -141,11 +150,30 @@ def test_abandoned_export_is_recovered(company, export, clock, status, expected_
 
 
 def test_file_is_deleted_after_a_week(app, company, export, clock):
-    path = Path(app.extensions["settings"].storage_url, "exports", export["id"])
-    assert path.exists()
+    assert is_file_stored(app, export)
 
     clock.shift(timedelta(days=7))
     jobs.delete_expired_export_files()
 
-    assert not path.exists()
+    assert not is_file_stored(app, export)
     assert get_items(company.trustee.get("/exports")) == []
+
+
+def test_link_to_personal_data_ends_with_the_account(app, mailbox, anonymous_client):
+    client = sign_up(app)
+    link_path = request_link_path(client, create_export(client, "personal-data"), mailbox)
+
+    get_body(post_account_deletion(client))
+
+    assert anonymous_client.post(link_path).status_code == 410
+
+
+def test_personal_data_export_of_deleted_account_is_deleted(app):
+    client = sign_up(app)
+    export = create_export(client, "personal-data")
+    get_body(post_account_deletion(client))
+
+    jobs.delete_expired_export_files()
+
+    assert not is_file_stored(app, export)
+    assert execute_sql(app, "SELECT id FROM export WHERE id = :id", id=export["id"]) == []
