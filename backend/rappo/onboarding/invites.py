@@ -10,6 +10,7 @@ from rappo.absences.reports import end_previous_open_reports
 from rappo.accounts.link_tokens import create_link, revoke_link_tokens
 from rappo.accounts.models import LinkPurpose
 from rappo.accounts.queries import find_user_by_email
+from rappo.audit.models import AuditEvent
 from rappo.audit.services import record_audit_event
 from rappo.core.database import session
 from rappo.core.dates import get_now, get_today, get_week_start
@@ -43,10 +44,16 @@ def create_invite(
     lock_memberships(actor.entity_id)
     if id and (created_invite := find_record(select_visible_invites(actor), id)):
         return created_invite
-    check_locations_visible(actor, location_ids)
-    membership = _find_former_membership(actor, email) or Membership(
-        id=id, entity_id=actor.entity_id, email=email
+    membership = session.scalar(
+        select(Membership).filter_by(entity_id=actor.entity_id, email=email)
     )
+    if membership is None:
+        membership = Membership(id=id, entity_id=actor.entity_id, email=email)
+    elif id and _is_invite_recorded(membership, id):
+        return membership
+    elif membership.effective_status is not MembershipStatus.REMOVED:
+        raise ConflictError("already_member", f"membership {membership.id} has this email")
+    check_locations_visible(actor, location_ids)
     membership.role = role
     membership.status = MembershipStatus.INVITED
     membership.location_ids = [] if role is Role.TRUSTEE else list(dict.fromkeys(location_ids))
@@ -57,7 +64,7 @@ def create_invite(
         employee = start_employment(membership, **employment_terms)
         end_previous_open_reports(actor, employee)
     _send_invite_mail(actor, membership)
-    _record_change(actor, membership, "invited")
+    _record_change(actor, membership, "invited", invite_id=id)
     return membership
 
 
@@ -88,13 +95,14 @@ def _lock_invite(actor: Actor, invite_id: UUID) -> Membership:
     return get_record(select_visible_invites(actor), invite_id, lock=True)
 
 
-def _find_former_membership(actor: Actor, email: str) -> Membership | None:
-    membership = session.scalar(
-        select(Membership).where(Membership.entity_id == actor.entity_id, Membership.email == email)
+def _is_invite_recorded(membership: Membership, invite_id: UUID) -> bool:
+    """A former member keeps their membership id, so only the audit event holds `invite_id`."""
+    events = select(AuditEvent).where(
+        AuditEvent.entity_id == membership.entity_id,
+        AuditEvent.object_id == str(membership.id),
+        AuditEvent.payload.contains({"invite_id": str(invite_id)}),
     )
-    if membership and membership.effective_status is not MembershipStatus.REMOVED:
-        raise ConflictError("already_member", f"membership {membership.id} has this email")
-    return membership
+    return session.scalars(select(events.exists())).one()
 
 
 def _send_invite_mail(actor: Actor, membership: Membership) -> None:
@@ -111,6 +119,8 @@ def _send_invite_mail(actor: Actor, membership: Membership) -> None:
     membership.invited_at = get_now()
 
 
-def _record_change(actor: Actor, membership: Membership, action: str) -> None:
-    record_audit_event(actor, membership, action, email=membership.email, role=membership.role)
+def _record_change(actor: Actor, membership: Membership, action: str, **payload: Any) -> None:
+    record_audit_event(
+        actor, membership, action, email=membership.email, role=membership.role, **payload
+    )
     publish_change(actor.entity_id, "employees")

@@ -1,9 +1,11 @@
 from datetime import timedelta
+from uuid import uuid4
 
 import pytest
 
 from tests.support.accounts import PASSWORD, generate_email, sign_up
 from tests.support.api import get_body, get_error, get_field_errors, get_items
+from tests.support.employees import post_removal
 from tests.support.timekeeping import create_entry
 
 NEW_ACCOUNT = {"password": PASSWORD, "first_name": "Jonas", "last_name": "Frei"}
@@ -52,6 +54,21 @@ def test_invite_rejects_existing_member(company):
     response = company.admin.post("/invites", **company.build_invite(email=company.employee.email))
 
     assert get_error(response) == (409, "already_member")
+
+
+@pytest.mark.parametrize("role", ["employee", "trustee"])
+def test_retried_invite_of_former_member_returns_first_result(company, role):
+    get_body(post_removal(company.admin, company.employee))
+    values = {"id": str(uuid4()), "email": company.employee.email, "start_date": "2027-04-01"}
+
+    assert company.create_invite(role, **values) == company.create_invite(role, **values)
+
+
+def test_invite_that_is_retried_after_acceptance_returns_the_membership(company):
+    values = {"id": str(uuid4()), "email": generate_email()}
+    member = company.create_member(**values)
+
+    assert company.create_invite(**values)["id"] == member.membership_id
 
 
 def test_trustee_has_no_employee_record(company):
