@@ -33,6 +33,28 @@ def test_swico_net_amounts_become_gross_lines():
     assert get_vat_lines(result) == {"8.1": "216.20", "2.6": "513.00"}
 
 
+def test_swico_lines_add_up_to_a_rounded_amount():
+    result = parse_bill(billing_information="//S1/32/8.1:200.10;2.6:500", amount="729.30")
+
+    assert get_vat_lines(result) == {"8.1": "216.31", "2.6": "512.99"}
+
+
+def test_swico_lines_that_miss_the_amount_are_highlighted():
+    result = parse_bill(billing_information=SWICO_EXAMPLE, amount="500.00")
+
+    assert is_highlighted(result, "vat_lines")
+
+
+def test_swico_lines_with_the_same_rate_are_merged():
+    result = parse_bill(billing_information="//S1/32/8.1:150;8.1:50", amount="216.20")
+
+    assert result["vat_lines"] == [{"rate": "8.1", "amount": "216.20"}]
+
+
+def test_zero_amount_of_a_notification_is_highlighted():
+    assert is_highlighted(parse_bill(amount="0.00"), "amount")
+
+
 def test_malformed_swico_tag_leaves_the_others_intact():
     result = parse_bill(billing_information="//S1/10/1001/11/271399/32/x")
 

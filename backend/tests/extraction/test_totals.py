@@ -82,6 +82,11 @@ def test_total_on_which_the_passes_disagree_is_highlighted():
     assert is_highlighted(result, "amount")
 
 
+@pytest.mark.parametrize(("total", "expected"), [("120.00", True), ("-120.00", False)])
+def test_total_of_a_credit_note_is_highlighted_without_a_sign(total, expected):
+    assert is_highlighted(parse_text(f"Gutschrift Nr. 17\nTotal\t{total}"), "amount") is expected
+
+
 def test_total_with_a_prepayment_is_highlighted():
     result = parse_text("Netto\t100.00\nTVA 20%\t20.00\nTotal TTC\t120.00\nSolde à payer\t70.00")
 

@@ -40,9 +40,10 @@ def parse_qr_bill(payload: str) -> Proposal:
             1.0,
             supplier=name,
             supplier_address=_parse_address(address_type, address_lines),
-            amount=amount,
             currency=currency if currency in ("CHF", "EUR") else None,
         )
+        # A bill of 0.00 is a notification that must not be paid, as with a direct debit.
+        | build_uniform_proposal(1.0 if amount else INVALID_VALUE_CONFIDENCE, amount=amount)
         | _parse_account(iban.compact(lines[IBAN_INDEX]), lines[REFERENCE_INDEX].replace(" ", ""))
         | parse_swico(lines[BILLING_INFORMATION_INDEX], amount)
     )

@@ -1,5 +1,6 @@
 """Chooses the total. Labels nominate amounts, and arithmetic and repetition confirm them."""
 
+import re
 from collections import Counter
 from decimal import Decimal
 
@@ -38,6 +39,7 @@ CHECK_WEIGHTS = {
 REPETITION_WEIGHT = 0.4
 CONVERTED_AMOUNT_FACTOR = 0.35
 MIN_SCORE = 1.0
+CREDIT_NOTE_TITLE = re.compile(r"(gutschrift|avoir|note de credit|nota di credito|credit note)\b")
 
 Scores = dict[Decimal, float]
 
@@ -57,14 +59,16 @@ def propose_total(
     best = candidates[value]
     rival_score = max((scores[other] for other in scores if other != value), default=0)
     confidence = _rate_total(best, rival_score / scores[value])
-    if _is_contradicted(value, candidates):
+    signs = {mention.amount.is_negative for mention in best.filter_mentions(*TOTAL_LABELS)}
+    is_negative = signs == {True}
+    # A credit note that prints its total without a sign would be paid like an invoice.
+    if _is_contradicted(value, candidates) or (_is_credit_note(tables) and not is_negative):
         confidence = min(confidence, 0.7)
     corrected_value = correct_misread_digit(value, candidates, breakdowns)
     if corrected_value != value and best.print_count == 1:
         value, confidence = corrected_value, 0.6
-    signs = {mention.amount.is_negative for mention in best.filter_mentions(*TOTAL_LABELS)}
     return build_proposal(
-        amount=ProposedValue(-value if signs == {True} else value, confidence),
+        amount=ProposedValue(-value if is_negative else value, confidence),
         currency=_choose_currency(best, main_currency),
     )
 
@@ -136,6 +140,10 @@ def _is_contradicted(value: Decimal, candidates: Candidates) -> bool:
     """Return whether only other amounts are called final, as the rest after a prepayment is."""
     final_values = (list_labelled_values(candidates, label) for label in FINAL_LABELS)
     return any(values and value not in values for values in final_values)
+
+
+def _is_credit_note(tables: list[list[AmountRow]]) -> bool:
+    return any(CREDIT_NOTE_TITLE.match(row.line.normalized) for rows in tables for row in rows)
 
 
 def _rate_total(candidate: Candidate, rival_share: float) -> float:

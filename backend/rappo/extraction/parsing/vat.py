@@ -8,16 +8,14 @@ from datetime import date
 from decimal import Decimal
 from itertools import combinations
 
+from rappo.accounting.vat import ALL_VAT_RATES, get_vat_rates
 from rappo.core.money import ZERO_AMOUNT, calculate_included_vat, round_amount
 from rappo.extraction.parsing.amount_rows import VAT_WORD, AmountRow, Label
 from rappo.extraction.parsing.amounts import parse_rate
 from rappo.extraction.parsing.text import Transcript, join_normalized_lines
 from rappo.extraction.proposal import Proposal, VatLine, build_uniform_proposal
 
-SWISS_RATES_BY_FIRST_YEAR = {2024: "8.1 2.6 3.8", 2018: "7.7 2.5 3.7", 2011: "8 2.5 3.8"}
-SWISS_RATES = {
-    Decimal(rate) for rates in SWISS_RATES_BY_FIRST_YEAR.values() for rate in rates.split()
-}
+SWISS_RATES = ALL_VAT_RATES - {ZERO_AMOUNT}
 NEIGHBOR_RATES = {Decimal(rate) for rate in ("19", "7", "20", "10", "13", "5.5", "22")}
 VAT_PATTERN = re.compile(rf"{VAT_WORD}|netto.*brutto|brutto.*netto")
 PERCENTAGE_PATTERN = re.compile(r"(?<![0-9.,])([0-2]?[0-9](?:[.,] ?[0-9]{1,3})?)\s?%")
@@ -89,7 +87,7 @@ def sum_gross_amounts(breakdown: Breakdown) -> Decimal:
 
 def propose_vat(evidence: VatEvidence, total: Decimal, day: date | None) -> Proposal:
     """Return `vat_lines` that add up to `total`, and `vat_amount`."""
-    current_rates = _get_swiss_rates(day)
+    current_rates = set(get_vat_rates(day or date.max)) & SWISS_RATES
     breakdowns = [
         breakdown
         for breakdown in evidence.breakdowns
@@ -107,12 +105,24 @@ def propose_vat(evidence: VatEvidence, total: Decimal, day: date | None) -> Prop
         ),
     )
     is_expected = all(item.is_rate_printed or item.rate in current_rates for item in best)
-    return _build_vat_proposal(
+    return _build_signed_proposal(
         {item.rate: item.gross_amount for item in best},
         total,
         confidence=0.95 if is_expected else 0.6,
         vat_amount=sum((item.vat_amount for item in best), ZERO_AMOUNT),
     )
+
+
+def build_vat_proposal(
+    lines: list[VatLine], total: Decimal, confidence: float, vat_amount: Decimal | None = None
+) -> Proposal:
+    """The largest of `lines` takes the rounding difference, so that they add up to `total`."""
+    largest, *others = sorted(lines, key=lambda line: -abs(line.amount))
+    vat_lines = [VatLine(largest.rate, total - sum(line.amount for line in others)), *others]
+    if vat_amount is None:
+        line_amounts = (calculate_included_vat(line.amount, line.rate) for line in vat_lines)
+        vat_amount = sum(line_amounts, ZERO_AMOUNT)
+    return build_uniform_proposal(confidence, vat_lines=vat_lines, vat_amount=vat_amount)
 
 
 def _list_breakdowns(candidates: list[VatCandidate]) -> list[Breakdown]:
@@ -123,13 +133,6 @@ def _list_breakdowns(candidates: list[VatCandidate]) -> list[Breakdown]:
         if len({item.rate for item in breakdown}) == size
         and len({item.vat_amount for item in breakdown}) == size
     ]
-
-
-def _get_swiss_rates(day: date | None) -> set[Decimal]:
-    for first_year, rates in SWISS_RATES_BY_FIRST_YEAR.items():
-        if day is None or day.year >= first_year:
-            return set(map(Decimal, rates.split()))
-    return set()
 
 
 def _list_vat_rows(rows: list[AmountRow]) -> Iterator[AmountRow]:
@@ -186,9 +189,9 @@ def _propose_unconfirmed_vat(
         if calculate_included_vat(abs(total), rate) in evidence.vat_amounts
     ]
     if len(rates) == 1:
-        return _build_vat_proposal({rates[0]: abs(total)}, total, confidence=0.7)
+        return _build_signed_proposal({rates[0]: abs(total)}, total, confidence=0.7)
     if len(rates) == 2 and (split := _split_total(evidence, abs(total), *rates)):
-        return _build_vat_proposal(split, total, confidence=0.5)
+        return _build_signed_proposal(split, total, confidence=0.5)
     return {}
 
 
@@ -208,21 +211,12 @@ def _split_total(
     return {}
 
 
-def _build_vat_proposal(
+def _build_signed_proposal(
     amounts_by_rate: dict[Decimal, Decimal],
     total: Decimal,
     confidence: float,
     vat_amount: Decimal | None = None,
 ) -> Proposal:
-    """Give the lines the sign of `total`. The largest one takes the rounding difference."""
-    largest, *others = (
-        VatLine(rate, amount.copy_sign(total))
-        for rate, amount in sorted(amounts_by_rate.items(), key=lambda item: -item[1])
-    )
-    vat_lines = [VatLine(largest.rate, total - sum(line.amount for line in others)), *others]
-    if vat_amount is None:
-        line_amounts = (calculate_included_vat(line.amount, line.rate) for line in vat_lines)
-        vat_amount = sum(line_amounts, ZERO_AMOUNT)
-    return build_uniform_proposal(
-        confidence, vat_lines=vat_lines, vat_amount=vat_amount.copy_sign(total) + 0
-    )
+    """Give the amounts the sign of `total`."""
+    lines = [VatLine(rate, amount.copy_sign(total)) for rate, amount in amounts_by_rate.items()]
+    return build_vat_proposal(lines, total, confidence, vat_amount and vat_amount.copy_sign(total))
