@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
 
 import { getContentPadding, ScreenFrame } from './ScreenFrame';
+import { useHeaderOverlap } from './useHeaderOverlap';
 import { useRefreshControl } from './useRefreshControl';
 import { createStyles, GAP, RADII, SCREEN_PADDING } from '../../theme';
 import { RowDivider } from '../display/Row';
@@ -49,6 +50,7 @@ function Cell({ cell }) {
  */
 export function ListScreen({ query, buildSections, listHeader, emptyState, ...frameProps }) {
   const styles = useStyles();
+  const { isOverlapping, scrollProps } = useHeaderOverlap(frameProps.hasOverlap);
   const hasData = hasQueryData(query);
   const cells = hasData ? buildSections(query.data).flatMap(flattenSection) : [];
 
@@ -57,8 +59,9 @@ export function ListScreen({ query, buildSections, listHeader, emptyState, ...fr
   }
 
   return (
-    <ScreenFrame {...frameProps}>
+    <ScreenFrame {...frameProps} hasOverlap={isOverlapping}>
       <FlashList
+        {...scrollProps}
         data={cells}
         keyExtractor={(cell) => cell.key}
         getItemType={(cell) => cell.type}
