@@ -21,7 +21,13 @@ import {
   setRequestInterceptor,
   waitForScreen,
 } from '../support';
-import { getWeekPath, LAST_MONDAY, listEntries, THIS_MONDAY } from '../support/timeEntries';
+import {
+  createEntry,
+  getWeekPath,
+  LAST_MONDAY,
+  listEntries,
+  THIS_MONDAY,
+} from '../support/timeEntries';
 
 let admin;
 let employee;
@@ -172,6 +178,25 @@ it('offers to remove a manual entry that a clock-in would overlap', async () => 
   await pressInDialog(/^(Cut it to|Delete that entry)/);
 
   await expectText('Running');
+});
+
+it('leads to last week while it is not submitted', async () => {
+  await createEntry(employee, LAST_MONDAY, '08:00', '12:00');
+  await renderApp(employee);
+  await press('Time');
+
+  await press('Show week');
+
+  await expectText('Submit week');
+});
+
+it('confirms a clock-out with the times of the shift', async () => {
+  const { start } = (await clockInHoursAgo(1)).running_entry;
+  await renderApp(employee);
+
+  await press('Stop');
+
+  await expectText(new RegExp(`^Clocked out: ${getLocalTime(start)}–`));
 });
 
 it('warns of unsent clock events on sign-out', async () => {

@@ -8,6 +8,7 @@ import { ClockCard } from './components/ClockCard';
 import { DayList } from './components/DayList';
 import { PendingShiftRow } from './components/EntryRow';
 import { RejectedShifts } from './components/RejectedShifts';
+import { UnsubmittedWeekNotice } from './components/UnsubmittedWeekNotice';
 import { WeekCard } from './components/WeekCard';
 import { useWeekQuery } from './hooks';
 import { ModuleHeader } from '../../navigation/ModuleHeader';
@@ -56,6 +57,7 @@ export function TimeClockScreen() {
         hasPendingShifts={pendingShifts.length > 0}
         onWeekChange={(week) => setPastWeek(week === currentWeek ? null : week)}
       />
+      {!pastWeek && <UnsubmittedWeekNotice onShow={setPastWeek} />}
       <QueryView query={weekQuery}>
         {(week) => <DayList week={week} pendingShifts={pendingShifts} />}
       </QueryView>

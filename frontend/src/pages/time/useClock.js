@@ -7,7 +7,7 @@ import { useDeleteTimeEntry, useUpdateTimeEntry, useTimeEntriesQuery } from './h
 import { clipPauses, findOverlappingEntry, isOverlong } from './shifts';
 import { useMembership } from '../../api/memberships';
 import { useAction } from '../../components';
-import { showDialog } from '../../stores/feedbackStore';
+import { showDialog, showSuccess } from '../../stores/feedbackStore';
 import { countMinutes, getWeekStart, shiftDay } from '../../utils/dates';
 import { useToday } from '../../utils/useToday';
 
@@ -39,8 +39,9 @@ export function useClock() {
   const shortenEntry = useShortenEntry();
   const [isAskingForEnd, setIsAskingForEnd] = useState(false);
 
-  function recordEvent(action, occurredAt = new Date().toISOString()) {
-    return enqueueClockEvent(membership, shift, action, occurredAt);
+  async function recordEvent(action, occurredAt = new Date().toISOString()) {
+    await enqueueClockEvent(membership, shift, action, occurredAt);
+    if (action === 'stop') showSuccess(t('clock.stopped', { start: shift.start, end: occurredAt }));
   }
 
   const shortenAction = useAction(async (entry, remainder, action, occurredAt) => {

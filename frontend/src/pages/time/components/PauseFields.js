@@ -38,12 +38,19 @@ function PauseRow({ index }) {
 export function PauseFields() {
   const { t } = useTranslation();
   const { fields, append } = useFieldArray({ name: 'pauses' });
+  const hasEmptyPause = useWatch({ name: 'pauses' }).some((pause) => !pause.minutes);
   return (
     <>
       <SectionHeader
         title={t('entries.pauseTitle')}
         trailing={
-          <TextLink icon="plus" label={t('entries.addPause')} onPress={() => append(EMPTY_PAUSE)} />
+          !hasEmptyPause && (
+            <TextLink
+              icon="plus"
+              label={t('entries.addPause')}
+              onPress={() => append(EMPTY_PAUSE)}
+            />
+          )
         }
       />
       <Card>
