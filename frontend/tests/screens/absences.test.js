@@ -150,3 +150,15 @@ it('shows the approver who else is away, and approves', async () => {
 
   await expectText('Approved by Anna Keller');
 });
+
+it('subtracts a negative adjustment from the vacation balance', async () => {
+  await renderApp(admin, { url: `rappo://links/employee?id=${employee.membership.employee_id}` });
+  await press(`Vacation ${YEAR}`);
+  await press('Adjust balance');
+
+  await press('Minus');
+  await fill('Days', '2,5');
+  await press('Save');
+
+  await expectLabel('Left: 32.5');
+});

@@ -59,7 +59,7 @@ it('strikes a holiday in later years too', async () => {
   await openSetting(await createAdmin(), 'Public holidays');
 
   await press('Good Friday');
-  await press(/^Strike from/);
+  await press(/^Remove from/);
   await expectText('Saved');
   await press('Next year');
 

@@ -7,6 +7,7 @@ import { KIND_STYLES, LEAVE_ACCOUNTS } from './kinds';
 import { Card, FormScreen, SegmentedField, SelectField, TextField } from '../../components';
 import { joinParts } from '../../utils/text';
 import { useClientId } from '../../utils/useClientId';
+import { SignField } from '../balances/components/SignField';
 
 const ADJUSTMENT_KINDS = ['opening', 'correction'];
 
@@ -21,15 +22,15 @@ export function LeaveAdjustmentScreen({ route }) {
     defaultValues: {
       kind: hasOpening ? 'correction' : 'opening',
       account: 'vacation',
-      isDeduction: false,
+      isNegative: false,
       days: '',
       reason: '',
     },
   });
   const kind = useWatch({ control: form.control, name: 'kind' });
 
-  function saveAdjustment({ isDeduction, days, ...values }) {
-    const signedDays = `${isDeduction ? '-' : ''}${parseDayCount(days)}`;
+  function saveAdjustment({ isNegative, days, ...values }) {
+    const signedDays = `${isNegative ? '-' : ''}${parseDayCount(days)}`;
     return createAdjustment(employee.id, { id, year, days: signedDays, ...values });
   }
 
@@ -64,15 +65,7 @@ export function LeaveAdjustmentScreen({ route }) {
         )}
       </Card>
       <Card>
-        {/* The decimal keypad of iOS has no minus key. */}
-        <SegmentedField
-          name="isDeduction"
-          label={t('leave.adjustments.sign')}
-          options={[
-            { value: false, label: t('leave.adjustments.plus') },
-            { value: true, label: t('leave.adjustments.minus') },
-          ]}
-        />
+        <SignField />
         <TextField
           name="days"
           label={t('leave.adjustments.days')}

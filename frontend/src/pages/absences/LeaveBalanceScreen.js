@@ -7,7 +7,6 @@ import {
   DetailHeader,
   EmptyState,
   OnlineButton,
-  PeriodSwitcher,
   QueryView,
   RowGroup,
   Screen,
@@ -16,6 +15,7 @@ import {
 import { LeaveAdjustmentRow } from './components/LeaveAdjustmentRow';
 import { LeaveBalanceCard } from './components/LeaveBalanceCard';
 import { LeaveBreakdown } from './components/LeaveBreakdown';
+import { YearSwitcher } from './components/YearSwitcher';
 import { getCurrentYear } from './days';
 import { useLeaveYearQuery } from './hooks';
 import { LEAVE_ACCOUNTS } from './kinds';
@@ -70,13 +70,7 @@ export function LeaveBalanceScreen({ navigation, route }) {
       onRefresh={query.refetch}
     >
       <Card>
-        <PeriodSwitcher
-          title={String(year)}
-          previousLabel={t('leave.previousYear')}
-          nextLabel={t('leave.nextYear')}
-          hasNext={year <= getCurrentYear()}
-          onStep={(step) => setYear(year + step)}
-        />
+        <YearSwitcher year={year} hasNext={year <= getCurrentYear()} onChange={setYear} />
       </Card>
       <QueryView query={query}>{(leaveYear) => <LeaveYear leaveYear={leaveYear} />}</QueryView>
     </Screen>

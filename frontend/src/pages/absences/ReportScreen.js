@@ -26,8 +26,8 @@ import { useMarkRecordRead } from '../notifications/hooks';
 
 function DeleteReportLink({ report, onDeleted }) {
   const { t } = useTranslation();
-  const deleteReport = useDeleteReport();
-  const action = useAction(() => deleteReport(report.id).then(() => onDeleted()), {
+  const deleteReport = useDeleteReport(onDeleted);
+  const action = useAction(() => deleteReport(report.id), {
     confirmation: {
       title: t('reports.deleteTitle'),
       message: t('reports.deleteMessage'),

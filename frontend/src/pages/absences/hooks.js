@@ -35,8 +35,9 @@ export function useAcknowledgeReport() {
   return useEntityMutation(services.acknowledgeReport, RESOURCES);
 }
 
-export function useDeleteReport() {
-  return useEntityMutation(services.deleteReport, RESOURCES);
+/** Calls `onDeleted` before the refetch, so that the report's screen never shows "Not found". */
+export function useDeleteReport(onDeleted) {
+  return useEntityMutation((api, id) => services.deleteReport(api, id).then(onDeleted), RESOURCES);
 }
 
 export function useShareCertificate() {

@@ -1,6 +1,7 @@
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { SignField } from './components/SignField';
 import { useCreateAdjustment, useDeleteAdjustment, useUpdateAdjustment } from './hooks';
 import { ADJUSTMENT_ICONS } from './monthFigures';
 import {
@@ -9,7 +10,6 @@ import {
   FormScreen,
   HoursField,
   Notice,
-  SegmentedField,
   SelectField,
   TextField,
 } from '../../components';
@@ -21,13 +21,12 @@ const ERROR_FIELDS = { minutes: 'hours', opening_adjustment_exists: 'kind' };
 
 function buildFormValues({ kind, date = getToday(), minutes, note = '', version }) {
   const hours = minutes === undefined ? '' : parseHours(formatHours(Math.abs(minutes)));
-  return { kind, date, hours, sign: minutes < 0 ? 'minus' : 'plus', note, version };
+  return { kind, date, hours, isNegative: minutes < 0, note, version };
 }
 
-function buildAdjustment({ hours, sign, ...values }) {
+function buildAdjustment({ hours, isNegative, ...values }) {
   const minutes = Math.round(parseHours(hours) * 60);
-  const isNegative = values.kind === 'payout' || sign === 'minus';
-  return { ...values, minutes: isNegative ? -minutes : minutes };
+  return { ...values, minutes: isNegative || values.kind === 'payout' ? -minutes : minutes };
 }
 
 function AdjustmentFields() {
@@ -38,10 +37,6 @@ function AdjustmentFields() {
     icon,
     label: t(`balances.kinds.${value}`),
   }));
-  const signOptions = ['plus', 'minus'].map((value) => ({
-    value,
-    label: t(`balances.signs.${value}`),
-  }));
   return (
     <>
       <Card>
@@ -49,9 +44,7 @@ function AdjustmentFields() {
         <Notice tone="primary" message={t(`balances.kindHints.${kind}`)} />
       </Card>
       <Card>
-        {kind !== 'payout' && (
-          <SegmentedField name="sign" label={t('balances.sign')} options={signOptions} />
-        )}
+        {kind !== 'payout' && <SignField />}
         <HoursField name="hours" label={t('balances.hours')} isRequired />
         <DateField name="date" label={t('entries.date')} icon="calendar-outline" />
         <TextField name="note" label={t('balances.note')} hint={t('balances.noteHint')} />

@@ -9,7 +9,6 @@ import {
   ListScreen,
   Notice,
   OnlineButton,
-  PeriodSwitcher,
   Pill,
   PillRow,
   Row,
@@ -18,7 +17,8 @@ import { HolidaySheet } from './components/HolidaySheet';
 import { NewHolidaySheet } from './components/NewHolidaySheet';
 import { useHolidaysQuery, useWorkingTimeModelsQuery } from './hooks';
 import { formatDayTitle } from '../../utils/dateFormats';
-import { getToday } from '../../utils/dates';
+import { YearSwitcher } from '../absences/components/YearSwitcher';
+import { getCurrentYear } from '../absences/days';
 import { useLocationsQuery } from '../entities/hooks';
 
 function HolidayRow({ holiday, onPress }) {
@@ -54,7 +54,7 @@ export function HolidaysScreen() {
   const { t } = useTranslation();
   const { entity } = useMembership();
   const [canton, setCanton] = useState(entity.canton);
-  const [year, setYear] = useState(() => Number(getToday().slice(0, 4)));
+  const [year, setYear] = useState(getCurrentYear);
   const [openHoliday, setOpenHoliday] = useState(null);
   const [isAdding, setIsAdding] = useState(false);
   const models = useWorkingTimeModelsQuery().data;
@@ -77,12 +77,7 @@ export function HolidaysScreen() {
         listHeader={
           <>
             <Card>
-              <PeriodSwitcher
-                title={year}
-                previousLabel={t('holidays.previousYear')}
-                nextLabel={t('holidays.nextYear')}
-                onStep={(step) => setYear(year + step)}
-              />
+              <YearSwitcher year={year} onChange={setYear} />
             </Card>
             <CantonFilter entity={entity} value={canton} onChange={setCanton} />
             {models?.every((model) => model.holiday_rule === 'leave_days') && (

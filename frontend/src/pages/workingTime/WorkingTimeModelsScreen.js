@@ -22,12 +22,7 @@ import { formatDayRange } from '../../utils/dateFormats';
 import { getToday } from '../../utils/dates';
 import { formatHours } from '../../utils/hours';
 import { joinParts } from '../../utils/text';
-
-const PRESET_ICONS = {
-  services: 'briefcase-outline',
-  hospitality: 'silverware-fork-knife',
-  construction: 'hammer-wrench',
-};
+import { INDUSTRY_ICONS } from '../entities/industries';
 
 function ModelCard({ model }) {
   const { t } = useTranslation();
@@ -90,7 +85,7 @@ function PresetSheet({ onDismiss }) {
             <Row
               key={preset.industry}
               isFlush
-              icon={PRESET_ICONS[preset.industry]}
+              icon={INDUSTRY_ICONS[preset.industry]}
               title={t(`industries.${preset.industry}`)}
               subtitle={formatTerms(preset.terms)}
               onPress={() => openForm(preset)}

@@ -9,12 +9,14 @@ import {
   ButtonRow,
   Card,
   Notice,
+  Pill,
   PillRow,
   Row,
   Text,
   useAction,
 } from '../../../components';
 import { discardGroup, retryGroup } from '../../../offline/queue';
+import { useQueueItems } from '../../../offline/queueStore';
 import { joinParts } from '../../../utils/text';
 import { formatPeriod } from '../days';
 import { getReportKind } from '../kinds';
@@ -48,6 +50,9 @@ function UnsentCard({ item }) {
   const { t } = useTranslation();
   const isInActiveEntity = useMembership()?.entity_id === item.entityId;
   const { report, file } = item.payload;
+  const hasCertificate = useQueueItems('report').some(
+    ({ groupId, payload }) => groupId === item.groupId && payload.file,
+  );
   return (
     <Card>
       <Row
@@ -59,6 +64,9 @@ function UnsentCard({ item }) {
       >
         <PillRow>
           <StatusPill status={item.error ? 'rejected' : 'unsent'} />
+          {!file && hasCertificate && (
+            <Pill icon="paperclip" label={t('reports.certificates.short')} />
+          )}
         </PillRow>
       </Row>
       {!file && report.note ? <Text selectable>{report.note}</Text> : null}

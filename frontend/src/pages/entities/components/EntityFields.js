@@ -2,13 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { CantonField } from './CantonField';
 import { Card, SelectField, TextField } from '../../../components';
-
-const INDUSTRY_ICONS = {
-  hospitality: 'silverware-fork-knife',
-  construction: 'hard-hat',
-  services: 'briefcase-outline',
-  other: 'shape-outline',
-};
+import { INDUSTRY_ICONS } from '../industries';
 
 export function EntityFields({ industryHint }) {
   const { t } = useTranslation();

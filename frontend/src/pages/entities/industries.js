@@ -1,0 +1,6 @@
+export const INDUSTRY_ICONS = {
+  hospitality: 'silverware-fork-knife',
+  construction: 'hard-hat',
+  services: 'briefcase-outline',
+  other: 'shape-outline',
+};
