@@ -39,8 +39,6 @@ test('a company goes from sign-up to an approved week', async ({ createApp }) =>
     await owner.fill('E-mail', generateEmail());
     await fillAccount(owner, 'Anna', 'Keller');
     await owner.press('Create account');
-    await owner.expectText('Welcome, Anna');
-    await owner.press('Set up your company');
     await owner.fill('Company name', 'Café Limmat');
     await owner.select('Canton', 'Zurich');
     await owner.press('Create company');

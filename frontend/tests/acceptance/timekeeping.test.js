@@ -27,8 +27,6 @@ it('1. Create an entity', async () => {
   await fill('E-mail', generateEmail());
   await fill('Password', PASSWORD);
   await press('Create account');
-  await expectText('Welcome, Anna');
-  await press('Set up your company');
   await fill('Company name', 'Café Limmat');
   await fill('UID number (optional)', 'che999123455');
   await select('Canton', 'Zurich');

@@ -94,6 +94,15 @@ it('opens the inviting entity after a signed-in user accepts', async () => {
   await expectLabel('Switch company: Muster AG');
 });
 
+it('leads from an invalid invite link to sign-in', async () => {
+  await renderApp(null, { url: 'rappo://links/invite?token=expired' });
+  await expectText('This link no longer works');
+
+  await press('Sign in');
+
+  await expectText('New here?');
+});
+
 it('returns to sign-in when the session has ended', async () => {
   const admin = await createAdmin();
   await admin.api.post('/auth/logout');

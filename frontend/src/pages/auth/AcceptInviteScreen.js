@@ -3,13 +3,17 @@ import { useTranslation } from 'react-i18next';
 
 import {
   Avatar,
+  Button,
   Card,
+  DetailHeader,
+  EmptyState,
   FormScreen,
   Notice,
   PasswordField,
   QueryScreen,
   Row,
   RowGroup,
+  Screen,
   SectionHeader,
 } from '../../components';
 import { NameFields } from './components/NameFields';
@@ -62,11 +66,30 @@ function AcceptInviteForm({ invite, token, navigation }) {
   );
 }
 
+function InvalidInvite({ onClose }) {
+  const { t } = useTranslation();
+  const user = useUser();
+  return (
+    <Screen header={<DetailHeader title={t('auth.linkTitles.invite')} />}>
+      <EmptyState
+        icon="link-variant-off"
+        tone="warning"
+        title={t('auth.invalidInviteTitle')}
+        message={t('auth.invalidInviteMessage')}
+      >
+        <Button label={user ? t('common.goBack') : t('auth.signIn')} onPress={onClose} />
+      </EmptyState>
+    </Screen>
+  );
+}
+
 export function AcceptInviteScreen({ navigation, route }) {
   const { t } = useTranslation();
   const { token } = route.params;
+  const query = useInvitePreviewQuery(token);
+  if (query.error?.code === 'link_invalid') return <InvalidInvite onClose={navigation.popToTop} />;
   return (
-    <QueryScreen title={t('auth.linkTitles.invite')} query={useInvitePreviewQuery(token)}>
+    <QueryScreen title={t('auth.linkTitles.invite')} query={query}>
       {(invite) => <AcceptInviteForm invite={invite} token={token} navigation={navigation} />}
     </QueryScreen>
   );

@@ -6,6 +6,12 @@ import { NameFields } from './components/NameFields';
 import { signUp } from './services';
 import { getLanguage } from '../../i18n/language';
 import { startSession } from '../../stores/sessionStore';
+import { useSetupStore } from '../entities/setupStore';
+
+function startFounderSession(credentials) {
+  useSetupStore.setState({ isRequested: true });
+  return startSession(credentials);
+}
 
 export function SignUpScreen() {
   const { t } = useTranslation();
@@ -20,7 +26,7 @@ export function SignUpScreen() {
       submitLabel={t('auth.signUp')}
       errorFields={{ email_taken: 'email' }}
       onSubmit={(account) => signUp({ ...account, language: getLanguage() })}
-      onSaved={startSession}
+      onSaved={startFounderSession}
     >
       <Card>
         <NameFields />

@@ -1,6 +1,7 @@
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { useMembership } from '../../api/memberships';
 import { Card, FormScreen, SwitchField, TextField } from '../../components';
 import { CantonField } from './components/CantonField';
 import { useCreateLocation, useUpdateLocation } from './hooks';
@@ -15,6 +16,7 @@ function getDefaultValues(location) {
 export function LocationFormScreen({ route }) {
   const { t } = useTranslation();
   const { location } = route.params;
+  const { entity } = useMembership();
   const id = useClientId();
   const createLocation = useCreateLocation();
   const updateLocation = useUpdateLocation();
@@ -23,6 +25,7 @@ export function LocationFormScreen({ route }) {
     <FormScreen
       form={form}
       title={location?.name ?? t('locations.new')}
+      subtitle={entity.name}
       successMessage={t('common.saved')}
       errorFields={{ name_taken: 'name' }}
       onSubmit={(values) =>
@@ -30,7 +33,13 @@ export function LocationFormScreen({ route }) {
       }
     >
       <Card>
-        <TextField name="name" label={t('locations.name')} autoCapitalize="words" isRequired />
+        <TextField
+          name="name"
+          label={t('locations.name')}
+          autoCapitalize="words"
+          autoFocus={!location}
+          isRequired
+        />
         <CantonField extraOptions={[{ value: null, label: t('locations.entityCanton') }]} />
         {location && (
           <SwitchField

@@ -1,6 +1,8 @@
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useSetupStore } from './setupStore';
 import { useMembershipsQuery } from '../../api/memberships';
 import {
   Button,
@@ -25,6 +27,13 @@ export function WelcomeScreen({ navigation }) {
   const user = useUser();
   const membershipsQuery = useMembershipsQuery();
   const signOut = useSignOut();
+
+  useEffect(() => {
+    if (!useSetupStore.getState().isRequested) return;
+    useSetupStore.setState({ isRequested: false });
+    navigation.navigate('CreateEntity');
+  }, [navigation]);
+
   const header = (
     <View style={styles.header}>
       <Logo size={44} />

@@ -14,7 +14,7 @@ export function LocationsField(props) {
   const [isCreating, setIsCreating] = useState(false);
   const options = locations
     .filter(({ id, active }) => active || getValues('location_ids').includes(id))
-    .map(({ id, name }) => ({ value: id, label: name }));
+    .map(({ id, name }) => ({ value: id, label: name, icon: 'map-marker-outline' }));
 
   function selectCreatedLocation(location) {
     setValue('location_ids', [...getValues('location_ids'), location.id], {
