@@ -91,6 +91,16 @@ it('creates a location from the invite form without losing the input', async () 
   ]);
 });
 
+it('proposes the only location in an invite', async () => {
+  const admin = await createAdmin();
+  await admin.api.post('/locations', { name: 'Lakeside' });
+  await renderApp(admin);
+
+  await press('Invite your team');
+
+  await expectText('Lakeside');
+});
+
 it('withdraws an invite', async () => {
   const admin = await createAdmin();
   const { email } = await admin.api.post('/invites', { email: generateEmail(), role: 'trustee' });

@@ -41,6 +41,7 @@ it('invites the employees of a file', async () => {
   await expectText('1 person invited');
   await expectNoText('Check the import');
   await expectText('Invited 1');
+  await expectText('Zoé Müller');
   expect(await waitForMailLink(email)).toContain('token=');
 });
 

@@ -44,7 +44,7 @@ function useListedMembers(employees) {
     return {
       ...invite,
       name: employee?.name,
-      invite: { ...invite, employee_id: employee?.id },
+      invite: { ...invite, employee },
       status: 'invited',
       section: 'invites',
     };

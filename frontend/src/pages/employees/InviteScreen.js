@@ -21,6 +21,7 @@ import { getToday, getWeekStart, shiftDay } from '../../utils/dates';
 import { parseHours } from '../../utils/hours';
 import { useClientId } from '../../utils/useClientId';
 import { LocationsField } from '../entities/components/LocationsField';
+import { useLocationsQuery } from '../entities/hooks';
 import { ModelField } from '../workingTime/components/ModelField';
 import { useWorkingTimeModelsQuery } from '../workingTime/hooks';
 
@@ -30,13 +31,15 @@ function buildInvite({ pay_type, weekly_hours, workload_pct, ...values }) {
   return { ...values, ...parsePayValues({ pay_type, weekly_hours, workload_pct }) };
 }
 
-function getDefaultValues(model) {
+function getDefaultValues(models, locations) {
+  const model = models.find(({ is_default }) => is_default);
+  const locationIds = locations.filter(({ active }) => active).map(({ id }) => id);
   return {
     email: '',
     language: getLanguage(),
     first_name: '',
     last_name: '',
-    location_ids: [],
+    location_ids: locationIds.length === 1 ? locationIds : [],
     start_date: getWeekStart(getToday()),
     working_time_model_id: model.id,
     pay_type: 'monthly',
@@ -62,14 +65,14 @@ function getLeaverValues(leaver) {
   };
 }
 
-function InviteForm({ models, leaver, initialRole = 'employee' }) {
+function InviteForm({ models, locations, leaver, initialRole = 'employee' }) {
   const { t } = useTranslation();
   const { entity } = useMembership();
   const id = useClientId();
   const createInvite = useCreateInvite();
   const form = useForm({
     defaultValues: {
-      ...getDefaultValues(models.find((model) => model.is_default)),
+      ...getDefaultValues(models, locations),
       role: initialRole,
       ...(leaver && getLeaverValues(leaver)),
     },
@@ -98,7 +101,7 @@ function InviteForm({ models, leaver, initialRole = 'employee' }) {
               <TextField name="first_name" label={t('common.firstName')} autoCapitalize="words" />
               <TextField name="last_name" label={t('common.lastName')} autoCapitalize="words" />
             </FieldRow>
-            <LocationsField isRequired={role === 'manager'} />
+            <LocationsField isRequired={role === 'manager'} hint={t('invites.locationsHint')} />
             <DateField name="start_date" label={t('employees.startDate')} icon="calendar-outline" />
             <ModelField models={models} />
             <PayFields />
@@ -111,11 +114,17 @@ function InviteForm({ models, leaver, initialRole = 'employee' }) {
 
 export function InviteScreen({ route }) {
   const { t } = useTranslation();
+  const locationsQuery = useLocationsQuery();
+  const modelsQuery = useWorkingTimeModelsQuery();
   return (
-    <QueryScreen title={t('invites.title')} query={useWorkingTimeModelsQuery()}>
+    <QueryScreen
+      title={t('invites.title')}
+      query={locationsQuery.data ? modelsQuery : locationsQuery}
+    >
       {(models) => (
         <InviteForm
           models={models}
+          locations={locationsQuery.data}
           leaver={route.params?.leaver}
           initialRole={route.params?.role}
         />

@@ -9,7 +9,7 @@ import { useAction } from '../../components';
 /** Each fetch uploads `file`, so only a new file or a pull to refresh starts one. */
 export function useImportPreviewQuery(kind, file) {
   return useEntityQuery({
-    key: ['importPreview', kind, file.uri],
+    key: ['import-preview', kind, file.uri],
     resources: [],
     fetchData: (api) => previewImport(api, kind, file),
     isPersisted: false,

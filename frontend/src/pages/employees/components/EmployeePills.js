@@ -2,10 +2,15 @@ import { t } from 'i18next';
 
 import { Pill, PillRow } from '../../../components';
 import { getToday } from '../../../utils/dates';
+import { KIND_STYLES } from '../../absences/kinds';
 
 function getPresencePill({ status, clocked_in_at: time, absence_kind: absenceKind }) {
   if (status === 'absent') {
-    return { tone: 'primary', icon: 'calendar-heart', label: t(`absenceKinds.${absenceKind}`) };
+    return {
+      tone: 'primary',
+      icon: KIND_STYLES[absenceKind].icon,
+      label: t(`absenceKinds.${absenceKind}`),
+    };
   }
   return status === 'paused'
     ? { tone: 'warning', icon: 'pause', label: t('employees.pills.paused') }
