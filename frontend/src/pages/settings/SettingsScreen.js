@@ -2,8 +2,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { PreferenceRows } from './components/PreferenceRows';
-import { ENTITY_SETTINGS } from './entitySettings';
-import { useMembership } from '../../api/memberships';
+import { SettingsSection } from './components/SettingsSection';
+import { COMPANY_SETTINGS, DATA_SETTINGS, FINANCE_SETTINGS } from './entitySettings';
 import { Row, RowGroup, Screen, SectionHeader } from '../../components';
 import { ModuleHeader } from '../../navigation/ModuleHeader';
 import { useUser } from '../../stores/sessionStore';
@@ -15,30 +15,19 @@ import { DigestSetting } from '../notifications/components/DigestSetting';
 export function SettingsScreen({ navigation }) {
   const { t } = useTranslation();
   const user = useUser();
-  const { permissions } = useMembership();
   const signOut = useSignOut();
   const [isEntitySheetOpen, setIsEntitySheetOpen] = useState(false);
-  const entitySettings = ENTITY_SETTINGS.filter(({ permission }) =>
-    permissions.includes(permission),
-  );
   return (
     <Screen header={<ModuleHeader title={t('menu.Settings')} />}>
-      <SectionHeader title={t('settings.company')} />
-      <RowGroup>
-        {entitySettings.map(({ route, titleKey, icon }) => (
-          <Row
-            key={route}
-            icon={icon}
-            title={t(titleKey)}
-            onPress={() => navigation.navigate(route)}
-          />
-        ))}
+      <SettingsSection title={t('settings.company')} settings={COMPANY_SETTINGS}>
         <Row
           icon="swap-horizontal"
           title={t('settings.entities')}
           onPress={() => setIsEntitySheetOpen(true)}
         />
-      </RowGroup>
+      </SettingsSection>
+      <SettingsSection title={t('menu.groups.finance')} settings={FINANCE_SETTINGS} />
+      <SettingsSection title={t('settings.data')} settings={DATA_SETTINGS} />
       <SectionHeader title={t('settings.app')} />
       <PreferenceRows />
       <DigestSetting />

@@ -1,5 +1,6 @@
-/** The rows of the company section. Each opens the stack screen `route`. */
-export const ENTITY_SETTINGS = [
+/** The rows of the entity's sections. Each opens the stack screen `route`. */
+
+export const COMPANY_SETTINGS = [
   {
     route: 'EditEntity',
     titleKey: 'entities.details',
@@ -24,6 +25,9 @@ export const ENTITY_SETTINGS = [
     icon: 'calendar-star-outline',
     permission: 'manage_entity',
   },
+];
+
+export const FINANCE_SETTINGS = [
   {
     route: 'CashBooks',
     titleKey: 'settings.cashBooks',
@@ -48,6 +52,9 @@ export const ENTITY_SETTINGS = [
     icon: 'credit-card-outline',
     permission: 'manage_accounting',
   },
+];
+
+export const DATA_SETTINGS = [
   {
     route: 'Imports',
     titleKey: 'settings.imports',
