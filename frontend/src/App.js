@@ -8,7 +8,7 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { registerAdapters } from './adapters/registry';
-import { persistOptions } from './api/cachePersistence';
+import { clearReadCache, persistOptions } from './api/cachePersistence';
 import { queryClient } from './api/queryClient';
 import { ErrorBoundary } from './components/feedback/ErrorBoundary';
 import { FeedbackHost } from './components/feedback/FeedbackHost';
@@ -18,6 +18,7 @@ import { subscribeToUrls } from './navigation/links';
 import { RootNavigator } from './navigation/RootNavigator';
 import { registerQueueHandlers } from './offline/queue';
 import { restoreQueue } from './offline/queueStore';
+import { useConnectionStore } from './stores/connectionStore';
 import { usePreferencesStore } from './stores/preferencesStore';
 import { restoreSession } from './stores/sessionStore';
 import { ThemeProvider } from './theme/ThemeProvider';
@@ -31,6 +32,12 @@ async function initApp(adapters) {
   await usePreferencesStore.persist.rehydrate();
   await initI18n(features.map((feature) => feature.translations));
   await Promise.all([restoreSession(), restoreQueue()]);
+}
+
+/** A cached response may have caused the crash. Without a server, the cache is all there is. */
+function clearRefetchableCache() {
+  const { isOnline, isServerReachable } = useConnectionStore.getState();
+  if (isOnline && isServerReachable) clearReadCache();
 }
 
 function AppContent({ adapters }) {
@@ -64,7 +71,7 @@ export function App({ adapters }) {
           <PersistQueryClientProvider client={queryClient} persistOptions={persistOptions}>
             <ThemeProvider>
               <StatusBar style="light" />
-              <ErrorBoundary onError={SplashScreen.hide}>
+              <ErrorBoundary onError={SplashScreen.hide} onRestart={clearRefetchableCache}>
                 <AppContent adapters={adapters} />
                 <FeedbackHost />
               </ErrorBoundary>

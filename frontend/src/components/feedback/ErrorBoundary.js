@@ -33,8 +33,13 @@ export class ErrorBoundary extends Component {
     this.props.onError?.();
   }
 
+  handleRestart = () => {
+    this.props.onRestart();
+    this.setState({ hasError: false });
+  };
+
   render() {
     if (!this.state.hasError) return this.props.children;
-    return <CrashScreen onRestart={() => this.setState({ hasError: false })} />;
+    return <CrashScreen onRestart={this.handleRestart} />;
   }
 }
