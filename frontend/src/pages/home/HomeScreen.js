@@ -34,7 +34,7 @@ export function HomeScreen() {
           <>
             {home.first_steps && <FirstSteps steps={home.first_steps} />}
             <CountTiles counts={home.counts} />
-            <UpNextList items={home.up_next} />
+            <UpNextList home={home} />
           </>
         )}
       </QueryView>
