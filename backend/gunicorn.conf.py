@@ -32,3 +32,5 @@ def post_worker_init(_worker: object) -> None:
     gevent.get_hub().threadpool.maxsize = 100
     # A full collection would otherwise traverse all imported modules, and stall every request.
     gc.freeze()
+    # With the default of 700 allocations, a long list is traversed many times while it is built.
+    gc.set_threshold(50_000)

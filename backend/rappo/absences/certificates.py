@@ -3,34 +3,51 @@
 from collections.abc import Collection
 from uuid import UUID
 
-from sqlalchemy import Select, delete, select, update
+from sqlalchemy import Executable, delete, select, update
 
 from rappo.absences.models import Report, ReportCertificate
+from rappo.core.array_parameters import build_id_filter
 from rappo.core.database import session
+from rappo.core.errors import NotFoundError
 from rappo.documents.claims import claim_document
 from rappo.documents.errors import DocumentInUseError
 from rappo.documents.models import Document, DocumentPurpose
 from rappo.documents.queries import select_visible_documents
 from rappo.documents.services import purge_document
 from rappo.entities.actor import Actor
+from rappo.entities.actor_statements import execute_for_actor
 from rappo.entities.permissions import Role
 
 
-def select_certificates(actor: Actor, report_ids: Collection[UUID]) -> Select[Document]:
+def _select_certificates(actor: Actor) -> Executable:
     return (
         select_visible_documents(actor)
         .join(ReportCertificate)
-        .where(ReportCertificate.report_id.in_(report_ids))
+        .add_columns(ReportCertificate.report_id)
+        .where(build_id_filter(ReportCertificate.report_id, "report_ids"))
+        .order_by(Document.uploaded_at)
     )
 
 
 def load_certificates(actor: Actor, report_ids: Collection[UUID]) -> dict[UUID, list[Document]]:
     """Return the certificates that `actor` may read by report id, oldest first."""
     documents_by_report: dict[UUID, list[Document]] = {report_id: [] for report_id in report_ids}
-    statement = select_certificates(actor, report_ids).add_columns(ReportCertificate.report_id)
-    for document, report_id in session.execute(statement.order_by(Document.uploaded_at)):
+    rows = execute_for_actor(actor, _select_certificates, report_ids=report_ids)
+    for document, report_id in rows:
         documents_by_report[report_id].append(document)
     return documents_by_report
+
+
+def find_certificate(actor: Actor, report: Report, document_id: UUID) -> Document | None:
+    documents = load_certificates(actor, [report.id])[report.id]
+    return next((document for document in documents if document.id == document_id), None)
+
+
+def get_certificate(actor: Actor, report: Report, document_id: UUID) -> Document:
+    document = find_certificate(actor, report, document_id)
+    if document is None:
+        raise NotFoundError(f"document {document_id} not found")
+    return document
 
 
 def attach_certificate(actor: Actor, report: Report, document_id: UUID) -> None:

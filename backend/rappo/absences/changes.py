@@ -5,7 +5,6 @@ from datetime import date
 from rappo.core.errors import FieldError
 from rappo.employees.live import publish_employee_change
 from rappo.employees.models import Employee
-from rappo.employees.schedule_changes import mark_schedule_changed
 from rappo.entities.audiences import Audience
 from rappo.entities.permissions import Role
 
@@ -29,7 +28,5 @@ def build_absence_audience(employee: Employee) -> Audience:
     )
 
 
-def publish_absence_change(employee: Employee, *, affects_credits: bool = False) -> None:
-    if affects_credits:
-        mark_schedule_changed(Employee.id == employee.id)
+def publish_absence_change(employee: Employee) -> None:
     publish_employee_change(employee, "absences")

@@ -11,10 +11,11 @@ from rappo.absences.queries import select_visible_leave_adjustments
 from rappo.audit.services import record_audit_event
 from rappo.core.database import session
 from rappo.core.errors import FieldError
-from rappo.core.records import find_created_record, get_record, insert_record
+from rappo.core.records import insert_record
 from rappo.employees.models import Employee
 from rappo.employees.queries import get_employee
 from rappo.entities.actor import Actor
+from rappo.entities.actor_statements import find_visible_record, get_visible_record
 
 
 def create_leave_adjustment(
@@ -30,7 +31,7 @@ def create_leave_adjustment(
 ) -> LeaveAdjustment:
     """Create an adjustment. An opening replaces an earlier one of the same account and year."""
     employee = get_employee(actor, employee_id, lock=True)
-    if created_adjustment := find_created_record(select_visible_leave_adjustments(actor), id):
+    if created_adjustment := find_visible_record(actor, select_visible_leave_adjustments, id):
         return created_adjustment
     key = {"employee_id": employee.id, "account": account, "kind": kind, "year": year}
     if kind is LeaveAdjustmentKind.OPENING:
@@ -45,7 +46,9 @@ def create_leave_adjustment(
 
 
 def delete_leave_adjustment(actor: Actor, adjustment_id: UUID) -> None:
-    adjustment = get_record(select_visible_leave_adjustments(actor), adjustment_id, lock=True)
+    adjustment = get_visible_record(
+        actor, select_visible_leave_adjustments, adjustment_id, lock=True
+    )
     _record_change(actor, get_employee(actor, adjustment.employee_id), adjustment, "deleted")
     session.delete(adjustment)
 

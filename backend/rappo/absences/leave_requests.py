@@ -10,17 +10,21 @@ from rappo.absences.leave_days import count_leave_days
 from rappo.absences.leave_range import LeaveRange
 from rappo.absences.models import LeaveRequest, LeaveStatus, LeaveType
 from rappo.absences.periods import load_absence_periods
-from rappo.absences.queries import lock_absence, select_visible_leave_requests
+from rappo.absences.queries import (
+    filter_leave_requests,
+    select_visible_leave_requests,
+)
 from rappo.audit.services import record_audit_event
-from rappo.core.database import session
 from rappo.core.dates import get_now, get_today, list_dates
 from rappo.core.errors import ConflictError, FieldError, NotFoundError
-from rappo.core.records import find_created_record, insert_record
+from rappo.core.records import insert_record
 from rappo.employees.access import can_approve_for, can_enter_for
 from rappo.employees.models import Employee
 from rappo.employees.queries import get_employee
+from rappo.employees.schedule_changes import mark_schedule_changed
 from rappo.employees.work_calendar import load_work_calendar
 from rappo.entities.actor import Actor
+from rappo.entities.actor_statements import find_visible_record, get_visible_record
 from rappo.entities.audiences import Audience
 from rappo.notifications.services import notify_members
 
@@ -38,7 +42,7 @@ def create_leave_request(
 ) -> LeaveRequest:
     """Create a pending request. `days` are the fields of `LeaveRange`."""
     employee = get_employee(actor, employee_id, lock=True)
-    if created_request := find_created_record(select_visible_leave_requests(actor), id):
+    if created_request := find_visible_record(actor, select_visible_leave_requests, id):
         return created_request
     leave_range = LeaveRange(**days)
     _check_leave_range(actor, employee, leave_range, AbsenceKind(type))
@@ -51,14 +55,14 @@ def create_leave_request(
         **vars(leave_range),
     )
     insert_record(request)
-    _record_change(actor, request, "requested", affects_credits=False)
+    _record_change(actor, request, "requested")
     return request
 
 
 def decide_leave_request(
     actor: Actor, request_id: UUID, status: LeaveStatus, *, comment: str = ""
 ) -> LeaveRequest:
-    request = lock_absence(actor, LeaveRequest, request_id)
+    request = get_visible_record(actor, filter_leave_requests, request_id, lock=True)
     if not can_approve_for(actor, request.employee):
         raise NotFoundError(f"leave_request {request_id} not found")
     _change_status(actor, request, status, comment, is_allowed=can_decide_leave(actor, request))
@@ -66,7 +70,7 @@ def decide_leave_request(
 
 
 def cancel_leave_request(actor: Actor, request_id: UUID, *, comment: str = "") -> LeaveRequest:
-    request = lock_absence(actor, LeaveRequest, request_id)
+    request = get_visible_record(actor, filter_leave_requests, request_id, lock=True)
     is_allowed = can_cancel_leave(actor, request)
     _change_status(actor, request, LeaveStatus.CANCELLED, comment, is_allowed=is_allowed)
     return request
@@ -122,20 +126,22 @@ def _change_status(
     if not is_allowed:
         message = f"leave_request {request.id} cannot change from {request.status} to {status}"
         raise ConflictError("leave_status_conflict", message, status=request.status)
-    affects_credits = LeaveStatus.APPROVED in (request.status, status)
+    if LeaveStatus.APPROVED in (request.status, status):
+        mark_schedule_changed(request.employee, request.from_date)
     request.status = status
     request.comment = comment
     request.decided_by = actor.user
     request.decided_at = get_now()
-    session.flush()
-    _record_change(actor, request, status, affects_credits=affects_credits)
+    _record_change(actor, request, status)
 
 
-def _record_change(
-    actor: Actor, request: LeaveRequest, action: str, *, affects_credits: bool
-) -> None:
+def _record_change(actor: Actor, request: LeaveRequest, action: str) -> None:
     employee = request.employee
-    values = {"name": employee.name, "from_date": request.from_date, "to_date": request.to_date}
+    values: dict[str, Any] = {
+        "name": employee.name,
+        "from_date": request.from_date,
+        "to_date": request.to_date,
+    }
     record_audit_event(actor, request, action, type=request.type, **values)
     if request.status in (LeaveStatus.APPROVED, LeaveStatus.REJECTED):
         audience = Audience(user_ids=[employee.membership.user_id])
@@ -143,4 +149,4 @@ def _record_change(
         audience = build_absence_audience(employee)
     link = {"purpose": "leave", "id": request.id}
     notify_members(actor, audience, f"leave_{action}", link, **values)
-    publish_absence_change(employee, affects_credits=affects_credits)
+    publish_absence_change(employee)

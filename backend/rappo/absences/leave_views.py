@@ -6,7 +6,7 @@ from decimal import Decimal
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy.orm import defaultload, joinedload
+from sqlalchemy.orm import defaultload
 
 from rappo.absences.changes import check_date_range
 from rappo.absences.kinds import AbsenceKind, AbsencePeriod
@@ -21,15 +21,15 @@ from rappo.absences.models import (
     LeaveType,
 )
 from rappo.absences.periods import load_absence_periods
-from rappo.absences.queries import filter_absences
+from rappo.absences.queries import filter_leave_requests
 from rappo.absences.vacation import LeaveBalance, LeaveBalances, load_leave_histories
 from rappo.core.dates import get_today
 from rappo.core.pagination import Page, fetch_page
-from rappo.core.records import get_record
 from rappo.employees.models import Employee
 from rappo.employees.queries import get_employee
 from rappo.employees.work_calendar import load_work_calendar
 from rappo.entities.actor import Actor
+from rappo.entities.actor_statements import get_visible_record
 
 ACCOUNTS_BY_LEAVE_TYPE = {LeaveType(account): account for account in LeaveAccount}
 SORT_COLUMNS = (LeaveRequest.is_pending, LeaveRequest.from_date, LeaveRequest.id)
@@ -65,7 +65,7 @@ class LeaveYear:
 def list_leave_requests(
     actor: Actor, *, cursor: str | None, limit: int, **filters: Any
 ) -> Page[LeaveListItem]:
-    statement = filter_absences(actor, LeaveRequest, **filters).options(
+    statement = filter_leave_requests(actor, **filters).options(
         defaultload(LeaveRequest.employee).selectinload(Employee.contracts)
     )
     page = fetch_page(statement, SORT_COLUMNS, cursor, limit, descending=True)
@@ -90,8 +90,7 @@ def list_leave_requests(
 
 
 def get_leave_detail(actor: Actor, request_id: UUID) -> LeaveDetail:
-    statement = filter_absences(actor, LeaveRequest).options(joinedload(LeaveRequest.decided_by))
-    request = get_record(statement, request_id)
+    request = get_visible_record(actor, filter_leave_requests, request_id)
     effect = _calculate_effect(
         actor,
         request.employee,

@@ -23,6 +23,7 @@ from rappo.absences.kinds import REPORT_KINDS, AbsenceKind, AbsencePeriod
 from rappo.absences.leave_range import LeaveRange
 from rappo.absences.models import LeaveRequest, LeaveStatus, Report, ReportType
 from rappo.absences.report_access import can_read_report_type
+from rappo.core.array_parameters import build_id_filter
 from rappo.core.database import session
 from rappo.core.dates import ONE_DAY, ONE_WEEK, get_today
 from rappo.employees.models import Employee
@@ -48,7 +49,7 @@ ABSENCE_ROWS: Executable = union_all(
         false().label("is_last_day_half"),
         false().label("is_pending"),
     ).where(
-        Report.employee_id.in_(bindparam("employee_ids")),
+        build_id_filter(Report.employee_id, "employee_ids"),
         Report.from_date <= bindparam("last_day"),
         or_(Report.to_date >= bindparam("first_day"), Report.to_date.is_(None)),
     ),
@@ -63,7 +64,7 @@ ABSENCE_ROWS: Executable = union_all(
         LeaveRequest.is_last_day_half,
         LeaveRequest.is_pending,
     ).where(
-        LeaveRequest.employee_id.in_(bindparam("employee_ids")),
+        build_id_filter(LeaveRequest.employee_id, "employee_ids"),
         LeaveRequest.from_date <= bindparam("last_day"),
         LeaveRequest.to_date >= bindparam("first_day"),
         LeaveRequest.status.in_([LeaveStatus.PENDING, LeaveStatus.APPROVED]),

@@ -1,30 +1,21 @@
-from typing import TypeVar
+from typing import Any, TypeVar
 from uuid import UUID
 
-from sqlalchemy import Select, false, select
+from sqlalchemy import Select, false
 from sqlalchemy.orm import joinedload
 
 from rappo.absences.models import LeaveAdjustment, LeaveRequest, LeaveStatus, Report, ReportStatus
-from rappo.core.records import get_record
 from rappo.employees.models import Employee
-from rappo.employees.queries import select_visible_employee_ids
+from rappo.employees.queries import select_employee_records
 from rappo.entities.actor import Actor
 from rappo.entities.permissions import Permission, Role
 
 AbsenceT = TypeVar("AbsenceT", Report, LeaveRequest)
-EmployeeRecordT = TypeVar("EmployeeRecordT", Report, LeaveRequest, LeaveAdjustment)
-
-
-def _select_visible(actor: Actor, model: type[EmployeeRecordT]) -> Select[EmployeeRecordT]:
-    return select(model).where(
-        model.entity_id == actor.entity_id,
-        model.employee_id.in_(select_visible_employee_ids(actor)),
-    )
 
 
 def select_visible_reports(actor: Actor) -> Select[Report]:
     """Select the reports whose dates `actor` may read. `report_views` hides the other fields."""
-    return _select_visible(actor, Report)
+    return select_employee_records(actor, Report)
 
 
 def select_unread_reports(actor: Actor) -> Select[Report]:
@@ -32,7 +23,7 @@ def select_unread_reports(actor: Actor) -> Select[Report]:
 
 
 def select_visible_leave_requests(actor: Actor) -> Select[LeaveRequest]:
-    return _select_visible(actor, LeaveRequest)
+    return select_employee_records(actor, LeaveRequest)
 
 
 def select_leave_requests_to_decide(actor: Actor) -> Select[LeaveRequest]:
@@ -47,10 +38,10 @@ def select_leave_requests_to_decide(actor: Actor) -> Select[LeaveRequest]:
 
 
 def select_visible_leave_adjustments(actor: Actor) -> Select[LeaveAdjustment]:
-    return _select_visible(actor, LeaveAdjustment)
+    return select_employee_records(actor, LeaveAdjustment)
 
 
-def filter_absences(
+def _filter_absences(
     actor: Actor,
     model: type[AbsenceT],
     *,
@@ -58,7 +49,7 @@ def filter_absences(
     status: ReportStatus | LeaveStatus | None = None,
 ) -> Select[AbsenceT]:
     """Select visible reports or leave requests, with their employees."""
-    statement = _select_visible(actor, model).options(
+    statement = select_employee_records(actor, model).options(
         joinedload(model.employee, innerjoin=True).joinedload(Employee.membership, innerjoin=True)
     )
     if employee_id:
@@ -68,5 +59,9 @@ def filter_absences(
     return statement
 
 
-def lock_absence(actor: Actor, model: type[AbsenceT], record_id: UUID) -> AbsenceT:
-    return get_record(filter_absences(actor, model), record_id, lock=True)
+def filter_reports(actor: Actor, **filters: Any) -> Select[Report]:
+    return _filter_absences(actor, Report, **filters)
+
+
+def filter_leave_requests(actor: Actor, **filters: Any) -> Select[LeaveRequest]:
+    return _filter_absences(actor, LeaveRequest, **filters)

@@ -10,13 +10,13 @@ from sqlalchemy.orm import joinedload
 
 from rappo.absences.certificates import load_certificates
 from rappo.absences.models import Report, ReportType
-from rappo.absences.queries import filter_absences
+from rappo.absences.queries import filter_reports
 from rappo.absences.report_access import can_read_report_type, has_full_report_access
 from rappo.absences.reports import can_delete_report
 from rappo.core.pagination import Page, fetch_page
-from rappo.core.records import get_record
 from rappo.documents.models import Document
 from rappo.entities.actor import Actor
+from rappo.entities.actor_statements import get_visible_record
 
 SORT_COLUMNS = (Report.is_unread, Report.from_date, Report.id)
 
@@ -47,7 +47,7 @@ def list_report_views(
 
 
 def get_report_view(actor: Actor, report_id: UUID) -> ReportView:
-    return build_report_view(actor, get_record(_select_reports(actor), report_id))
+    return build_report_view(actor, get_visible_record(actor, _select_reports, report_id))
 
 
 def build_report_view(actor: Actor, report: Report) -> ReportView:
@@ -55,7 +55,7 @@ def build_report_view(actor: Actor, report: Report) -> ReportView:
 
 
 def _select_reports(actor: Actor, **filters: Any) -> Select[Report]:
-    return filter_absences(actor, Report, **filters).options(joinedload(Report.acknowledged_by))
+    return filter_reports(actor, **filters).options(joinedload(Report.acknowledged_by))
 
 
 def _build_views(actor: Actor, reports: Sequence[Report]) -> list[ReportView]:

@@ -10,7 +10,7 @@ from uuid import UUID
 from rappo.absences import certificates
 from rappo.absences.changes import build_absence_audience, check_date_range, publish_absence_change
 from rappo.absences.models import Report, ReportStatus
-from rappo.absences.queries import lock_absence, select_visible_reports
+from rappo.absences.queries import filter_reports, select_visible_reports
 from rappo.absences.report_access import has_full_report_access
 from rappo.audit.services import record_audit_event
 from rappo.core.database import session
@@ -19,14 +19,13 @@ from rappo.core.errors import ConflictError, NotFoundError
 from rappo.core.records import (
     apply_changes,
     check_version,
-    find_created_record,
-    find_record,
-    get_record,
     insert_record,
 )
 from rappo.employees.models import Employee
 from rappo.employees.queries import get_employee
+from rappo.employees.schedule_changes import mark_schedule_changed
 from rappo.entities.actor import Actor
+from rappo.entities.actor_statements import find_visible_record, get_visible_record
 from rappo.entities.audiences import Audience
 from rappo.entities.permissions import Permission, Role
 from rappo.notifications.services import notify_members
@@ -48,12 +47,13 @@ def create_report(
     employee = get_employee(actor, employee_id, lock=True)
     if not has_full_report_access(actor, employee):
         raise NotFoundError(f"employee {employee_id} not found")
-    if created_report := find_created_record(select_visible_reports(actor), id):
+    if created_report := find_visible_record(actor, select_visible_reports, id):
         return created_report
     _check_dates(values["from_date"], values.get("to_date"))
     report = insert_record(Report(id=id, entity_id=actor.entity_id, employee=employee, **values))
     if attachment_id:
         certificates.attach_certificate(actor, report, attachment_id)
+    mark_schedule_changed(employee, report.from_date)
     _record_change(actor, report, "submitted")
     _notify_audience(actor, report, "submitted", build_absence_audience(employee))
     return report
@@ -65,7 +65,9 @@ def update_report(actor: Actor, report_id: UUID, *, version: int, **values: Any)
     changes = {name: value for name, value in values.items() if getattr(report, name) != value}
     if not changes:
         return report
-    _check_dates(values.get("from_date", report.from_date), values.get("to_date", report.to_date))
+    from_date = values.get("from_date", report.from_date)
+    _check_dates(from_date, values.get("to_date", report.to_date))
+    mark_schedule_changed(report.employee, min(from_date, report.from_date))
     _reset_acknowledgement(actor, report)
     apply_changes(report, changes)
     _record_change(actor, report, "updated")
@@ -87,12 +89,13 @@ def end_previous_open_reports(actor: Actor, employee: Employee) -> None:
     )
     for report in session.scalars(statement).all():
         report.to_date = end_date
+        mark_schedule_changed(employee, report.from_date)
         _record_change(actor, report, "updated")
 
 
 def acknowledge_report(actor: Actor, report_id: UUID, *, version: int | None = None) -> Report:
     """Acknowledge the report. `version` is the one that the admin saw."""
-    report = lock_absence(actor, Report, report_id)
+    report = get_visible_record(actor, filter_reports, report_id, lock=True)
     if report.status is ReportStatus.ACKNOWLEDGED:
         return report
     if version is not None:
@@ -100,8 +103,7 @@ def acknowledge_report(actor: Actor, report_id: UUID, *, version: int | None = N
     report.status = ReportStatus.ACKNOWLEDGED
     report.acknowledged_by = actor.user
     report.acknowledged_at = get_now()
-    session.flush()
-    _record_change(actor, report, "acknowledged", affects_credits=False)
+    _record_change(actor, report, "acknowledged")
     audience = Audience(user_ids=[report.employee.membership.user_id])
     _notify_audience(actor, report, "acknowledged", audience)
     return report
@@ -109,37 +111,37 @@ def acknowledge_report(actor: Actor, report_id: UUID, *, version: int | None = N
 
 def delete_report(actor: Actor, report_id: UUID) -> None:
     report = _lock_deletable_report(actor, report_id)
-    for document in session.scalars(certificates.select_certificates(actor, [report.id])).all():
+    for document in certificates.load_certificates(actor, [report.id])[report.id]:
         certificates.delete_certificate(document)
+    mark_schedule_changed(report.employee, report.from_date)
     _record_change(actor, report, "deleted")
     session.delete(report)
 
 
 def add_report_certificate(actor: Actor, report_id: UUID, document_id: UUID) -> None:
     report = _lock_editable_report(actor, report_id)
-    if find_record(certificates.select_certificates(actor, [report.id]), document_id):
+    if certificates.find_certificate(actor, report, document_id):
         return
     certificates.attach_certificate(actor, report, document_id)
     _reset_acknowledgement(actor, report)
-    _record_change(actor, report, "updated", affects_credits=False)
+    _record_change(actor, report, "updated")
     _notify_audience(actor, report, "updated", _build_full_access_audience(report))
 
 
 def share_report_certificate(
     actor: Actor, report_id: UUID, document_id: UUID, *, is_shared: bool
 ) -> None:
-    report = lock_absence(actor, Report, report_id)
-    document = get_record(certificates.select_certificates(actor, [report.id]), document_id)
+    report = get_visible_record(actor, filter_reports, report_id, lock=True)
+    document = certificates.get_certificate(actor, report, document_id)
     certificates.set_certificate_readers(actor, report, document.id, is_shared=is_shared)
     action = "certificate_shared" if is_shared else "certificate_unshared"
-    _record_change(actor, report, action, affects_credits=False)
+    _record_change(actor, report, action)
 
 
 def delete_report_certificate(actor: Actor, report_id: UUID, document_id: UUID) -> None:
     report = _lock_deletable_report(actor, report_id)
-    document = get_record(certificates.select_certificates(actor, [report.id]), document_id)
-    certificates.delete_certificate(document)
-    _record_change(actor, report, "updated", affects_credits=False)
+    certificates.delete_certificate(certificates.get_certificate(actor, report, document_id))
+    _record_change(actor, report, "updated")
 
 
 def can_delete_report(actor: Actor, report: Report) -> bool:
@@ -150,7 +152,7 @@ def can_delete_report(actor: Actor, report: Report) -> bool:
 
 
 def _lock_editable_report(actor: Actor, report_id: UUID) -> Report:
-    report = lock_absence(actor, Report, report_id)
+    report = get_visible_record(actor, filter_reports, report_id, lock=True)
     if not has_full_report_access(actor, report.employee):
         raise NotFoundError(f"report {report_id} not found")
     return report
@@ -177,11 +179,9 @@ def _check_dates(from_date: date, to_date: date | None) -> None:
     check_date_range(from_date, to_date or max(from_date, get_today()), MAX_REPORT_DAYS)
 
 
-def _record_change(
-    actor: Actor, report: Report, action: str, *, affects_credits: bool = True
-) -> None:
+def _record_change(actor: Actor, report: Report, action: str) -> None:
     record_audit_event(actor, report, action, name=report.employee.name)
-    publish_absence_change(report.employee, affects_credits=affects_credits)
+    publish_absence_change(report.employee)
 
 
 def _notify_audience(actor: Actor, report: Report, action: str, audience: Audience) -> None:

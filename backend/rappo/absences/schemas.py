@@ -1,4 +1,4 @@
-from marshmallow import Schema, fields
+from marshmallow import fields
 
 from rappo.absences.kinds import AbsenceKind
 from rappo.absences.models import (
@@ -12,6 +12,7 @@ from rappo.absences.models import (
 from rappo.accounts.schemas import UserReferenceSchema
 from rappo.core.fields import MAX_YEAR, Choice, Date, DecimalString, Integer, Text, Version
 from rappo.core.pagination import PageQuerySchema
+from rappo.core.schemas import Schema
 from rappo.documents.schemas import DocumentSchema
 from rappo.employees.schemas import EmployeeReferenceSchema
 

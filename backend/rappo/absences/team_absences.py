@@ -9,9 +9,8 @@ from rappo.absences.periods import load_absence_periods, mask_absence_kind
 from rappo.core.database import session
 from rappo.employees.models import Employee
 from rappo.employees.queries import (
-    EMPLOYEE_SORT_COLUMNS,
+    load_employees,
     select_visible_employee_ids,
-    select_visible_employees,
 )
 from rappo.entities.actor import Actor
 
@@ -32,7 +31,6 @@ def list_team_absences(actor: Actor, *, from_date: date, to_date: date) -> list[
         employee_ids, from_date, to_date, include_tentative=True
     )
     absent_ids = [employee_id for employee_id, periods in periods_by_employee.items() if periods]
-    statement = select_visible_employees(actor).where(Employee.id.in_(absent_ids))
     return [
         EmployeeAbsences(
             employee,
@@ -41,6 +39,6 @@ def list_team_absences(actor: Actor, *, from_date: date, to_date: date) -> list[
                 for item in periods_by_employee[employee.id]
             ],
         )
-        for employee in session.scalars(statement.order_by(*EMPLOYEE_SORT_COLUMNS))
+        for employee in load_employees(actor, absent_ids).values()
         if employee.end_date is None or employee.end_date >= from_date
     ]

@@ -28,8 +28,11 @@ def get_first_open_day(entity_id: UUID) -> date | None:
 
 def lock_first_open_day(entity_id: UUID) -> date | None:
     """Return `get_first_open_day`, and block closing and reopening until the transaction ends."""
-    acquire_lock(_build_lock_key(entity_id), shared=True)
-    return get_first_open_day(entity_id)
+    first_open_days: dict[UUID, date | None] = session.info.setdefault("first_open_days", {})
+    if entity_id not in first_open_days:
+        acquire_lock(_build_lock_key(entity_id), shared=True)
+        first_open_days[entity_id] = get_first_open_day(entity_id)
+    return first_open_days[entity_id]
 
 
 def check_month_open(entity_id: UUID, day: date) -> None:
@@ -62,7 +65,7 @@ def can_close_month(actor: Actor, month: date) -> bool:
 
 
 def close_month(actor: Actor, month: date) -> MonthClose:
-    acquire_lock(_build_lock_key(actor.entity_id))
+    _lock_for_change(actor.entity_id)
     if month_close := find_month_close(actor.entity_id, month):
         return month_close
     if not can_close_month(actor, month):
@@ -77,7 +80,7 @@ def close_month(actor: Actor, month: date) -> MonthClose:
 
 def reopen_month(actor: Actor, month: date, *, comment: str) -> None:
     """Reopen the last closed month. The months before it stay locked."""
-    acquire_lock(_build_lock_key(actor.entity_id))
+    _lock_for_change(actor.entity_id)
     month_close = find_month_close(actor.entity_id, month)
     if month_close is None:
         return
@@ -91,6 +94,11 @@ def reopen_month(actor: Actor, month: date, *, comment: str) -> None:
     else:
         session.delete(month_close)
     publish_accounting_change(actor)
+
+
+def _lock_for_change(entity_id: UUID) -> None:
+    acquire_lock(_build_lock_key(entity_id))
+    session.info.pop("first_open_days", None)
 
 
 def _build_lock_key(entity_id: UUID) -> str:

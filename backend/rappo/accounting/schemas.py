@@ -1,10 +1,11 @@
-from marshmallow import Schema, fields
+from marshmallow import fields
 
 from rappo.accounting.fields import AccountNumber, VatRate
 from rappo.accounting.list_items import MAX_LIST_LENGTH
 from rappo.accounting.models import CategoryKey
 from rappo.accounts.schemas import UserReferenceSchema
 from rappo.core.fields import Choice, List, Month, Text, Version
+from rappo.core.schemas import Schema
 
 
 class ListItemCreateSchema(Schema):

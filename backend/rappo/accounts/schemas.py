@@ -1,6 +1,7 @@
-from marshmallow import Schema, fields
+from marshmallow import fields
 
 from rappo.core.fields import Choice, Email, Text, build_validation_error
+from rappo.core.schemas import Schema
 from rappo.core.translations import Language
 
 MIN_PASSWORD_LENGTH = 10

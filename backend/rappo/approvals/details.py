@@ -5,11 +5,14 @@ from collections.abc import Sequence
 from dataclasses import dataclass
 from uuid import UUID
 
+from sqlalchemy import Executable
+
 from rappo.approvals.models import ApprovalDocument, ApprovalRequest, ApprovalStatus
-from rappo.core.database import session
+from rappo.core.array_parameters import build_id_filter
 from rappo.documents.models import Document
 from rappo.documents.queries import select_visible_documents
 from rappo.entities.actor import Actor
+from rappo.entities.actor_statements import execute_for_actor
 from rappo.entities.permissions import Permission
 
 
@@ -45,13 +48,8 @@ class ApprovalDetails:
 
 
 def describe_approvals(actor: Actor, requests: Sequence[ApprovalRequest]) -> list[ApprovalDetails]:
-    rows = session.execute(
-        select_visible_documents(actor)
-        .join(ApprovalDocument, ApprovalDocument.document_id == Document.id)
-        .add_columns(ApprovalDocument.request_id)
-        .where(ApprovalDocument.request_id.in_(request.id for request in requests))
-        .order_by(ApprovalDocument.position)
-    )
+    request_ids = [request.id for request in requests]
+    rows = execute_for_actor(actor, _select_linked_documents, request_ids=request_ids)
     documents_by_request = defaultdict(list)
     for document, request_id in rows:
         documents_by_request[request_id].append(document)
@@ -62,3 +60,13 @@ def describe_approvals(actor: Actor, requests: Sequence[ApprovalRequest]) -> lis
 
 def describe_approval(actor: Actor, request: ApprovalRequest) -> ApprovalDetails:
     return describe_approvals(actor, [request])[0]
+
+
+def _select_linked_documents(actor: Actor) -> Executable:
+    return (
+        select_visible_documents(actor)
+        .join(ApprovalDocument, ApprovalDocument.document_id == Document.id)
+        .add_columns(ApprovalDocument.request_id)
+        .where(build_id_filter(ApprovalDocument.request_id, "request_ids"))
+        .order_by(ApprovalDocument.position)
+    )

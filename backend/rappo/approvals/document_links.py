@@ -6,11 +6,9 @@ from sqlalchemy import select
 
 from rappo.approvals.models import ApprovalDocument, ApprovalStep
 from rappo.core.database import session
-from rappo.core.errors import NotFoundError
 from rappo.core.records import get_record
 from rappo.documents.claims import grant_document_access
 from rappo.documents.models import Document
-from rappo.documents.queries import select_general_documents
 from rappo.entities.actor import Actor
 
 
@@ -18,14 +16,10 @@ def build_document_links(
     actor: Actor, document_ids: list[UUID], approver_ids: list[UUID]
 ) -> list[ApprovalDocument]:
     """Share the documents with the approvers, and return a link to each."""
-    statement = select_general_documents(actor).where(Document.id.in_(document_ids))
-    documents_by_id = {document.id: document for document in session.scalars(statement)}
-    if missing_ids := set(document_ids) - set(documents_by_id):
-        raise NotFoundError(f"document {missing_ids.pop()} not found")
-    grant_document_access(documents_by_id.values(), approver_ids)
+    documents = grant_document_access(actor, document_ids, approver_ids)
     return [
-        ApprovalDocument(document=documents_by_id[document_id], position=position)
-        for position, document_id in enumerate(dict.fromkeys(document_ids))
+        ApprovalDocument(document=document, position=position)
+        for position, document in enumerate(documents)
     ]
 
 

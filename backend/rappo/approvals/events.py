@@ -7,9 +7,8 @@ from uuid import UUID
 from rappo.approvals.models import ApprovalRequest
 from rappo.audit.services import record_audit_event
 from rappo.entities.actor import Actor
-from rappo.entities.audiences import Audience, filter_audience
+from rappo.entities.audiences import Audience
 from rappo.entities.live import publish_change
-from rappo.entities.models import Membership
 from rappo.entities.permissions import Role
 from rappo.notifications.services import notify_members
 
@@ -44,8 +43,8 @@ def notify_users(
 ) -> None:
     link = {"purpose": "approval", "id": request.id}
     readers = _build_reader_audience(request)
-    audience = filter_audience(request.entity_id, readers, Membership.user_id.in_(user_ids))
-    notify_members(actor, audience, kind, link, title=request.title)
+    audience = Audience(user_ids=user_ids)
+    notify_members(actor, audience, kind, link, readers=readers, title=request.title)
 
 
 def notify_open_approver(actor: Actor, request: ApprovalRequest) -> None:

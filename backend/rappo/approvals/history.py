@@ -14,9 +14,9 @@ from rappo.approvals.audit_events import (
 )
 from rappo.approvals.details import describe_approval
 from rappo.approvals.events import build_snapshot
-from rappo.approvals.models import ApprovalRequest, Decision
+from rappo.approvals.models import ApprovalRequest, ApprovalStatus, Decision
 from rappo.audit.models import AuditEvent
-from rappo.audit.verification import verify_audit_chain
+from rappo.audit.verification import is_range_intact, verify_audit_chain
 from rappo.core.database import session
 from rappo.core.dates import get_now
 from rappo.core.storage import calculate_file_hash
@@ -57,7 +57,7 @@ def verify_approval_history(actor: Actor, request: ApprovalRequest) -> ApprovalH
     is_log_intact = (
         _matches_events(request, events)
         and set(hashes_by_id) == {str(link.document_id) for link in request.document_links}
-        and verify_audit_chain(request.entity_id, first_sequence=events[0].sequence).is_intact
+        and _is_chain_intact(request, events)
     )
     return ApprovalHistory(
         events=describe_audit_events(actor, events),
@@ -85,6 +85,13 @@ def _matches_events(request: ApprovalRequest, events: Sequence[AuditEvent]) -> b
     return recorded_decisions == [
         (step.approver_id, step.decision, step.comment or "") for step in request.decided_steps
     ]
+
+
+def _is_chain_intact(request: ApprovalRequest, events: Sequence[AuditEvent]) -> bool:
+    """A closed request has no later event. That of a pending one may have been removed."""
+    if request.status is ApprovalStatus.PENDING:
+        return verify_audit_chain(request.entity_id, first_sequence=events[0].sequence).is_intact
+    return is_range_intact(request.entity_id, events[0].sequence, events[-1].sequence)
 
 
 def _check_document(document: Document, expected_hash: str | None) -> DocumentCheck:

@@ -97,6 +97,10 @@ class ApprovalRequest(Versioned, EntityRecord):
         return [step.approver_id for step in self.steps]
 
     @property
+    def document_ids(self) -> list[UUID]:
+        return [link.document_id for link in self.document_links]
+
+    @property
     def decided_steps(self) -> list[ApprovalStep]:
         return [step for step in self.steps if step.decision is not Decision.PENDING]
 

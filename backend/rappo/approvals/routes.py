@@ -9,7 +9,7 @@ from rappo.comments.queries import fetch_comments
 from rappo.comments.schemas import CommentCreateSchema, CommentSchema
 from rappo.core.api import Blueprint, Payload
 from rappo.core.pagination import Page, PageQuerySchema, build_page_schema, fetch_page
-from rappo.core.records import get_record
+from rappo.entities.actor_statements import get_visible_record
 from rappo.entities.authorization import get_actor, require_permission
 from rappo.entities.permissions import Permission
 
@@ -89,4 +89,4 @@ def create_approval_comment(payload: Payload, request_id: UUID) -> Comment:
 
 
 def _get_request(request_id: UUID, *, lock: bool = False) -> ApprovalRequest:
-    return get_record(queries.select_visible_approvals(get_actor()), request_id, lock=lock)
+    return get_visible_record(get_actor(), queries.select_visible_approvals, request_id, lock=lock)

@@ -1,10 +1,11 @@
 from uuid import UUID
 
-from marshmallow import Schema, fields, validate
+from marshmallow import fields, validate
 
 from rappo.accounts.schemas import UserReferenceSchema
 from rappo.approvals.models import ApprovalStatus, ApprovalType, Decision
 from rappo.core.fields import Choice, List, Text, Version, build_validation_error
+from rappo.core.schemas import Schema
 from rappo.documents.schemas import DocumentSchema
 
 MAX_APPROVER_COUNT = 10

@@ -16,14 +16,13 @@ from rappo.core.records import (
     apply_changes,
     check_version,
     find_created_record,
-    get_record,
     insert_record,
 )
 from rappo.entities.actor import Actor
+from rappo.entities.actor_statements import get_visible_record
 from rappo.entities.audiences import Audience
 from rappo.entities.live import publish_change
-from rappo.entities.models import Membership
-from rappo.entities.queries import select_visible_members
+from rappo.entities.queries import load_visible_users
 
 
 def create_approval(
@@ -64,8 +63,22 @@ def update_approval(
     if request.decided_steps:
         raise ConflictError("approval_has_decision", f"request {request_id} has a decided step")
     check_version(request.version, version)
+    previous_approver_id = request.open_approver_id
+    if (approver_ids, document_ids) != (request.approver_ids, request.document_ids):
+        _replace_steps_and_links(actor, request, approver_ids, document_ids)
+    # Increment the version even if only steps or documents, which are rows of their own, change.
+    flag_modified(request, "title")
+    events.record_change(actor, request, "updated", changes=apply_changes(request, values))
+    if request.open_approver_id != previous_approver_id:
+        events.notify_open_approver(actor, request)
+    return request
+
+
+def _replace_steps_and_links(
+    actor: Actor, request: ApprovalRequest, approver_ids: list[UUID], document_ids: list[UUID]
+) -> None:
     previous_approver_ids = request.approver_ids
-    previous_document_ids = [link.document_id for link in request.document_links]
+    previous_document_ids = request.document_ids
     # Delete the old rows first, because the new ones reuse their unique keys.
     request.document_links = []
     request.steps = []
@@ -73,16 +86,10 @@ def update_approval(
     request.document_links = build_document_links(actor, document_ids, approver_ids)
     request.steps = _build_steps(actor, approver_ids)
     request.open_step(request.steps[0])
-    # Increment the version even if only steps or documents, which are rows of their own, change.
-    flag_modified(request, "title")
-    events.record_change(actor, request, "updated", changes=apply_changes(request, values))
     revoke_unused_access(previous_document_ids)
     if removed_ids := set(previous_approver_ids) - set(approver_ids):
         for resource in ("approvals", "documents"):
             publish_change(actor.entity_id, resource, Audience(user_ids=removed_ids))
-    if approver_ids[0] != previous_approver_ids[0]:
-        events.notify_open_approver(actor, request)
-    return request
 
 
 def withdraw_approval(actor: Actor, request_id: UUID, *, comment: str = "") -> ApprovalRequest:
@@ -102,7 +109,7 @@ def decide_approval(
     version: int | None = None,
 ) -> ApprovalRequest:
     """Decide the open step. With `version`, reject a request that changed since it was read."""
-    request = get_record(select_visible_approvals(actor), request_id, lock=True)
+    request = get_visible_record(actor, select_visible_approvals, request_id, lock=True)
     step = _get_own_open_step(actor, request)
     if version is not None:
         check_version(request.version, version)
@@ -120,7 +127,7 @@ def decide_approval(
 
 
 def create_approval_comment(actor: Actor, request_id: UUID, **values: Any) -> Comment:
-    request = get_record(select_visible_approvals(actor), request_id)
+    request = get_visible_record(actor, select_visible_approvals, request_id)
 
     def publish_comment() -> None:
         events.notify_participants(actor, request, "approval_commented")
@@ -132,10 +139,7 @@ def create_approval_comment(actor: Actor, request_id: UUID, **values: Any) -> Co
 
 
 def _build_steps(actor: Actor, approver_ids: list[UUID]) -> list[ApprovalStep]:
-    statement = select_visible_members(actor).where(Membership.user_id.in_(approver_ids))
-    users_by_id = {member.user_id: member.user for member in session.scalars(statement)}
-    if missing_ids := set(approver_ids) - set(users_by_id):
-        raise NotFoundError(f"approver {missing_ids.pop()} not found")
+    users_by_id = load_visible_users(actor, approver_ids)
     return [
         ApprovalStep(
             order=order,
@@ -148,7 +152,7 @@ def _build_steps(actor: Actor, approver_ids: list[UUID]) -> list[ApprovalStep]:
 
 
 def _lock_managed_request(actor: Actor, request_id: UUID) -> ApprovalRequest:
-    request = get_record(select_visible_approvals(actor), request_id, lock=True)
+    request = get_visible_record(actor, select_visible_approvals, request_id, lock=True)
     if not can_manage_request(actor, request):
         raise NotFoundError(f"approval_request {request_id} not found")
     if request.status is not ApprovalStatus.PENDING:

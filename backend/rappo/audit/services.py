@@ -4,7 +4,7 @@ from operator import attrgetter
 from typing import Any, Protocol
 from uuid import UUID
 
-from sqlalchemy import Connection, bindparam, insert, select, update
+from sqlalchemy import Connection, bindparam, select, text
 from sqlalchemy.event import listens_for
 from sqlalchemy.orm import Session
 
@@ -12,14 +12,21 @@ from rappo.audit.hashing import calculate_chain_signature, calculate_event_hash
 from rappo.audit.models import AuditChain, AuditEvent
 from rappo.core.database import session
 from rappo.core.dates import get_now
-from rappo.core.serialization import convert_to_json_value
+from rappo.core.serialization import convert_to_json_value, encode_json
 
-IS_ENTITY_CHAIN = AuditChain.entity_id == bindparam("chain_id")
 LOCK_HEAD_STATEMENT = (
-    select(AuditChain.event_count, AuditChain.last_hash).where(IS_ENTITY_CHAIN).with_for_update()
+    select(AuditChain.event_count, AuditChain.last_hash)
+    .where(AuditChain.entity_id == bindparam("entity_id"))
+    .with_for_update()
 )
-UPDATE_HEAD_STATEMENT = update(AuditChain).where(IS_ENTITY_CHAIN)
-INSERT_EVENT_STATEMENT = insert(AuditEvent)
+APPEND_STATEMENT = text("""
+    WITH event AS (
+        INSERT INTO audit_event SELECT * FROM jsonb_populate_recordset(NULL::audit_event, :events)
+    )
+    UPDATE audit_chain
+    SET event_count = :event_count, last_hash = :last_hash, signature = :signature
+    WHERE entity_id = :entity_id
+""")
 EVENT_COLUMN_NAMES = AuditEvent.__table__.columns.keys()
 
 
@@ -72,18 +79,18 @@ def _append_recorded_events(committing_session: Session) -> None:
 
 def _append_events(connection: Connection, entity_id: UUID, events: Iterable[AuditEvent]) -> None:
     """Write through `connection`, because a flush would add to the cost of every write."""
-    event_count, last_hash = connection.execute(LOCK_HEAD_STATEMENT, {"chain_id": entity_id}).one()
+    event_count, last_hash = connection.execute(LOCK_HEAD_STATEMENT, {"entity_id": entity_id}).one()
     rows = []
     for event in events:
         event_count += 1
         event.sequence = event_count
         event.hash = last_hash = calculate_event_hash(event, last_hash)
         rows.append({name: getattr(event, name) for name in EVENT_COLUMN_NAMES})
-    connection.execute(INSERT_EVENT_STATEMENT, rows)
-    head = {
-        "chain_id": entity_id,
+    parameters = {
+        "entity_id": entity_id,
+        "events": encode_json(rows),
         "event_count": event_count,
         "last_hash": last_hash,
         "signature": calculate_chain_signature(entity_id, last_hash),
     }
-    connection.execute(UPDATE_HEAD_STATEMENT, head)
+    connection.execute(APPEND_STATEMENT, parameters)

@@ -21,11 +21,27 @@ def verify_audit_chain(entity_id: UUID, *, first_sequence: int = 1) -> ChainVeri
     chain = session.get(AuditChain, entity_id)
     if chain is None:
         return ChainVerification(is_intact=False, valid_event_count=0)
+    valid_event_count, last_hash = _verify_events(entity_id, first_sequence, chain.event_count)
+    is_intact = (
+        valid_event_count == chain.event_count
+        and chain.signature == calculate_chain_signature(entity_id, last_hash)
+        and not _has_event_outside_chain(entity_id)
+    )
+    return ChainVerification(is_intact, valid_event_count)
+
+
+def is_range_intact(entity_id: UUID, first_sequence: int, last_sequence: int) -> bool:
+    valid_event_count, _ = _verify_events(entity_id, first_sequence, last_sequence)
+    return valid_event_count == last_sequence
+
+
+def _verify_events(entity_id: UUID, first_sequence: int, last_sequence: int) -> tuple[int, str]:
+    """Return the sequence and hash of the last event before a changed or missing one."""
     statement = (
         select(AuditEvent)
         .where(
             AuditEvent.entity_id == entity_id,
-            AuditEvent.sequence.between(first_sequence, chain.event_count),
+            AuditEvent.sequence.between(first_sequence, last_sequence),
         )
         .order_by(AuditEvent.sequence)
         .execution_options(yield_per=1000)
@@ -38,12 +54,7 @@ def verify_audit_chain(entity_id: UUID, *, first_sequence: int = 1) -> ChainVeri
                 break
             last_hash = event.hash
             valid_event_count += 1
-    is_intact = (
-        valid_event_count == chain.event_count
-        and chain.signature == calculate_chain_signature(entity_id, last_hash)
-        and not _has_event_outside_chain(entity_id)
-    )
-    return ChainVerification(is_intact, valid_event_count)
+    return valid_event_count, last_hash
 
 
 def _find_event_hash(entity_id: UUID, sequence: int) -> str | None:

@@ -18,7 +18,6 @@ from sqlalchemy import (
     case,
     cast,
     func,
-    literal,
     literal_column,
     select,
     true,
@@ -64,14 +63,26 @@ def _build_start_balance(month: Any) -> ColumnElement[Decimal]:
 
 def calculate_balance(book: CashBook, day: date, *, last_number: int | None = None) -> Decimal:
     """Return the balance at the end of `day`, or after its entry with `last_number`."""
-    month = literal(day.replace(day=1))
+    parameters = {
+        "book_id": book.id,
+        "month": day.replace(day=1),
+        "day": day,
+        "number": last_number,
+    }
+    return session.scalars(_select_balance(), parameters).one()
+
+
+@cache
+def _select_balance() -> Select[Decimal]:
+    month = bindparam("month", type_=Date)
+    last_key = tuple_(bindparam("day"), func.coalesce(bindparam("number"), CashEntry.number))
     change = select(func.coalesce(func.sum(CashEntry.cash_amount), 0)).where(
-        _build_month_filter(month), CashEntry.date <= day, IS_NOT_VOIDED
+        _build_month_filter(month),
+        tuple_(CashEntry.date, CashEntry.number) <= last_key,
+        IS_NOT_VOIDED,
     )
-    if last_number is not None:
-        change = change.where((CashEntry.date < day) | (CashEntry.number <= last_number))
     balance = _build_start_balance(month) + change.scalar_subquery()
-    return session.scalars(select(balance).where(CashBook.id == book.id)).one()
+    return select(balance).where(CashBook.id == bindparam("book_id"))
 
 
 @cache

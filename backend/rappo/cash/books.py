@@ -17,9 +17,10 @@ from rappo.cash.receipts import update_receipt_locations
 from rappo.core.database import session
 from rappo.core.errors import ConflictError, FieldError, NotFoundError
 from rappo.core.money import round_cash_amount
-from rappo.core.records import acquire_lock, apply_changes, get_record, insert_record
+from rappo.core.records import acquire_lock, apply_changes, insert_record
 from rappo.core.translations import translate_section
 from rappo.entities.actor import Actor
+from rappo.entities.actor_statements import get_visible_record
 from rappo.entities.models import Location
 from rappo.entities.permissions import Permission
 from rappo.entities.queries import check_locations_visible, select_visible_locations
@@ -55,7 +56,7 @@ def create_cash_book(
 
 def update_cash_book(actor: Actor, cash_book_id: UUID, **values: Any) -> CashBook:
     """Update a book. Archiving needs a balance of 0, and frees the location for another book."""
-    book = get_record(select_visible_cash_books(actor), cash_book_id, lock=True)
+    book = get_visible_record(actor, select_visible_cash_books, cash_book_id, lock=True)
     if values.get("is_archived", book.is_archived):
         if balance := calculate_balance(book, datetime.date.max):
             message = f"balance is {balance}, expected 0.00"

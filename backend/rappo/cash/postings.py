@@ -4,7 +4,7 @@ from datetime import date
 from decimal import Decimal
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 
 from rappo.accounting.month_locks import check_month_open
 from rappo.cash import ledger
@@ -12,6 +12,13 @@ from rappo.cash.models import CashEntry, CashEntrySource, build_amount_values
 from rappo.cash.queries import IS_NOT_VOIDED
 from rappo.core.database import session
 from rappo.entities.actor import Actor
+
+POSTED_ENTRY_STATEMENT = select(CashEntry).where(
+    CashEntry.entity_id == bindparam("entity_id"),
+    CashEntry.source == bindparam("source"),
+    CashEntry.source_id == bindparam("source_id"),
+    IS_NOT_VOIDED,
+)
 
 
 def post_cash_entry(
@@ -27,16 +34,12 @@ def post_cash_entry(
     """Create, change or, at a `signed_amount` of 0, void the one entry of `source_id`."""
     check_month_open(actor.entity_id, day)
     book = ledger.lock_cash_book(actor, cash_book_id)
-    entry = session.scalar(
-        select(CashEntry).where(
-            CashEntry.entity_id == actor.entity_id,
-            CashEntry.source == source,
-            CashEntry.source_id == source_id,
-            IS_NOT_VOIDED,
-        )
-    )
+    parameters = {"entity_id": actor.entity_id, "source": source, "source_id": source_id}
+    entry = session.scalar(POSTED_ENTRY_STATEMENT, parameters)
+    if entry:
+        check_month_open(actor.entity_id, entry.date)
     if entry and (entry.cash_book_id != book.id or not signed_amount):
-        previous_book, entry = ledger.lock_open_entry(actor, entry.id)
+        previous_book = ledger.lock_cash_book(actor, entry.cash_book_id)
         ledger.void_entry(actor, previous_book, entry)
         ledger.finish_write(actor, previous_book)
         entry = None
@@ -46,8 +49,6 @@ def post_cash_entry(
     if entry is None:
         entry = ledger.insert_entry(actor, book, source=source, source_id=source_id, **values)
     else:
-        if entry.date < day:
-            check_month_open(actor.entity_id, entry.date)
         ledger.change_entry(actor, book, entry, **values)
     ledger.finish_write(actor, book)
     return entry

@@ -8,10 +8,11 @@ from rappo.cash.models import CashBook, CashEntry
 from rappo.cash.queries import select_visible_cash_entries
 from rappo.core.database import session
 from rappo.core.errors import NotFoundError
-from rappo.core.records import apply_changes, get_record
+from rappo.core.records import apply_changes
 from rappo.documents.claims import claim_document
 from rappo.documents.models import Document, DocumentPurpose
 from rappo.entities.actor import Actor
+from rappo.entities.actor_statements import get_visible_record
 from rappo.entities.permissions import Permission, Role
 
 
@@ -27,7 +28,7 @@ def claim_receipt(actor: Actor, book: CashBook, document_id: UUID) -> None:
 
 def attach_receipt(actor: Actor, entry_id: UUID, *, document_id: UUID) -> CashEntry:
     """Attach a receipt, also in a closed month. Replacing one counts as an edit."""
-    entry = get_record(select_visible_cash_entries(actor), entry_id)
+    entry = get_visible_record(actor, select_visible_cash_entries, entry_id)
     if entry.document_id == document_id:
         return entry
     if entry.document_id:

@@ -7,14 +7,14 @@ from rappo.cash import ledger
 from rappo.cash.models import CashBook, CashEntry
 from rappo.cash.queries import select_visible_cash_entries
 from rappo.comments.models import Comment, CommentParentType
-from rappo.comments.queries import select_comments
+from rappo.comments.queries import load_author_audience
 from rappo.comments.services import create_comment
 from rappo.core.database import session
 from rappo.core.dates import get_now
-from rappo.core.records import check_version, get_record
+from rappo.core.records import check_version
 from rappo.entities.actor import Actor
-from rappo.entities.audiences import filter_audience
-from rappo.entities.models import Membership
+from rappo.entities.actor_statements import get_visible_record
+from rappo.entities.audiences import Audience
 from rappo.entities.permissions import Role
 from rappo.notifications.services import notify_members
 
@@ -22,7 +22,7 @@ from rappo.notifications.services import notify_members
 def review_cash_entry(
     actor: Actor, entry_id: UUID, *, is_reviewed: bool, version: int
 ) -> CashEntry:
-    entry = get_record(select_visible_cash_entries(actor), entry_id, lock=True)
+    entry = get_visible_record(actor, select_visible_cash_entries, entry_id, lock=True)
     if is_reviewed == (entry.reviewed_at is not None):
         return entry
     ledger.check_not_voided(entry)
@@ -35,7 +35,7 @@ def review_cash_entry(
 
 
 def comment_on_cash_entry(actor: Actor, entry_id: UUID, **values: Any) -> Comment:
-    entry = get_record(select_visible_cash_entries(actor), entry_id)
+    entry = get_visible_record(actor, select_visible_cash_entries, entry_id)
     return create_comment(
         actor,
         CommentParentType.CASH_ENTRY,
@@ -48,15 +48,13 @@ def comment_on_cash_entry(actor: Actor, entry_id: UUID, **values: Any) -> Commen
 def _publish_comment(actor: Actor, entry: CashEntry) -> None:
     """Notify the admins, the entry's creator and earlier commenters, if they can see the book."""
     book = session.get_one(CashBook, entry.cash_book_id)
-    comments = select_comments(CommentParentType.CASH_ENTRY, entry.id)
-    has_commented = Membership.user_id.in_(comments.with_only_columns(Comment.author_id))
-    is_responsible = (Membership.role == Role.ADMIN) | (Membership.user_id == entry.created_by_id)
-    readers = ledger.build_book_audience(book)
+    authors = load_author_audience(CommentParentType.CASH_ENTRY, entry.id)
     notify_members(
         actor,
-        filter_audience(actor.entity_id, readers, is_responsible | has_commented),
+        Audience(roles=[Role.ADMIN], user_ids=[entry.created_by_id]) | authors,
         "cash_entry_commented",
         {"purpose": "cash-entry", "id": entry.id},
+        readers=ledger.build_book_audience(book),
         description=entry.description,
     )
     ledger.publish_cash_change(book)

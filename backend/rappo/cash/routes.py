@@ -10,7 +10,7 @@ from rappo.comments.schemas import CommentCreateSchema, CommentSchema
 from rappo.core.api import Blueprint, Payload
 from rappo.core.fields import parse_path_month
 from rappo.core.pagination import Page, PageQuerySchema, build_page_schema, fetch_page
-from rappo.core.records import get_record
+from rappo.entities.actor_statements import get_visible_record
 from rappo.entities.authorization import get_actor, require_permission
 from rappo.entities.permissions import Permission
 
@@ -106,7 +106,7 @@ def create_cash_entry(payload: Payload) -> CashEntry:
 @require_permission(Permission.USE_CASH_BOOK)
 @blueprint.response(200, schemas.CashEntryDetailSchema)
 def get_cash_entry(entry_id: UUID) -> CashEntry:
-    entry = get_record(queries.filter_cash_entries(get_actor()), entry_id)
+    entry = get_visible_record(get_actor(), queries.filter_cash_entries, entry_id)
     balances.load_running_balances([entry])
     return entry
 
@@ -156,7 +156,7 @@ def review_cash_entry(payload: Payload, entry_id: UUID) -> CashEntry:
 @blueprint.arguments(PageQuerySchema, location="query")
 @blueprint.response(200, build_page_schema(CommentSchema))
 def list_cash_entry_comments(query: Payload, entry_id: UUID) -> Page[Comment]:
-    entry = get_record(queries.select_visible_cash_entries(get_actor()), entry_id)
+    entry = get_visible_record(get_actor(), queries.select_visible_cash_entries, entry_id)
     return fetch_comments(CommentParentType.CASH_ENTRY, entry.id, **query)
 
 

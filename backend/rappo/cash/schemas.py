@@ -1,4 +1,4 @@
-from marshmallow import Schema, fields
+from marshmallow import fields
 
 from rappo.accounting.fields import VatRate
 from rappo.accounting.schemas import (
@@ -11,6 +11,7 @@ from rappo.accounts.schemas import UserReferenceSchema
 from rappo.cash.models import CashEntrySource, Direction
 from rappo.cash.queries import EntryFilter
 from rappo.core.fields import Amount, Choice, Date, List, Month, Text, Version
+from rappo.core.schemas import Schema
 from rappo.extraction.models import AiStatus
 
 

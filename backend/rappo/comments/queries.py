@@ -4,7 +4,9 @@ from uuid import UUID
 from sqlalchemy import ScalarSelect, Select, func, select
 
 from rappo.comments.models import Comment, CommentParentType
+from rappo.core.database import session
 from rappo.core.pagination import Page, fetch_page
+from rappo.entities.audiences import Audience
 
 
 def select_comments(parent_type: CommentParentType, parent_id: Any) -> Select[Comment]:
@@ -18,6 +20,11 @@ def fetch_comments(
     """Return a page of the thread, oldest first."""
     statement = select_comments(parent_type, parent_id)
     return fetch_page(statement, [Comment.created_at, Comment.id], cursor, limit)
+
+
+def load_author_audience(parent_type: CommentParentType, parent_id: UUID) -> Audience:
+    statement = select_comments(parent_type, parent_id).with_only_columns(Comment.author_id)
+    return Audience(user_ids=session.scalars(statement.distinct()).all())
 
 
 def build_comment_count(parent_type: CommentParentType, id_column: Any) -> ScalarSelect[int]:

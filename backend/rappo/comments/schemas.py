@@ -1,8 +1,9 @@
-from marshmallow import Schema, fields
+from marshmallow import fields
 
 from rappo.accounts.schemas import UserReferenceSchema
 from rappo.comments.models import CommentParentType
 from rappo.core.fields import Choice, Text
+from rappo.core.schemas import Schema
 
 
 class CommentCreateSchema(Schema):

@@ -1,19 +1,24 @@
 """The Flask subclass, blueprint and OpenAPI set-up that all routes share."""
 
-from typing import Any
+from collections.abc import Callable
+from contextvars import copy_context
+from functools import partial, wraps
+from typing import Any, cast
 
 import flask_smorest
 from flask import Flask
 from flask.typing import ResponseReturnValue
-from marshmallow import Schema, fields
+from marshmallow import fields
 
-from rappo.core.database import commit_transaction
-from rappo.core.json_parsing import ArgumentsParser, JsonProvider
+from rappo.core.database import commit_without_callbacks, run_commit_callbacks, session
+from rappo.core.json_bodies import ArgumentsParser, JsonProvider
 from rappo.core.route_access import AccessLevel, get_access_level
+from rappo.core.schemas import Schema
 
 ENTITY_HEADER = "X-Entity-Id"
 
 Payload = dict[str, Any]
+View = Callable[..., Any]
 
 
 class ErrorSchema(Schema):
@@ -28,9 +33,15 @@ class TransactionalFlask(Flask):
     json_provider_class = JsonProvider
 
     def dispatch_request(self) -> ResponseReturnValue:
-        response = super().dispatch_request()
-        commit_transaction()
+        response = self.make_response(super().dispatch_request())
+        if callbacks := commit_without_callbacks():
+            # The client does not wait for Redis. The context holds the request id for the logs.
+            response.call_on_close(partial(copy_context().run, self._run_callbacks, callbacks))
         return response
+
+    def _run_callbacks(self, callbacks: list[Callable[[], object]]) -> None:
+        with self.app_context():
+            run_commit_callbacks(callbacks)
 
 
 class Api(flask_smorest.Api):
@@ -41,6 +52,21 @@ class Blueprint(flask_smorest.Blueprint):
     """Documents each view's name as its operation id, and its access level as its security."""
 
     ARGUMENTS_PARSER = ArgumentsParser()
+
+    def response(self, *args: Any, **options: Any) -> Callable[[View], View]:
+        """Flush before serializing, so that a response holds defaults and the new `version`."""
+        serialize_result = super().response(*args, **options)
+
+        def decorate_view(view: View) -> View:
+            @wraps(view)
+            def run_and_flush(*view_args: Any, **view_kwargs: Any) -> Any:
+                result = view(*view_args, **view_kwargs)
+                session.flush()
+                return result
+
+            return cast(View, serialize_result(run_and_flush))
+
+        return decorate_view
 
     def add_url_rule(self, rule: str, endpoint: str | None, view: Any, **options: Any) -> None:
         security_by_level: dict[AccessLevel, list[dict[str, list[str]]]] = {

@@ -4,13 +4,19 @@ import enum
 import logging
 from collections.abc import Callable
 from datetime import datetime
+from functools import lru_cache
 from typing import Any, ClassVar, cast
+from uuid import UUID
 
 from flask import Flask, current_app, g
-from sqlalchemy import DateTime, Engine, Enum, MetaData, Text, create_engine, make_url
+from psycopg2 import extensions
+from sqlalchemy import DateTime, Engine, Enum, MetaData, Text, create_engine, event, make_url
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import DeclarativeBase, Session
 from werkzeug.local import LocalProxy
+
+UUID_OID = 2950
+UUID_ARRAY_OID = 2951
 
 logger = logging.getLogger(__name__)
 
@@ -39,14 +45,28 @@ class Base(DeclarativeBase):
 
 
 def create_database_engine(database_url: str) -> Engine:
-    return create_engine(
+    engine = create_engine(
         make_url(database_url).set(drivername="postgresql+psycopg2"),
         pool_pre_ping=True,
         pool_size=10,
+        executemany_mode="values_plus_batch",
         # Bound parameters hold personal data, which must stay out of logged exceptions.
         hide_parameters=True,
         connect_args={"options": "-c timezone=UTC", "connect_timeout": 5},
     )
+    event.listen(engine, "connect", _register_uuid_parser)
+    return engine
+
+
+# `UUID` parses in Python, and the ids of entities, users and employees repeat across rows.
+_parse_uuid = lru_cache(maxsize=16384)(UUID)
+
+
+def _register_uuid_parser(connection: extensions.connection, _record: object) -> None:
+    uuid_type = extensions.new_type((UUID_OID,), "UUID", lambda text, _: text and _parse_uuid(text))
+    array_type = extensions.new_array_type((UUID_ARRAY_OID,), "UUID[]", uuid_type)
+    extensions.register_type(uuid_type, connection)
+    extensions.register_type(array_type, connection)
 
 
 def init_database(app: Flask, database_url: str) -> None:
@@ -65,6 +85,7 @@ def _close_session(_error: BaseException | None) -> None:
         g.pop("session").close()
 
 
+# `session.info` holds the state of the current transaction, and is cleared when that ends.
 session = cast(Session, LocalProxy(_get_session))
 
 
@@ -74,8 +95,19 @@ def run_after_commit(callback: Callable[[], object]) -> None:
 
 
 def commit_transaction() -> None:
+    run_commit_callbacks(commit_without_callbacks())
+
+
+def commit_without_callbacks() -> list[Callable[[], object]]:
+    """Commit, and return the callbacks that the caller must pass to `run_commit_callbacks`."""
     session.commit()
-    for callback in session.info.pop("commit_callbacks", []):
+    callbacks: list[Callable[[], object]] = session.info.get("commit_callbacks", [])
+    session.info.clear()
+    return callbacks
+
+
+def run_commit_callbacks(callbacks: list[Callable[[], object]]) -> None:
+    for callback in callbacks:
         try:
             callback()
         except Exception:
@@ -83,6 +115,5 @@ def commit_transaction() -> None:
 
 
 def roll_back_transaction() -> None:
-    """Roll back, and drop the callbacks and audit events that were waiting for the commit."""
     session.rollback()
     session.info.clear()

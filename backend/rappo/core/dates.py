@@ -36,7 +36,7 @@ def count_minutes(start: datetime, end: datetime) -> int:
 
 
 def get_week_start(day: date) -> date:
-    return day - day.weekday() * ONE_DAY
+    return date.fromordinal(day.toordinal() - day.weekday())
 
 
 def get_current_week_start() -> date:
@@ -44,7 +44,7 @@ def get_current_week_start() -> date:
 
 
 def list_week_dates(week_start: date) -> list[date]:
-    return [week_start + offset * ONE_DAY for offset in range(7)]
+    return list_dates(week_start, week_start + ONE_WEEK - ONE_DAY)
 
 
 def format_week(day: date) -> str:
@@ -53,7 +53,7 @@ def format_week(day: date) -> str:
 
 
 def list_dates(first_day: date, last_day: date) -> list[date]:
-    return [first_day + offset * ONE_DAY for offset in range((last_day - first_day).days + 1)]
+    return list(map(date.fromordinal, range(first_day.toordinal(), last_day.toordinal() + 1)))
 
 
 def get_month_end(day: date) -> date:

@@ -1,10 +1,11 @@
 """Conversion of exceptions to error responses."""
 
+import json
 import logging
 from collections.abc import Iterator
 from typing import Any
 
-from flask import Flask, Response, jsonify
+from flask import Flask, Response
 from sqlalchemy import Constraint, Index
 from sqlalchemy.exc import IntegrityError, OperationalError
 from sqlalchemy.exc import TimeoutError as PoolTimeoutError
@@ -45,9 +46,9 @@ def init_error_handlers(app: Flask) -> None:
 def _build_response(
     status_code: int, code: str, message: str, details: dict[str, Any] | None = None
 ) -> Response:
-    response = jsonify(code=code, message=message, details=convert_to_json_value(details or {}))
-    response.status_code = status_code
-    return response
+    body = {"code": code, "message": message, "details": convert_to_json_value(details or {})}
+    # An error can quote input that orjson rejects, such as a lone surrogate in a field name.
+    return Response(json.dumps(body), status_code, mimetype="application/json")
 
 
 def _handle_api_error(error: ApiError) -> Response:

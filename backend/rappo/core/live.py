@@ -8,7 +8,7 @@ from flask import Flask, current_app
 from flask_socketio import SocketIO
 from socketio import PubSubManager
 
-from rappo.core.redis_access import get_redis, publish_after_commit
+from rappo.core.redis_access import get_redis
 from rappo.core.settings import Settings
 
 # Without long polling, several API processes need no sticky sessions.
@@ -39,8 +39,7 @@ def init_live_events(app: Flask, settings: Settings) -> None:
     app.extensions["live_publisher"] = LivePublisher(channel, write_only=True)
 
 
-def emit_after_commit(event_name: str, data: dict[str, str | None], rooms: list[str]) -> None:
+def emit_event(event_name: str, data: dict[str, str | None], rooms: list[str]) -> None:
     # Socket.IO treats an empty recipient list as a broadcast.
     if rooms:
-        publisher = current_app.extensions["live_publisher"]
-        publish_after_commit(lambda: publisher.emit(event_name, data, namespace="/", room=rooms))
+        current_app.extensions["live_publisher"].emit(event_name, data, namespace="/", room=rooms)

@@ -5,13 +5,15 @@ from dataclasses import dataclass
 from functools import cache
 from typing import Any, Generic, TypeVar
 
+import marshmallow
 from itsdangerous import BadData, URLSafeSerializer
-from marshmallow import Schema, fields
+from marshmallow import fields
 from sqlalchemy import Select, cast, literal, tuple_
 
 from rappo.core.database import session
 from rappo.core.errors import FieldError
 from rappo.core.fields import Integer, Text
+from rappo.core.schemas import Schema
 from rappo.core.serialization import convert_to_json_value
 from rappo.core.settings import get_settings
 
@@ -33,7 +35,7 @@ class PageQuerySchema(Schema):
 
 
 @cache
-def build_page_schema(item_schema: type[Schema]) -> type[Schema]:
+def build_page_schema(item_schema: type[Schema]) -> type[marshmallow.Schema]:
     return Schema.from_dict(
         {
             "items": fields.Nested(item_schema, many=True),

@@ -5,7 +5,7 @@ from functools import cache
 from typing import Any, TypeVar
 from uuid import UUID, uuid4
 
-from sqlalchemy import ForeignKey, Select, bindparam, func, select
+from sqlalchemy import BindParameter, ForeignKey, Select, bindparam, func, select
 from sqlalchemy.orm import Mapped, declared_attr, mapped_column
 
 from rappo.core.database import Base, session
@@ -51,21 +51,35 @@ def insert_record(record: RecordT) -> RecordT:
     return record
 
 
-def find_record(statement: Select[RecordT], record_id: UUID) -> RecordT | None:
-    model = statement.column_descriptions[0]["entity"]
-    return session.scalars(statement.where(model.id == record_id)).one_or_none()
-
-
-def get_record(statement: Select[RecordT], record_id: UUID, *, lock: bool = False) -> RecordT:
-    """Return the row of `statement` with `record_id`. `lock` holds it until the commit."""
-    model = statement.column_descriptions[0]["entity"]
+def select_record(
+    statement: Select[RecordT], record_id: UUID | BindParameter[UUID], *, lock: bool = False
+) -> Select[RecordT]:
+    """Select the row of `statement` with `record_id`. `lock` holds it until the commit."""
+    model = _get_model(statement)
     if lock:
         statement = statement.with_for_update(of=model, key_share=True)
         statement = statement.execution_options(populate_existing=True)
-    record = find_record(statement, record_id)
+    return statement.where(model.id == record_id)
+
+
+def find_record(statement: Select[RecordT], record_id: UUID) -> RecordT | None:
+    return session.scalars(select_record(statement, record_id)).one_or_none()
+
+
+def get_record(statement: Select[RecordT], record_id: UUID, *, lock: bool = False) -> RecordT:
+    record = session.scalars(select_record(statement, record_id, lock=lock)).one_or_none()
     if record is None:
-        raise NotFoundError(f"{model.__tablename__} {record_id} not found")
+        raise build_not_found_error(statement, record_id)
     return record
+
+
+def build_not_found_error(statement: Select[RecordT], record_id: UUID) -> NotFoundError:
+    return NotFoundError(f"{_get_model(statement).__tablename__} {record_id} not found")
+
+
+def _get_model(statement: Select[RecordT]) -> type[RecordT]:
+    model: type[RecordT] = statement.column_descriptions[0]["entity"]
+    return model
 
 
 def find_created_record(statement: Select[RecordT], record_id: UUID | None) -> RecordT | None:
@@ -75,8 +89,7 @@ def find_created_record(statement: Select[RecordT], record_id: UUID | None) -> R
     # A concurrent request with the same id waits here until the first one has committed.
     acquire_lock(str(record_id))
     # Nearly every id is new, which a lookup by primary key shows faster than `statement`.
-    id_statement = _select_id(statement.column_descriptions[0]["entity"])
-    if session.scalar(id_statement, {"id": record_id}) is None:
+    if session.scalar(_select_id(_get_model(statement)), {"id": record_id}) is None:
         return None
     return find_record(statement, record_id)
 

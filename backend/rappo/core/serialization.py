@@ -5,9 +5,13 @@ from datetime import date
 from typing import Any
 
 
+def encode_json(value: Any) -> str:
+    """Encode `value` with dates in ISO 8601, and UUIDs and decimals as strings."""
+    return json.dumps(value, default=_format_scalar)
+
+
 def convert_to_json_value(value: Any) -> Any:
-    """Return a deep copy of `value` with dates in ISO 8601, and UUIDs and decimals as strings."""
-    return json.loads(json.dumps(value, default=_format_scalar))
+    return json.loads(encode_json(value))
 
 
 def _format_scalar(value: object) -> str:

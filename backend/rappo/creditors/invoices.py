@@ -14,8 +14,6 @@ from rappo.core.errors import ConflictError
 from rappo.core.records import (
     acquire_lock,
     apply_changes,
-    find_created_record,
-    get_record,
     insert_record,
 )
 from rappo.creditors import events, matching
@@ -28,6 +26,7 @@ from rappo.creditors.vat import build_vat_values
 from rappo.documents.claims import claim_document
 from rappo.documents.models import DocumentPurpose
 from rappo.entities.actor import Actor
+from rappo.entities.actor_statements import find_visible_record, get_visible_record
 from rappo.entities.permissions import Role
 
 # A closed month freezes these. Payment details stay editable.
@@ -44,7 +43,7 @@ def create_invoice(
     **input_values: Any,
 ) -> CreditorInvoice:
     first_open_day = _lock_invoice_entry(actor)
-    if created_invoice := find_created_record(select_visible_invoices(actor), id):
+    if created_invoice := find_visible_record(actor, select_visible_invoices, id):
         return created_invoice
     values = _build_values(actor, None, **input_values)
     document = claim_document(
@@ -95,7 +94,7 @@ def update_invoice(
 
 
 def create_invoice_comment(actor: Actor, invoice_id: UUID, **values: Any) -> Comment:
-    invoice = get_record(select_visible_invoices(actor), invoice_id)
+    invoice = get_visible_record(actor, select_visible_invoices, invoice_id)
 
     def publish_comment() -> None:
         events.notify_roles(actor, invoice, "invoice_commented")
@@ -131,8 +130,7 @@ def _build_values(
 ) -> dict[str, Any]:
     check_reference(iban, qr_reference)
     if category_id:
-        get_record(select_visible_categories(actor), category_id)
-    other_invoices = matching.select_other_invoices(actor, invoice_id)
+        get_visible_record(actor, select_visible_categories, category_id)
     return {
         "supplier": supplier,
         "supplier_address": supplier_address,
@@ -140,7 +138,7 @@ def _build_values(
         "invoice_date": invoice_date,
         "due_date": due_date,
         "iban": iban or None,
-        "previous_iban": matching.find_previous_iban(other_invoices, supplier, iban),
+        "previous_iban": matching.find_previous_iban(actor, invoice_id, supplier, iban),
         "qr_reference": qr_reference or None,
         "category_id": category_id,
         "amount": amount,
@@ -152,9 +150,7 @@ def _resolve_duplicate(
     actor: Actor, invoice_id: UUID | None, identity: matching.InvoiceIdentity, is_allowed: bool
 ) -> UUID | None:
     """Return the id of the invoice that `identity` duplicates, or raise unless `is_allowed`."""
-    [original] = matching.find_duplicates(
-        matching.select_other_invoices(actor, invoice_id), [identity]
-    )
+    [original] = matching.find_duplicates(actor, invoice_id, [identity])
     if original is None:
         return None
     if not is_allowed:

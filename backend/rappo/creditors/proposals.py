@@ -12,7 +12,7 @@ from rappo.core.database import session
 from rappo.core.errors import NotFoundError
 from rappo.core.pagination import Page, fetch_page
 from rappo.creditors.events import publish_creditors_change
-from rappo.creditors.matching import InvoiceIdentity, find_duplicates, select_other_invoices
+from rappo.creditors.matching import InvoiceIdentity, find_duplicates
 from rappo.creditors.queries import select_unconfirmed_extractions
 from rappo.documents.models import Document
 from rappo.documents.services import purge_document
@@ -36,7 +36,7 @@ def fetch_proposals(actor: Actor, *, cursor: str | None, limit: int) -> Page[Inv
         InvoiceIdentity(item.document.sha256, item.result["supplier"], item.result["invoice_no"])
         for item in page.items
     ]
-    duplicates = find_duplicates(select_other_invoices(actor), identities)
+    duplicates = find_duplicates(actor, invoice_id=None, identities=identities)
     proposals = [
         InvoiceProposal(extraction, duplicate.id if duplicate else None)
         for extraction, duplicate in zip(page.items, duplicates, strict=True)

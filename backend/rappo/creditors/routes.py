@@ -5,10 +5,10 @@ from rappo.comments.queries import fetch_comments
 from rappo.comments.schemas import CommentCreateSchema, CommentSchema
 from rappo.core.api import Blueprint, Payload
 from rappo.core.pagination import Page, PageQuerySchema, build_page_schema
-from rappo.core.records import get_record
 from rappo.creditors import invoices, matching, proposals, queries, schemas, transitions
 from rappo.creditors.models import CreditorInvoice
 from rappo.creditors.summary import summarize_invoices
+from rappo.entities.actor_statements import get_visible_record
 from rappo.entities.authorization import get_actor, require_permission
 from rappo.entities.permissions import Permission
 from rappo.extraction.models import Extraction
@@ -75,7 +75,7 @@ def discard_invoice_proposal(document_id: UUID) -> None:
 @require_permission(Permission.MANAGE_ACCOUNTING)
 @blueprint.response(200, schemas.InvoiceSchema)
 def get_invoice(invoice_id: UUID) -> CreditorInvoice:
-    return get_record(queries.select_visible_invoices(get_actor()), invoice_id)
+    return get_visible_record(get_actor(), queries.select_visible_invoices, invoice_id)
 
 
 @blueprint.put("/creditors/<uuid:invoice_id>")
@@ -123,7 +123,7 @@ def void_invoice(payload: Payload, invoice_id: UUID) -> CreditorInvoice:
 @blueprint.arguments(PageQuerySchema, location="query")
 @blueprint.response(200, build_page_schema(CommentSchema))
 def list_invoice_comments(query: Payload, invoice_id: UUID) -> Page[Comment]:
-    invoice = get_record(queries.select_visible_invoices(get_actor()), invoice_id)
+    invoice = get_visible_record(get_actor(), queries.select_visible_invoices, invoice_id)
     return fetch_comments(CommentParentType.CREDITOR, invoice.id, **query)
 
 

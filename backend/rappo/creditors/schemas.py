@@ -1,7 +1,7 @@
 from datetime import date, timedelta
 from typing import Any
 
-from marshmallow import Schema, ValidationError, fields, validates_schema
+from marshmallow import ValidationError, fields, validates_schema
 
 from rappo.accounting.fields import VatRate
 from rappo.cash.schemas import StoredVatLineSchema
@@ -9,6 +9,7 @@ from rappo.core.bank_fields import Iban
 from rappo.core.dates import get_today
 from rappo.core.fields import Amount, Choice, Date, List, Text, Version, build_validation_error
 from rappo.core.pagination import PageQuerySchema
+from rappo.core.schemas import Schema
 from rappo.creditors.fields import CompactText, validate_country_code, validate_nonzero_amount
 from rappo.creditors.models import InvoiceStatus
 from rappo.extraction.models import AiStatus

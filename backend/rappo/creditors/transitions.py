@@ -9,18 +9,19 @@ from rappo.cash.models import CashEntrySource
 from rappo.cash.postings import post_cash_entry
 from rappo.core.errors import ConflictError
 from rappo.core.money import ZERO_AMOUNT
-from rappo.core.records import apply_changes, check_version, get_record
+from rappo.core.records import apply_changes, check_version
 from rappo.creditors import events
 from rappo.creditors.models import OPEN_STATUSES, CreditorInvoice, InvoiceStatus
 from rappo.creditors.queries import select_visible_invoices
 from rappo.entities.actor import Actor
+from rappo.entities.actor_statements import get_visible_record
 
 
 def lock_invoice(
     actor: Actor, invoice_id: UUID, *expected_statuses: InvoiceStatus, version: int | None = None
 ) -> CreditorInvoice:
     """Lock an invoice that has one of `expected_statuses` and, if given, `version`."""
-    invoice = get_record(select_visible_invoices(actor), invoice_id, lock=True)
+    invoice = get_visible_record(actor, select_visible_invoices, invoice_id, lock=True)
     if invoice.status not in expected_statuses:
         message = f"status is {invoice.status}, expected {' or '.join(expected_statuses)}"
         raise ConflictError("invoice_status_conflict", message, status=invoice.status)

@@ -1,20 +1,21 @@
 """How the records of other packages take over a document or extend its visibility."""
 
-from collections.abc import Collection
+from collections.abc import Collection, Sequence
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import Executable
 
+from rappo.core.array_parameters import build_id_filter
 from rappo.core.database import session
 from rappo.core.dates import get_now
 from rappo.core.errors import NotFoundError
-from rappo.core.records import get_record
 from rappo.documents.errors import DocumentInUseError
 from rappo.documents.live import RESOURCE, build_document_audience
 from rappo.documents.models import Document, DocumentPurpose
-from rappo.documents.queries import select_visible_documents
+from rappo.documents.queries import select_general_documents, select_visible_documents
 from rappo.entities.actor import Actor
+from rappo.entities.actor_statements import execute_for_actor, get_visible_record
 from rappo.entities.audiences import Audience
 from rappo.entities.live import publish_change
 from rappo.entities.permissions import Permission, Role
@@ -36,7 +37,7 @@ def claim_document(
     Admins always see it; the uploader only through `visible_roles` or `visible_user_ids`; a
     manager in `visible_roles` only for `location_id`. A claim may be repeated with one `purpose`.
     """
-    document = get_record(select_visible_documents(actor), document_id, lock=True)
+    document = get_visible_record(actor, select_visible_documents, document_id, lock=True)
     _check_claimable(actor, document, purpose)
     previous_audience = build_document_audience([document])
     document.is_claimed = True
@@ -51,24 +52,29 @@ def claim_document(
     return document
 
 
-def grant_document_access(documents: Collection[Document], user_ids: Collection[UUID]) -> None:
-    """Let the approvers in `user_ids` read `documents`. A claimed one is rejected."""
-    if not documents:
-        return
-    locked_documents = session.scalars(
-        select(Document)
-        .where(Document.id.in_([document.id for document in documents]))
+def grant_document_access(
+    actor: Actor, document_ids: Sequence[UUID], user_ids: Collection[UUID]
+) -> list[Document]:
+    """Let the approvers in `user_ids` read general documents, and return these in their order."""
+    rows = execute_for_actor(actor, _select_locked_documents, document_ids=document_ids)
+    documents_by_id = {document.id: document for document in rows.scalars()}
+    if missing_ids := set(document_ids) - set(documents_by_id):
+        raise NotFoundError(f"document {missing_ids.pop()} not found")
+    for document in documents_by_id.values():
+        document.approver_ids = sorted({*document.approver_ids, *user_ids})
+    if documents_by_id:
+        publish_change(actor.entity_id, RESOURCE, Audience(user_ids=user_ids))
+    return [documents_by_id[document_id] for document_id in dict.fromkeys(document_ids)]
+
+
+def _select_locked_documents(actor: Actor) -> Executable:
+    return (
+        select_general_documents(actor)
+        .where(build_id_filter(Document.id, "document_ids"))
         .order_by(Document.id)
         .with_for_update(of=Document, key_share=True)
         .execution_options(populate_existing=True)
-    ).all()
-    if len(locked_documents) < len(set(documents)):
-        raise NotFoundError("document was deleted by a concurrent request")
-    for document in locked_documents:
-        if document.is_claimed:
-            raise DocumentInUseError(document.id)
-        document.approver_ids = sorted({*document.approver_ids, *user_ids})
-    publish_change(locked_documents[0].entity_id, RESOURCE, Audience(user_ids=user_ids))
+    )
 
 
 def _check_claimable(actor: Actor, document: Document, purpose: DocumentPurpose) -> None:

@@ -1,4 +1,5 @@
-from sqlalchemy import ColumnElement, Select, or_, select, true
+from sqlalchemy import ColumnElement, Select, Uuid, cast, or_, select, true
+from sqlalchemy.dialects.postgresql import array
 
 from rappo.core.search import build_search_filter
 from rappo.documents.models import Document, DocumentFolder, DocumentPurpose
@@ -12,6 +13,7 @@ def select_visible_documents(actor: Actor) -> Select[Document]:
     statement = select(Document).where(Document.entity_id == actor.entity_id)
     if actor.role is Role.ADMIN:
         return statement
+    user_ids = array([cast(actor.user_id, Uuid)])
     is_shared_with_role = Document.visible_roles.contains([actor.role])
     if actor.role is Role.MANAGER:
         is_shared_with_role &= ~Document.is_claimed | Document.location_id.in_(actor.location_ids)
@@ -19,8 +21,8 @@ def select_visible_documents(actor: Actor) -> Select[Document]:
         or_(
             (Document.uploaded_by == actor.user_id) & ~Document.is_claimed,
             is_shared_with_role,
-            Document.visible_user_ids.contains([actor.user_id]),
-            Document.approver_ids.contains([actor.user_id]),
+            Document.visible_user_ids.contains(user_ids),
+            Document.approver_ids.contains(user_ids),
         )
     )
 

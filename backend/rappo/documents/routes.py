@@ -6,11 +6,11 @@ from rappo.core.api import Blueprint, Payload
 from rappo.core.downloads import BINARY_SCHEMA, stream_file
 from rappo.core.errors import NotFoundError
 from rappo.core.pagination import Page, build_page_schema, fetch_page
-from rappo.core.records import get_record
 from rappo.documents import folders, queries, schemas, services, uploads
 from rappo.documents.commands import verify_document_files
 from rappo.documents.errors import FileTooLargeError
 from rappo.documents.models import Document
+from rappo.entities.actor_statements import get_visible_record
 from rappo.entities.authorization import get_actor, require_permission
 from rappo.entities.permissions import Permission
 
@@ -119,7 +119,7 @@ def delete_folder(query: Payload) -> None:
 
 
 def _get_visible_document(document_id: UUID) -> Document:
-    return get_record(queries.select_visible_documents(get_actor()), document_id)
+    return get_visible_record(get_actor(), queries.select_visible_documents, document_id)
 
 
 def _get_document_with_page(document_id: UUID, page_number: int) -> Document:

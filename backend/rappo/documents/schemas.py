@@ -1,12 +1,13 @@
 from typing import Any
 
 from flask_smorest.fields import Upload
-from marshmallow import Schema, fields, validate
+from marshmallow import fields, validate
 
 from rappo.accounts.schemas import UserReferenceSchema
 from rappo.core.fields import Choice, List, Text, Version, build_validation_error
 from rappo.core.links import build_link_url
 from rappo.core.pagination import PageQuerySchema
+from rappo.core.schemas import Schema
 from rappo.documents.folders import MAX_PATH_LENGTH
 from rappo.documents.models import Document, DocumentPurpose, PreviewStatus
 from rappo.documents.queries import can_edit_document

@@ -9,13 +9,14 @@ from sqlalchemy.exc import IntegrityError
 from rappo.audit.services import record_audit_event
 from rappo.core.database import run_after_commit, session
 from rappo.core.errors import NotFoundError
-from rappo.core.records import apply_changes, check_version, get_record
+from rappo.core.records import apply_changes, check_version
 from rappo.core.storage import delete_file
 from rappo.documents.errors import DocumentInUseError
 from rappo.documents.live import RESOURCE, build_document_audience, publish_document_change
 from rappo.documents.models import Document, DocumentPurpose
 from rappo.documents.queries import can_edit_document, select_visible_documents
 from rappo.entities.actor import Actor
+from rappo.entities.actor_statements import get_visible_record
 from rappo.entities.live import publish_change
 from rappo.entities.queries import check_members_visible
 
@@ -27,7 +28,7 @@ AUDITED_FIELDS_BY_ACTION = {
 
 
 def update_document(actor: Actor, document_id: UUID, *, version: int, **values: Any) -> Document:
-    document = get_record(select_visible_documents(actor), document_id, lock=True)
+    document = get_visible_record(actor, select_visible_documents, document_id, lock=True)
     if not can_edit_document(actor, document):
         raise NotFoundError(f"document {document_id} not found")
     check_version(document.version, version)
@@ -44,7 +45,7 @@ def update_document(actor: Actor, document_id: UUID, *, version: int, **values: 
 
 
 def delete_document(actor: Actor, document_id: UUID) -> None:
-    document = get_record(select_visible_documents(actor), document_id, lock=True)
+    document = get_visible_record(actor, select_visible_documents, document_id, lock=True)
     purge_document(document)
     if document.purpose is DocumentPurpose.CERTIFICATE:
         # The file name of a certificate may hold a health detail.

@@ -1,6 +1,7 @@
-from marshmallow import Schema, fields
+from marshmallow import fields
 
 from rappo.core.fields import MAX_YEAR, MIN_YEAR, Choice, Date, Integer, List, Text, Version
+from rappo.core.schemas import Schema
 from rappo.employees.fields import MaxWeeklyHours, VacationWeeks, WeeklyHours, Workdays
 from rappo.employees.models import HolidayRule
 from rappo.entities.fields import Canton

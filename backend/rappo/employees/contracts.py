@@ -119,5 +119,5 @@ def _record_change(
 ) -> None:
     payload = {"name": employee.name, "valid_from": contract.valid_from, **_get_terms(contract)}
     record_audit_event(actor, contract, action, **payload)
-    mark_schedule_changed(Employee.id == employee.id)
+    mark_schedule_changed(employee)
     publish_employee_change(employee, "employees")

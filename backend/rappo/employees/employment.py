@@ -42,7 +42,7 @@ def start_employment(
         )
     elif employee.end_date:
         check_date_not_before("start_date", start_date, employee.end_date + ONE_DAY)
-        mark_schedule_changed(Employee.id == employee.id)
+        mark_schedule_changed(employee)
     model = get_working_time_model(membership.entity_id, working_time_model_id)
     terms = DEFAULT_TERMS | get_model_terms(model) | terms
     employee.contracts.append(
@@ -56,14 +56,14 @@ def end_employment(employee: Employee, end_date: date) -> None:
     end_date = max(end_date, employee.start_date)
     employee.contracts = _list_contracts_through(employee, end_date)
     employee.contracts[-1].valid_until = end_date
-    mark_schedule_changed(Employee.id == employee.id)
+    mark_schedule_changed(employee)
 
 
 def cancel_employment(employee: Employee) -> None:
     """Undo `start_employment`. An employee to whom other records refer is kept as a leaver."""
     if earlier_contracts := _list_contracts_through(employee, employee.start_date - ONE_DAY):
         employee.contracts = earlier_contracts
-        mark_schedule_changed(Employee.id == employee.id)
+        mark_schedule_changed(employee)
         return
     try:
         with session.begin_nested():

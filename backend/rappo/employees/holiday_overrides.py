@@ -55,4 +55,4 @@ def set_holiday(
     )
     action = "added" if is_observed else "struck"
     record_audit_event(actor, override, action, date=day, canton=canton, is_yearly=is_yearly)
-    mark_calendar_changed(actor.entity_id)
+    mark_calendar_changed(actor.entity_id, day)

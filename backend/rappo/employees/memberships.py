@@ -7,12 +7,14 @@ from uuid import UUID
 from rappo.audit.services import record_audit_event
 from rappo.core.dates import get_today
 from rappo.core.errors import ConflictError, FieldError
-from rappo.core.records import apply_changes, check_version, get_record
+from rappo.core.records import apply_changes, check_version
+from rappo.employees.canton_history import record_location_change
 from rappo.employees.employment import check_date_not_before, end_employment
 from rappo.employees.models import Employee
 from rappo.employees.queries import select_visible_employees
 from rappo.employees.schedule_changes import mark_schedule_changed
 from rappo.entities.actor import Actor
+from rappo.entities.actor_statements import get_visible_record
 from rappo.entities.memberships import (
     check_other_admin_remains,
     end_access,
@@ -27,7 +29,7 @@ from rappo.entities.queries import check_locations_visible
 def lock_member(actor: Actor, employee_id: UUID) -> Employee:
     """Return the employee, locked against other changes to its records and its membership."""
     lock_memberships(actor.entity_id)
-    return get_record(select_visible_employees(actor), employee_id, lock=True)
+    return get_visible_record(actor, select_visible_employees, employee_id, lock=True)
 
 
 def update_membership(
@@ -48,8 +50,11 @@ def update_membership(
         record_audit_event(
             actor, employee, "membership_updated", name=employee.name, changes=changes
         )
-        # The first location decides which canton's holidays apply.
-        mark_schedule_changed(Employee.id == employee.id)
+        # Before the invite is accepted, another location is a correction and not a move.
+        if employee.status is MembershipStatus.INVITED and len(employee.contracts) == 1:
+            mark_schedule_changed(employee)
+        elif "location_ids" in changes:
+            record_location_change(employee, changes["location_ids"]["old"], get_today())
         publish_membership_change(membership)
     return employee
 
@@ -78,7 +83,7 @@ def cancel_employee_removal(actor: Actor, employee_id: UUID) -> Employee:
         employee.membership.access_end_date = None
         employee.contracts[-1].valid_until = None
         record_audit_event(actor, employee, "removal_cancelled", name=employee.name)
-        mark_schedule_changed(Employee.id == employee.id)
+        mark_schedule_changed(employee)
         publish_membership_change(employee.membership)
     return employee
 

@@ -5,7 +5,7 @@ from itertools import pairwise
 from uuid import UUID
 
 from sqlalchemy import CheckConstraint, ForeignKey, Index, Integer, Numeric, UniqueConstraint, text
-from sqlalchemy.dialects.postgresql import ARRAY
+from sqlalchemy.dialects.postgresql import ARRAY, JSONB
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from rappo.core.dates import get_today
@@ -144,8 +144,10 @@ class Employee(Versioned, EntityRecord):
     birth_date: Mapped[date | None]
     ahv_number: Mapped[str] = mapped_column(server_default="")
     child_count: Mapped[int] = mapped_column(server_default="0")
-    # Incremented by `mark_schedule_changed`.
-    schedule_version: Mapped[int] = mapped_column(server_default="0")
+    # The `canton` and ISO `last_day` of each period before a move, oldest first.
+    earlier_cantons: Mapped[list[dict[str, str]]] = mapped_column(JSONB, server_default="[]")
+    # The first day whose cached target or credits are invalid. See `mark_schedule_changed`.
+    schedule_change_date: Mapped[date | None]
 
     membership: Mapped[Membership] = relationship()
     contracts: Mapped[list[EmploymentContract]] = relationship(

@@ -9,9 +9,9 @@ from sqlalchemy import Select, false, select
 from rappo.audit.services import record_audit_event
 from rappo.core.database import session
 from rappo.core.dates import get_now
-from rappo.core.records import get_record
 from rappo.employees.models import Employee, PayrollField, ProfileChange
 from rappo.entities.actor import Actor
+from rappo.entities.actor_statements import get_visible_record
 from rappo.entities.audiences import Audience
 from rappo.entities.live import publish_change
 from rappo.entities.permissions import Permission, Role
@@ -53,7 +53,7 @@ def flag_payroll_changes(
 
 
 def acknowledge_profile_change(actor: Actor, change_id: UUID) -> ProfileChange:
-    change = get_record(select_visible_profile_changes(actor), change_id, lock=True)
+    change = get_visible_record(actor, select_visible_profile_changes, change_id, lock=True)
     if change.acknowledged_at is None:
         change.acknowledged_at = get_now()
         employee = change.employee

@@ -1,10 +1,11 @@
 from typing import Any
 
-from marshmallow import Schema, fields, post_dump
+from marshmallow import fields, post_dump
 
 from rappo.core.api import Payload
 from rappo.core.bank_fields import Iban
 from rappo.core.fields import Choice, Date, Integer, List, Text, Version
+from rappo.core.schemas import Schema
 from rappo.employees.access import can_read_private_data
 from rappo.employees.fields import (
     AhvNumber,

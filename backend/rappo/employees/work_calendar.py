@@ -1,6 +1,7 @@
 """An entity's holidays and seasons, loaded once for any number of employees and days."""
 
 from collections import defaultdict
+from collections.abc import Sequence
 from dataclasses import dataclass, field
 from datetime import date
 from decimal import Decimal
@@ -55,15 +56,21 @@ class WorkCalendar:
 
     def get_holiday_name(self, employee: Employee, day: date, language: Language) -> str | None:
         """Return None on an ordinary day, and on every day under `HolidayRule.LEAVE_DAYS`."""
-        name = self._get_holiday_names(self._get_canton(employee), day.year, language).get(day)
+        name = self._get_holiday_names(self.get_canton(employee, day), day.year, language).get(day)
         if name is None:
             return None
         holiday_rule = self.get_holiday_rule(employee.get_nearest_contract(day))
         return name if holiday_rule is HolidayRule.CANTONAL else None
 
-    def _get_canton(self, employee: Employee) -> str:
-        """Return the canton of the employee's first location, or else the entity's."""
-        if location_ids := employee.membership.location_ids:
+    def get_canton(self, employee: Employee, day: date) -> str:
+        for period in employee.earlier_cantons:
+            if day <= date.fromisoformat(period["last_day"]):
+                return period["canton"]
+        return self.get_location_canton(employee.membership.location_ids)
+
+    def get_location_canton(self, location_ids: Sequence[UUID]) -> str:
+        """Return the canton of the first location, or else the entity's."""
+        if location_ids:
             return self.cantons_by_location_id.get(location_ids[0], self.entity_canton)
         return self.entity_canton
 

@@ -25,6 +25,7 @@ from rappo.employees.presets import PRESETS
 from rappo.employees.queries import get_working_time_model
 from rappo.employees.schedule_changes import mark_calendar_changed
 from rappo.entities.actor import Actor
+from rappo.entities.actor_statements import get_visible_record
 from rappo.entities.live import publish_change
 from rappo.entities.models import Entity
 
@@ -79,18 +80,21 @@ def update_working_time_model(
 ) -> WorkingTimeModel:
     """Update the model. The default model stays the default until another one replaces it."""
     _lock_models(actor)
-    model = get_record(select_visible_working_time_models(actor), model_id)
+    model = get_visible_record(actor, select_visible_working_time_models, model_id)
     check_version(model.version, version)
     if is_default and not model.is_default:
         _clear_default_model(actor)
         model.is_default = True
+    previous_rules = _get_calendar_rules(model)
     if seasons is not None:
         model.seasons = _build_seasons(actor, seasons)
         # A change to the seasons alone would not increment the version.
         model.version += 1
     changes = apply_changes(model, values)
     record_audit_event(actor, model, "updated", name=model.name, changes=changes, seasons=seasons)
-    mark_calendar_changed(actor.entity_id)
+    if _get_calendar_rules(model) != previous_rules:
+        mark_calendar_changed(actor.entity_id)
+    publish_change(actor.entity_id, "employees")
     return model
 
 
@@ -109,6 +113,12 @@ def delete_working_time_model(actor: Actor, model_id: UUID) -> None:
 def _lock_models(actor: Actor) -> None:
     """Serialize the changes to the entity's models, so that exactly one is the default."""
     acquire_lock(f"working_time_models:{actor.entity_id}")
+
+
+def _get_calendar_rules(model: WorkingTimeModel) -> list[object]:
+    """Return the values of `model` that apply to existing contracts."""
+    seasons = [(season.first_day, season.last_day, season.weekly_hours) for season in model.seasons]
+    return [model.holiday_rule, *seasons]
 
 
 def _clear_default_model(actor: Actor) -> None:

@@ -8,7 +8,6 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, Text, Uuid, any_, bindparam, or_, select
 from sqlalchemy.dialects.postgresql import ARRAY
 
-from rappo.core.database import session
 from rappo.entities.models import Membership
 from rappo.entities.permissions import Role
 from rappo.entities.queries import build_active_membership_filter
@@ -29,14 +28,18 @@ class Audience:
             manager_location_ids={*self.manager_location_ids, *other.manager_location_ids},
         )
 
-    def build_parameters(self, entity_id: UUID) -> dict[str, Any]:
-        """Return the parameters of `AUDIENCE_USER_IDS`."""
-        return {
-            "audience_entity_id": entity_id,
-            "roles": list(self.roles),
-            "user_ids": list(self.user_ids),
-            "manager_location_ids": list(self.manager_location_ids),
-        }
+    def build_parameters(self, prefix: str = "audience") -> dict[str, Any]:
+        """Return the parameters of `build_audience_filter(prefix)`."""
+        return {f"{prefix}_{name}": list(values) for name, values in vars(self).items()}
+
+
+def build_audience_filter(prefix: str = "audience") -> ColumnElement[bool]:
+    return or_(
+        Membership.role == any_(bindparam(f"{prefix}_roles", type_=ARRAY(Text))),
+        Membership.user_id == any_(bindparam(f"{prefix}_user_ids", type_=ARRAY(Uuid))),
+        (Membership.role == Role.MANAGER)
+        & Membership.location_ids.overlap(bindparam(f"{prefix}_manager_location_ids")),
+    )
 
 
 ALL_MEMBERS = Audience(roles=list(Role))
@@ -44,18 +47,5 @@ ALL_MEMBERS = Audience(roles=list(Role))
 AUDIENCE_USER_IDS = select(Membership.user_id).where(
     Membership.entity_id == bindparam("audience_entity_id"),
     build_active_membership_filter(),
-    or_(
-        Membership.role == any_(bindparam("roles", type_=ARRAY(Text))),
-        Membership.user_id == any_(bindparam("user_ids", type_=ARRAY(Uuid))),
-        (Membership.role == Role.MANAGER)
-        & Membership.location_ids.overlap(bindparam("manager_location_ids")),
-    ),
+    build_audience_filter(),
 )
-
-
-def filter_audience(
-    entity_id: UUID, audience: Audience, criterion: ColumnElement[bool]
-) -> Audience:
-    """Return the members of `audience` whose `Membership` matches `criterion`."""
-    statement = AUDIENCE_USER_IDS.where(criterion)
-    return Audience(user_ids=session.scalars(statement, audience.build_parameters(entity_id)).all())

@@ -5,6 +5,7 @@ from sqlalchemy import ColumnElement, Date, Select, bindparam, or_, select
 from sqlalchemy.orm import contains_eager, joinedload
 
 from rappo.accounts.models import User
+from rappo.core.array_parameters import build_id_filter
 from rappo.core.database import session
 from rappo.core.dates import get_today
 from rappo.core.errors import NotFoundError
@@ -56,15 +57,21 @@ def select_visible_members(actor: Actor) -> Select[Membership]:
     )
 
 
-def check_members_visible(actor: Actor, user_ids: Collection[UUID]) -> None:
-    visible_ids = execute_for_actor(actor, _select_visible_user_ids, user_ids=list(user_ids))
-    if missing_ids := set(user_ids) - set(visible_ids.scalars()):
+def load_visible_users(actor: Actor, user_ids: Collection[UUID]) -> dict[UUID, User]:
+    """Return the users by id, or raise unless each is a visible member."""
+    members = execute_for_actor(actor, _select_members_by_user, user_ids=user_ids).scalars()
+    users_by_id = {member.user_id: member.user for member in members}
+    if missing_ids := set(user_ids) - set(users_by_id):
         raise NotFoundError(f"member with user_id {missing_ids.pop()} not found")
+    return users_by_id
 
 
-def _select_visible_user_ids(actor: Actor) -> Select[UUID | None]:
-    members = select_visible_members(actor).where(Membership.user_id.in_(bindparam("user_ids")))
-    return members.with_only_columns(Membership.user_id)
+def check_members_visible(actor: Actor, user_ids: Collection[UUID]) -> None:
+    load_visible_users(actor, user_ids)
+
+
+def _select_members_by_user(actor: Actor) -> Select[Membership]:
+    return select_visible_members(actor).where(build_id_filter(Membership.user_id, "user_ids"))
 
 
 def select_visible_locations(actor: Actor) -> Select[Location]:

@@ -1,6 +1,7 @@
-from marshmallow import Schema, fields
+from marshmallow import fields
 
 from rappo.core.fields import Choice, Text, Version
+from rappo.core.schemas import Schema
 from rappo.entities.fields import Canton, UidNumber
 from rappo.entities.models import Industry
 from rappo.entities.permissions import Role

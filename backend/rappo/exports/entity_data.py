@@ -64,6 +64,7 @@ EXCLUDED_TABLES = {
     "link_token": "secret",
     "notification_settings": "belongs to a user",
     "outgoing_mail": "holds link tokens",
+    "revenue_month_total": "cache of revenue lines",
     "user_session": "secret",
 }
 

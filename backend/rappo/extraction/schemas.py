@@ -1,8 +1,9 @@
 from typing import Any
 
-from marshmallow import Schema, fields
+from marshmallow import fields
 
 from rappo.core.fields import Choice
+from rappo.core.schemas import Schema
 from rappo.extraction.models import AiStatus, ExtractionKind
 from rappo.extraction.proposal import FailureReason
 

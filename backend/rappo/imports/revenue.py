@@ -26,10 +26,7 @@ from rappo.imports.vocabulary import get_label
 from rappo.revenue.lines import build_line, fetch_line_types
 from rappo.revenue.models import RevenueDay, RevenueLine, RevenueType
 from rappo.revenue.queries import select_visible_revenue_days
-from rappo.revenue.services import add_imported_day
-
-# Each flush waits for PostgreSQL, which lets the process serve other requests.
-FLUSH_BATCH_SIZE = 50
+from rappo.revenue.services import add_imported_days
 
 
 def build_revenue_template(actor: Actor, language: Language) -> bytes:
@@ -50,11 +47,13 @@ def import_revenue(actor: Actor, data: bytes, language: Language) -> RevenuePlan
     plan = run_in_thread(plan_revenue_rows, data, context)
     plan.check_valid()
     unsplit_name = get_label("texts", "unsplit_sales", language)
-    for row_count, row in enumerate(plan.new_rows, start=1):
-        lines = _build_lines(row, context.sales_types[0], unsplit_name)
-        add_imported_day(actor, row.location_id, row.date, lines)
-        if row_count % FLUSH_BATCH_SIZE == 0:
-            session.flush()
+    for location_id in sorted({row.location_id for row in plan.new_rows}):
+        days = (
+            (row.date, _build_lines(row, context.sales_types[0], unsplit_name))
+            for row in plan.new_rows
+            if row.location_id == location_id
+        )
+        add_imported_days(actor, location_id, days)
     if plan.new_rows:
         _record_import(actor, plan)
     return plan

@@ -1,8 +1,9 @@
 from typing import Any
 
-from marshmallow import Schema, fields
+from marshmallow import fields
 
 from rappo.core.fields import Amount, Choice
+from rappo.core.schemas import Schema
 from rappo.core.translations import Language
 from rappo.employees.models import PayType
 from rappo.entities.authorization import get_actor

@@ -15,6 +15,7 @@ class Notification(EntityRecord):
     __table_args__ = (
         Index(None, "user_id", "created_at", "id"),
         Index("ix_notification_unread", "user_id", postgresql_where=text("read_at IS NULL")),
+        Index("ix_notification_unread_link", "link", postgresql_where=text("read_at IS NULL")),
         Index(
             "ix_notification_digest_pending",
             "created_at",

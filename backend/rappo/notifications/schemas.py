@@ -1,7 +1,8 @@
-from marshmallow import Schema, fields
+from marshmallow import fields
 
 from rappo.accounts.schemas import UserReferenceSchema
 from rappo.core.fields import Text
+from rappo.core.schemas import Schema
 
 
 class NotificationSchema(Schema):

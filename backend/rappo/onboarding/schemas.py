@@ -1,7 +1,8 @@
-from marshmallow import Schema, fields
+from marshmallow import fields
 
 from rappo.accounts.schemas import TokenInputSchema, validate_new_password
 from rappo.core.fields import Choice, Date, Email, Integer, List, Text
+from rappo.core.schemas import Schema
 from rappo.core.translations import Language
 from rappo.employees.fields import WeeklyHours
 from rappo.employees.models import PayType

@@ -87,3 +87,17 @@ class RevenueDay(Versioned, EntityRecord):
     @property
     def cash_amount(self) -> Decimal:
         return sum((line.amount for line in self.lines if line.is_cash), ZERO_AMOUNT)
+
+
+class RevenueMonthTotal(Record):
+    """The sum of a location's lines of one month and type, so that a report need not read them."""
+
+    __tablename__ = "revenue_month_total"
+    __table_args__ = (Index(None, "location_id", "month"),)
+
+    location_id: Mapped[UUID] = mapped_column(ForeignKey("location.id"))
+    month: Mapped[datetime.date]
+    kind: Mapped[LineKind]
+    type_name: Mapped[str]
+    is_sales: Mapped[bool]
+    amount: Mapped[Decimal] = mapped_column(Numeric(18, 2))

@@ -3,8 +3,8 @@ from uuid import UUID
 
 from sqlalchemy import ScalarSelect, Select, select
 
-from rappo.core.records import get_record
 from rappo.entities.actor import Actor
+from rappo.entities.actor_statements import get_visible_record
 from rappo.entities.models import Location
 from rappo.entities.permissions import Role
 from rappo.entities.queries import select_visible_locations
@@ -30,7 +30,7 @@ def filter_revenue_days(
     )
     if location_id is None:
         return statement
-    location = get_record(select_visible_locations(actor), location_id)
+    location = get_visible_record(actor, select_visible_locations, location_id)
     return statement.where(RevenueDay.location_id == location.id)
 
 

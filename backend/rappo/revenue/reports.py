@@ -1,11 +1,13 @@
 """The revenue report: sales per location, the split by type, and the days that are missing."""
 
+from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import date
-from decimal import Decimal
+from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Date, Executable, any_, bindparam, func, select
+from sqlalchemy import Date, Executable, Row, bindparam, func, type_coerce
+from sqlalchemy.types import NullType
 
 from rappo.core.dates import ONE_DAY, get_today, list_dates
 from rappo.core.errors import FieldError
@@ -15,24 +17,18 @@ from rappo.entities.models import Location
 from rappo.entities.queries import select_visible_locations
 from rappo.revenue.calculations import (
     PREVIOUS_YEAR_OFFSET,
+    Amounts,
     Comparison,
     ReportInterval,
-    Sales,
     compare_with_previous_year,
-    get_period_start,
+    list_period_starts,
     sum_by_period,
 )
-from rappo.revenue.models import LineKind, RevenueDay, RevenueLine
-from rappo.revenue.queries import (
-    build_first_expected_date,
-    select_visible_revenue_days,
-)
+from rappo.revenue.models import RevenueDay
+from rappo.revenue.queries import build_first_expected_date, select_visible_revenue_days
+from rappo.revenue.type_totals import fetch_type_totals
 
 MAX_REPORT_DAYS = 5 * 366
-
-FROM_DATE = bindparam("from_date", type_=Date)
-TO_DATE = bindparam("to_date", type_=Date)
-IS_IN_RANGE = RevenueDay.date.between(FROM_DATE, TO_DATE)
 
 
 @dataclass(frozen=True)
@@ -40,68 +36,54 @@ class LocationReport:
     id: UUID
     name: str
     comparison: Comparison
-    amounts: list[Decimal | None]
-    previous_amounts: list[Decimal | None]
+    amounts: Amounts
+    previous_amounts: Amounts
     missing_dates: list[date]
-
-
-@dataclass(frozen=True)
-class TypeTotal:
-    kind: LineKind
-    type_name: str
-    is_sales: bool
-    amount: Decimal
 
 
 @dataclass(frozen=True)
 class RevenueReport:
     period_starts: list[date]
-    comparison: Comparison
     locations: list[LocationReport]
-    type_totals: list[TypeTotal]
+    type_totals: Sequence[Row[Any]]
+
+    @property
+    def comparison(self) -> Comparison:
+        return sum((location.comparison for location in self.locations), Comparison())
 
 
 def build_revenue_report(
     actor: Actor, *, from_date: date, to_date: date, interval: ReportInterval
 ) -> RevenueReport:
     _check_range(from_date, to_date)
-    period_starts = sorted(
-        {get_period_start(day, interval) for day in list_dates(from_date, to_date)}
-    )
-    sales_by_location = _fetch_sales(actor, from_date, to_date)
-    locations = execute_for_actor(actor, _select_locations)
+    today = get_today()
+    dates = list_dates(from_date, to_date)
+    period_starts = list_period_starts(from_date, to_date, interval)
+    sales = _fetch_sales(actor, from_date, len(dates))
+    previous_sales = _fetch_sales(actor, from_date - PREVIOUS_YEAR_OFFSET, len(dates))
+    no_amounts = [None] * len(dates)
     location_reports = []
-    for location_id, name, first_expected_date in locations:
-        if first_expected_date is None and location_id not in sales_by_location:
+    for location_id, name, first_expected_date in execute_for_actor(actor, _select_locations):
+        if not (first_expected_date or location_id in sales or location_id in previous_sales):
             continue
-        sales = sales_by_location.get(location_id, Sales({}, {}))
-        expected_dates = list_expected_dates(first_expected_date, from_date, to_date)
+        amounts = sales.get(location_id, no_amounts)
+        previous_amounts = previous_sales.get(location_id, no_amounts)
         location_reports.append(
             LocationReport(
                 id=location_id,
                 name=name,
-                comparison=compare_with_previous_year([sales]),
-                amounts=sum_by_period(sales.current, period_starts, interval),
-                previous_amounts=sum_by_period(sales.previous, period_starts, interval),
-                missing_dates=[day for day in expected_dates if day not in sales.current],
+                comparison=compare_with_previous_year(amounts, previous_amounts),
+                amounts=sum_by_period(amounts, from_date, period_starts),
+                previous_amounts=sum_by_period(previous_amounts, from_date, period_starts),
+                missing_dates=[
+                    day
+                    for day, amount in zip(dates, amounts, strict=True)
+                    if amount is None and (first_expected_date or today) <= day < today
+                ],
             )
         )
-    type_rows = execute_for_actor(actor, _select_type_totals, from_date=from_date, to_date=to_date)
-    return RevenueReport(
-        period_starts=period_starts,
-        comparison=compare_with_previous_year(list(sales_by_location.values())),
-        locations=location_reports,
-        type_totals=[TypeTotal(*row) for row in type_rows],
-    )
-
-
-def list_expected_dates(
-    first_expected_date: date | None, from_date: date, to_date: date
-) -> list[date]:
-    """Return the days of the range for which a location must have an entry: those before today."""
-    if first_expected_date is None:
-        return []
-    return list_dates(max(first_expected_date, from_date), min(to_date, get_today() - ONE_DAY))
+    type_totals = fetch_type_totals(actor, from_date, to_date)
+    return RevenueReport(period_starts, location_reports, type_totals)
 
 
 def _check_range(from_date: date, to_date: date) -> None:
@@ -114,31 +96,27 @@ def _check_range(from_date: date, to_date: date) -> None:
         )
 
 
-def _fetch_sales(actor: Actor, from_date: date, to_date: date) -> dict[UUID, Sales]:
-    last_previous_date = to_date - PREVIOUS_YEAR_OFFSET
-    location_rows = execute_for_actor(actor, _select_sales, from_date=from_date, to_date=to_date)
-    sales_by_location = {}
-    for location_id, dates, amounts in location_rows:
-        rows = list(zip(dates, amounts, strict=True))
-        sales_by_location[location_id] = Sales(
-            current={day: amount for day, amount in rows if day >= from_date},
-            previous={
-                day + PREVIOUS_YEAR_OFFSET: amount
-                for day, amount in rows
-                if day <= last_previous_date
-            },
-        )
-    return sales_by_location
+def _fetch_sales(actor: Actor, from_date: date, day_count: int) -> dict[UUID, Amounts]:
+    """Return the daily amounts by the id of each location that has a day in the range."""
+    rows = execute_for_actor(actor, _select_sales, from_date=from_date, day_count=day_count)
+    sales: dict[UUID, Amounts] = {}
+    for location_id, day_indexes, amounts in rows:
+        amounts_by_index = dict(zip(day_indexes, amounts, strict=True))
+        sales[location_id] = list(map(amounts_by_index.get, range(day_count)))
+    return sales
 
 
 def _select_sales(actor: Actor) -> Executable:
-    offset = PREVIOUS_YEAR_OFFSET.days
-    # Arrays are read faster than a row per day.
-    columns = (func.array_agg(RevenueDay.date), func.array_agg(RevenueDay.sales_amount))
+    from_date = bindparam("from_date", type_=Date)
+    # Arrays are read faster than a row per day, and `NullType` skips a Python call per item.
+    arrays = [
+        type_coerce(func.array_agg(column), NullType)
+        for column in (RevenueDay.date - from_date, RevenueDay.sales_amount)
+    ]
     return (
         select_visible_revenue_days(actor)
-        .where(IS_IN_RANGE | RevenueDay.date.between(FROM_DATE - offset, TO_DATE - offset))
-        .with_only_columns(RevenueDay.location_id, *columns)
+        .where(RevenueDay.date >= from_date, RevenueDay.date < from_date + bindparam("day_count"))
+        .with_only_columns(RevenueDay.location_id, *arrays)
         .group_by(RevenueDay.location_id)
     )
 
@@ -148,17 +126,4 @@ def _select_locations(actor: Actor) -> Executable:
         select_visible_locations(actor)
         .with_only_columns(Location.id, Location.name, build_first_expected_date())
         .order_by(Location.name)
-    )
-
-
-def _select_type_totals(actor: Actor) -> Executable:
-    type_columns = (RevenueLine.kind, RevenueLine.type_name, RevenueLine.is_sales)
-    amount = func.sum(RevenueLine.amount)
-    day_ids = select_visible_revenue_days(actor).where(IS_IN_RANGE).with_only_columns(RevenueDay.id)
-    # For a join, PostgreSQL would read the lines of all entities. An array goes through the index.
-    return (
-        select(*type_columns, amount)
-        .where(RevenueLine.revenue_day_id == any_(func.array(day_ids.scalar_subquery())))
-        .group_by(*type_columns)
-        .order_by(amount.desc(), RevenueLine.type_name)
     )

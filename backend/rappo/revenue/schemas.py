@@ -1,14 +1,15 @@
 from decimal import Decimal
 from typing import Any
 
-from marshmallow import Schema, fields, post_load
+from marshmallow import fields, post_load
 
 from rappo.accounting.fields import VatRate
 from rappo.accounting.list_items import MAX_LIST_LENGTH
 from rappo.accounting.schemas import ListItemCreateSchema, ListItemSchema, ListItemUpdateSchema
 from rappo.accounting.vat import get_vat_rates
 from rappo.core.dates import get_today
-from rappo.core.fields import Amount, Choice, Date, List, Text, Version
+from rappo.core.fields import Amount, Choice, Date, DecimalString, List, Text, Version
+from rappo.core.schemas import Schema
 from rappo.revenue.calculations import ReportInterval
 from rappo.revenue.lines import LineInput
 from rappo.revenue.models import LineKind
@@ -108,7 +109,9 @@ class RevenueReportQuerySchema(Schema):
 class ComparisonSchema(Schema):
     total = Amount(attribute="comparison.total")
     previous_total = Amount(attribute="comparison.previous_total", allow_none=True)
-    change_pct = fields.String(attribute="comparison.change_pct", allow_none=True)
+    change_pct = DecimalString(
+        "-Infinity", "Infinity", places=1, attribute="comparison.change_pct", allow_none=True
+    )
 
 
 class LocationRevenueSchema(ComparisonSchema):

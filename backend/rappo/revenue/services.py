@@ -1,5 +1,5 @@
 import datetime
-from collections.abc import Sequence
+from collections.abc import Iterable, Sequence
 from decimal import Decimal
 from uuid import UUID
 
@@ -11,17 +11,21 @@ from rappo.core.database import session
 from rappo.core.dates import get_today
 from rappo.core.errors import FieldError
 from rappo.core.money import ZERO_AMOUNT
-from rappo.core.records import check_version, find_created_record, get_record, insert_record
+from rappo.core.records import check_version, find_created_record
 from rappo.entities.actor import Actor
+from rappo.entities.actor_statements import get_visible_record
 from rappo.entities.audiences import Audience
 from rappo.entities.live import publish_change
 from rappo.entities.models import Location
 from rappo.entities.permissions import Role
-from rappo.entities.queries import select_visible_locations
 from rappo.revenue.cash_takings import post_cash_takings
 from rappo.revenue.lines import LineInput, resolve_lines, set_lines
 from rappo.revenue.models import RevenueDay, RevenueLine
 from rappo.revenue.queries import select_visible_revenue_days
+from rappo.revenue.type_totals import lock_location, refresh_type_totals
+
+# Each flush waits for PostgreSQL, which lets the process serve other requests.
+FLUSH_BATCH_SIZE = 50
 
 
 def create_revenue_day(
@@ -34,8 +38,8 @@ def create_revenue_day(
 ) -> RevenueDay:
     if created_day := find_created_record(select_visible_revenue_days(actor), id):
         return created_day
-    location = get_record(select_visible_locations(actor), location_id)
     check_month_open(actor.entity_id, date)
+    location = lock_location(actor, location_id)
     if date > get_today():
         message = f"date is {date}, expected <= {get_today()}"
         raise FieldError("date", "date_too_late", message, date=get_today())
@@ -47,59 +51,69 @@ def create_revenue_day(
         entered_by=actor.user_id,
     )
     set_lines(day, resolve_lines(actor, lines))
-    insert_record(day)
-    _record_change(actor, day, "created", day.cash_amount)
+    session.add(day)
+    _record_change(actor, location, day, "created", day.cash_amount)
     return day
 
 
-def add_imported_day(
-    actor: Actor, location_id: UUID, date: datetime.date, lines: list[RevenueLine]
+def add_imported_days(
+    actor: Actor, location_id: UUID, days: Iterable[tuple[datetime.date, list[RevenueLine]]]
 ) -> None:
-    day = RevenueDay(
-        entity_id=actor.entity_id,
-        location_id=location_id,
-        date=date,
-        entered_by=actor.user_id,
-        is_imported=True,
-    )
-    set_lines(day, lines)
-    session.add(day)
+    """Add `days`, which holds at least one date with its lines."""
+    location = lock_location(actor, location_id)
+    dates = []
+    for date, lines in days:
+        day = RevenueDay(
+            entity_id=actor.entity_id,
+            location_id=location.id,
+            date=date,
+            entered_by=actor.user_id,
+            is_imported=True,
+        )
+        set_lines(day, lines)
+        session.add(day)
+        dates.append(date)
+        if len(dates) % FLUSH_BATCH_SIZE == 0:
+            session.flush()
+    refresh_type_totals(location, min(dates), max(dates))
 
 
 def update_revenue_day(
     actor: Actor, day_id: UUID, *, version: int, lines: Sequence[LineInput]
 ) -> RevenueDay:
-    day = _lock_editable_day(actor, day_id)
+    location, day = _lock_editable_day(actor, day_id)
     check_version(day.version, version)
     set_lines(day, resolve_lines(actor, lines, day.lines))
     day.entered_by = actor.user_id
     # Increment the version even if only the lines, which are rows of their own, change.
     flag_modified(day, "entered_by")
-    session.flush()
-    _record_change(actor, day, "updated", day.cash_amount)
+    _record_change(actor, location, day, "updated", day.cash_amount)
     return day
 
 
 def delete_revenue_day(actor: Actor, day_id: UUID) -> None:
-    day = _lock_editable_day(actor, day_id)
-    _record_change(actor, day, "deleted", ZERO_AMOUNT)
+    location, day = _lock_editable_day(actor, day_id)
     session.delete(day)
+    _record_change(actor, location, day, "deleted", ZERO_AMOUNT)
 
 
-def _lock_editable_day(actor: Actor, day_id: UUID) -> RevenueDay:
-    day = get_record(select_visible_revenue_days(actor), day_id, lock=True)
+def _lock_editable_day(actor: Actor, day_id: UUID) -> tuple[Location, RevenueDay]:
+    day = get_visible_record(actor, select_visible_revenue_days, day_id, lock=True)
     if not day.is_imported:
         check_month_open(actor.entity_id, day.date)
-    return day
+    return lock_location(actor, day.location_id), day
 
 
-def _record_change(actor: Actor, day: RevenueDay, action: str, cash_amount: Decimal) -> None:
+def _record_change(
+    actor: Actor, location: Location, day: RevenueDay, action: str, cash_amount: Decimal
+) -> None:
+    refresh_type_totals(location, day.date, day.date)
     post_cash_takings(actor, day, cash_amount)
     record_audit_event(
         actor,
         day,
         action,
-        location=session.get_one(Location, day.location_id).name,
+        location=location.name,
         date=day.date,
         amount=day.sales_amount,
         lines=[[line.kind, line.type_name, line.amount] for line in day.lines],

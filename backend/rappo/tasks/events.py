@@ -2,12 +2,11 @@
 
 from uuid import UUID
 
-from rappo.comments.models import Comment, CommentParentType
-from rappo.comments.queries import select_comments
+from rappo.comments.models import CommentParentType
+from rappo.comments.queries import load_author_audience
 from rappo.entities.actor import Actor
-from rappo.entities.audiences import Audience, filter_audience
+from rappo.entities.audiences import Audience
 from rappo.entities.live import publish_change
-from rappo.entities.models import Membership
 from rappo.entities.permissions import ROLE_PERMISSIONS, Permission, Role
 from rappo.notifications.services import notify_members
 from rappo.tasks.models import Task, TaskStatus
@@ -36,12 +35,8 @@ def notify_status_change(actor: Actor, task: Task, previous_status: TaskStatus) 
 
 def notify_comment(actor: Actor, task: Task) -> None:
     """Notify the creator, the assignee, and the authors in the thread who still see the task."""
-    comments = select_comments(CommentParentType.TASK, task.id)
-    is_author = Membership.user_id.in_(comments.with_only_columns(Comment.author_id))
-    is_participant = Membership.user_id.in_(_build_participant_audience(task).user_ids)
-    readers = _build_reader_audience(task)
-    audience = filter_audience(task.entity_id, readers, is_participant | is_author)
-    _notify_about_task(actor, task, audience, "task_commented")
+    authors = load_author_audience(CommentParentType.TASK, task.id)
+    _notify_about_task(actor, task, _build_participant_audience(task) | authors, "task_commented")
 
 
 def _build_participant_audience(task: Task) -> Audience:
@@ -53,4 +48,6 @@ def _build_reader_audience(task: Task) -> Audience:
 
 
 def _notify_about_task(actor: Actor, task: Task, audience: Audience, kind: str) -> None:
-    notify_members(actor, audience, kind, {"purpose": "task", "id": task.id}, title=task.title)
+    link = {"purpose": "task", "id": task.id}
+    readers = _build_reader_audience(task)
+    notify_members(actor, audience, kind, link, readers=readers, title=task.title)

@@ -5,7 +5,7 @@ from rappo.comments.queries import fetch_comments
 from rappo.comments.schemas import CommentCreateSchema, CommentSchema
 from rappo.core.api import Blueprint, Payload
 from rappo.core.pagination import Page, PageQuerySchema, build_page_schema
-from rappo.core.records import get_record
+from rappo.entities.actor_statements import get_visible_record
 from rappo.entities.authorization import get_actor
 from rappo.tasks import queries, schemas, services
 from rappo.tasks.document_links import LinkedDocuments, load_linked_documents
@@ -69,4 +69,4 @@ def create_task_comment(payload: Payload, task_id: UUID) -> Comment:
 
 
 def _get_visible_task(task_id: UUID) -> Task:
-    return get_record(queries.select_visible_tasks(get_actor()), task_id)
+    return get_visible_record(get_actor(), queries.select_visible_tasks, task_id)

@@ -1,8 +1,9 @@
-from marshmallow import Schema, fields
+from marshmallow import fields
 
 from rappo.accounts.schemas import UserReferenceSchema
 from rappo.core.fields import Choice, Date, List, Text, Version, build_validation_error
 from rappo.core.pagination import PageQuerySchema
+from rappo.core.schemas import Schema
 from rappo.documents.schemas import DocumentSchema
 from rappo.entities.authorization import get_actor
 from rappo.tasks.models import Task, TaskStatus

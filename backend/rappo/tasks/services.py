@@ -13,10 +13,10 @@ from rappo.core.records import (
     apply_changes,
     check_version,
     find_created_record,
-    get_record,
     insert_record,
 )
 from rappo.entities.actor import Actor
+from rappo.entities.actor_statements import get_visible_record
 from rappo.entities.queries import check_members_visible
 from rappo.tasks.document_links import set_linked_documents
 from rappo.tasks.events import (
@@ -63,7 +63,7 @@ def update_task(
     **values: Any,
 ) -> Task:
     """Change the given fields, and keep all others."""
-    task = get_record(select_visible_tasks(actor), task_id, lock=True)
+    task = get_visible_record(actor, select_visible_tasks, task_id, lock=True)
     check_version(task.version, version)
     previous_assignee_id = task.assignee_id
     if values.get("assignee_id", previous_assignee_id) != previous_assignee_id:
@@ -86,7 +86,7 @@ def update_task(
 
 
 def delete_task(actor: Actor, task_id: UUID) -> None:
-    task = get_record(select_visible_tasks(actor), task_id, lock=True)
+    task = get_visible_record(actor, select_visible_tasks, task_id, lock=True)
     if not can_delete_task(actor, task):
         raise NotFoundError("only the creator or an admin can delete a task")
     record_audit_event(actor, task, "deleted", title=task.title)
@@ -97,7 +97,7 @@ def delete_task(actor: Actor, task_id: UUID) -> None:
 
 def create_task_comment(actor: Actor, task_id: UUID, **values: Any) -> Comment:
     # Lock the task row so that a concurrent deletion cannot leave the comment without a parent.
-    task = get_record(select_visible_tasks(actor), task_id, lock=True)
+    task = get_visible_record(actor, select_visible_tasks, task_id, lock=True)
 
     def publish_comment() -> None:
         notify_comment(actor, task)

@@ -13,22 +13,21 @@ from rappo.core.errors import FieldError
 from rappo.core.records import (
     apply_changes,
     check_version,
-    find_created_record,
-    get_record,
     insert_record,
 )
 from rappo.employees.live import publish_employee_change
 from rappo.employees.models import Employee
-from rappo.employees.queries import get_employee, select_visible_employee_ids
+from rappo.employees.queries import (
+    get_employee,
+    select_employee_records,
+)
 from rappo.entities.actor import Actor
+from rappo.entities.actor_statements import find_visible_record, get_visible_record
 from rappo.timekeeping.models import AdjustmentKind, BalanceAdjustment
 
 
 def select_visible_adjustments(actor: Actor) -> Select[BalanceAdjustment]:
-    return select(BalanceAdjustment).where(
-        BalanceAdjustment.entity_id == actor.entity_id,
-        BalanceAdjustment.employee_id.in_(select_visible_employee_ids(actor)),
-    )
+    return select_employee_records(actor, BalanceAdjustment)
 
 
 def select_employee_adjustments(actor: Actor, employee_id: UUID) -> Select[BalanceAdjustment]:
@@ -40,7 +39,7 @@ def create_adjustment(
     actor: Actor, *, employee_id: UUID, id: UUID | None = None, **values: Any
 ) -> BalanceAdjustment:
     employee = get_employee(actor, employee_id, lock=True)
-    if created_adjustment := find_created_record(select_visible_adjustments(actor), id):
+    if created_adjustment := find_visible_record(actor, select_visible_adjustments, id):
         return created_adjustment
     adjustment = insert_record(
         BalanceAdjustment(id=id, entity_id=actor.entity_id, employee_id=employee.id, **values)
@@ -68,7 +67,7 @@ def delete_adjustment(actor: Actor, adjustment_id: UUID) -> None:
 
 
 def _lock_adjustment(actor: Actor, adjustment_id: UUID) -> tuple[Employee, BalanceAdjustment]:
-    adjustment = get_record(select_visible_adjustments(actor), adjustment_id, lock=True)
+    adjustment = get_visible_record(actor, select_visible_adjustments, adjustment_id, lock=True)
     return get_employee(actor, adjustment.employee_id, lock=True), adjustment
 
 

@@ -1,9 +1,10 @@
 """Schemas of balance adjustments and months."""
 
-from marshmallow import Schema, fields
+from marshmallow import fields
 
 from rappo.core.fields import Choice, Date, DecimalString, Integer, IsoWeek, Month, Text, Version
 from rappo.core.pagination import PageQuerySchema
+from rappo.core.schemas import Schema
 from rappo.employees.models import PayType
 from rappo.employees.schemas import EmployeeReferenceSchema
 from rappo.timekeeping.models import AdjustmentKind, WeekStatus

@@ -5,8 +5,9 @@ from dataclasses import dataclass
 from datetime import date
 from typing import Any
 
-from sqlalchemy import func, select, true
+from sqlalchemy import Date, Uuid, func, select, true
 
+from rappo.core.array_parameters import build_array_table
 from rappo.core.database import session
 from rappo.core.dates import ONE_WEEK, get_local_date, get_today
 from rappo.employees.models import Employee
@@ -19,40 +20,42 @@ from rappo.timekeeping.models import (
     TimeEntry,
     WeekStatus,
 )
-from rappo.timekeeping.queries import KEY_ROWS, EmployeeDate, build_key_parameters
+from rappo.timekeeping.queries import EmployeeDate
 
 FINAL_STATUSES = (WeekStatus.SUBMITTED, WeekStatus.APPROVED)
 
+KEY_ROWS = build_array_table(employee_id=Uuid, day=Date, last_checkpoint_date=Date)
 LATEST_CHECKPOINT = (
     select(BalanceCheckpoint)
     .where(
         BalanceCheckpoint.employee_id == KEY_ROWS.c.employee_id,
-        BalanceCheckpoint.week_start <= KEY_ROWS.c.day,
+        BalanceCheckpoint.week_start <= KEY_ROWS.c.last_checkpoint_date,
     )
     .order_by(BalanceCheckpoint.week_start.desc())
     .limit(1)
     .lateral()
 )
+ADJUSTMENTS = (
+    select(
+        func.min(BalanceAdjustment.day)
+        .filter(BalanceAdjustment.kind == AdjustmentKind.OPENING)
+        .label("opening_date"),
+        func.sum(BalanceAdjustment.minutes)
+        .filter(BalanceAdjustment.day <= KEY_ROWS.c.day)
+        .label("adjustment_minutes"),
+    )
+    .where(BalanceAdjustment.employee_id == KEY_ROWS.c.employee_id)
+    .lateral()
+)
 BASIS_STATEMENT = (
     select(
-        *LATEST_CHECKPOINT.c["week_start", "overtime_minutes", "start_date", "schedule_version"],
+        *LATEST_CHECKPOINT.c["week_start", "overtime_minutes", "start_date"],
+        *ADJUSTMENTS.c,
         select(func.min(TimeEntry.start))
         .where(TimeEntry.employee_id == KEY_ROWS.c.employee_id)
         .label("first_entry_start"),
-        select(BalanceAdjustment.day)
-        .where(
-            BalanceAdjustment.employee_id == KEY_ROWS.c.employee_id,
-            BalanceAdjustment.kind == AdjustmentKind.OPENING,
-        )
-        .label("opening_date"),
-        select(func.coalesce(func.sum(BalanceAdjustment.minutes), 0))
-        .where(
-            BalanceAdjustment.employee_id == KEY_ROWS.c.employee_id,
-            BalanceAdjustment.day <= KEY_ROWS.c.day,
-        )
-        .label("adjustment_minutes"),
     )
-    .select_from(KEY_ROWS.outerjoin(LATEST_CHECKPOINT, true()))
+    .select_from(KEY_ROWS.outerjoin(LATEST_CHECKPOINT, true()).join(ADJUSTMENTS, true()))
     .order_by(KEY_ROWS.c.position)
 )
 
@@ -80,7 +83,14 @@ class BalanceBasis:
 
 
 def load_balance_bases(keys: Sequence[EmployeeDate]) -> list[BalanceBasis]:
-    rows = session.execute(BASIS_STATEMENT, build_key_parameters(keys))
+    columns = {
+        "employee_id": [employee.id for employee, _ in keys],
+        "day": [day for _, day in keys],
+        "last_checkpoint_date": [
+            min(day, employee.schedule_change_date or day) for employee, day in keys
+        ],
+    }
+    rows = session.execute(BASIS_STATEMENT, columns).all()
     today = get_today()
     return [_build_basis(*key, row, today) for key, row in zip(keys, rows, strict=True)]
 
@@ -116,7 +126,7 @@ def _build_basis(employee: Employee, day: date, row: Any, today: date) -> Balanc
     start_date = row.opening_date or (
         row.first_entry_start and get_local_date(row.first_entry_start)
     )
-    is_valid = (row.start_date, row.schedule_version) == (start_date, employee.schedule_version)
+    is_valid = row.week_start is not None and row.start_date == start_date
     week_starts = []
     if start_date:
         first_day = max(start_date, row.week_start) if is_valid else start_date
@@ -126,7 +136,7 @@ def _build_basis(employee: Employee, day: date, row: Any, today: date) -> Balanc
         day=day,
         start_date=start_date,
         has_opening_balance=row.opening_date is not None,
-        adjustment_minutes=row.adjustment_minutes,
+        adjustment_minutes=row.adjustment_minutes or 0,
         checkpoint_date=row.week_start if is_valid else None,
         checkpoint_minutes=row.overtime_minutes if is_valid else 0,
         remaining_weeks=[(employee, week_start) for week_start in week_starts],

@@ -13,6 +13,7 @@ from rappo.core.database import session
 from rappo.core.dates import ONE_DAY, get_current_week_start, get_today, get_week_start
 from rappo.employees.live import publish_employee_change
 from rappo.employees.models import Employee
+from rappo.employees.schedule_changes import clear_schedule_change
 from rappo.timekeeping.balances import BalanceBasis, list_remaining_overtime, load_balance_bases
 from rappo.timekeeping.figures import FigureCalculator
 from rappo.timekeeping.models import BalanceCheckpoint, Week, WeekStatus
@@ -27,9 +28,9 @@ def select_employee_ids_to_refresh() -> Select[UUID]:
     latest_checkpoint = select(BalanceCheckpoint).where(
         BalanceCheckpoint.employee_id == Employee.id,
         BalanceCheckpoint.week_start == get_latest_checkpoint_date(),
-        BalanceCheckpoint.schedule_version == Employee.schedule_version,
     )
-    return select(Employee.id).where(~latest_checkpoint.exists())
+    has_changed_schedule = Employee.schedule_change_date.is_not(None)
+    return select(Employee.id).where(has_changed_schedule | ~latest_checkpoint.exists())
 
 
 def invalidate_checkpoints(week: Week) -> None:
@@ -40,14 +41,14 @@ def invalidate_checkpoints(week: Week) -> None:
 
 def refresh_checkpoints(employee_id: UUID) -> None:
     """Add the employee's missing checkpoints, and replace the invalid ones."""
-    # All inputs are read after the lock, so that none is older than `schedule_version`.
+    # All inputs are read after the lock, so that none is older than `schedule_change_date`.
     session.expire_all()
     employee = session.get(Employee, employee_id, with_for_update={"key_share": True})
     if employee is None:
         return
     latest_date = get_latest_checkpoint_date()
     [basis] = load_balance_bases([(employee, latest_date)])
-    if basis.checkpoint_date == latest_date:
+    if basis.checkpoint_date == latest_date and employee.schedule_change_date is None:
         return
     last_valid_date = basis.checkpoint_date or date.min
     approved_weeks = session.scalars(
@@ -60,7 +61,9 @@ def refresh_checkpoints(employee_id: UUID) -> None:
     keys = {*basis.remaining_weeks, *((employee, week.start_date) for week in approved_weeks)}
     calculator = FigureCalculator(employee.membership.entity, keys)
     _delete_checkpoints_after(employee.id, last_valid_date)
-    _insert_checkpoints(basis, calculator)
+    if basis.checkpoint_date != latest_date:
+        _insert_checkpoints(basis, calculator)
+    clear_schedule_change(employee)
     misflagged_dates = [
         week.start_date
         for week in approved_weeks
@@ -91,7 +94,6 @@ def _insert_checkpoints(basis: BalanceBasis, calculator: FigureCalculator) -> No
             "week_start": week_start,
             "overtime_minutes": minutes,
             "start_date": basis.start_date,
-            "schedule_version": basis.employee.schedule_version,
         }
         for week_start, minutes in zip(week_starts, totals, strict=True)
         if week_start != basis.checkpoint_date

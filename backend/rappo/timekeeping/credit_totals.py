@@ -1,6 +1,6 @@
 """Credits summed by kind, as one reader may see them."""
 
-from collections import Counter
+from collections import defaultdict
 from collections.abc import Iterable
 from dataclasses import dataclass
 from decimal import Decimal
@@ -23,8 +23,8 @@ def sum_credits(
     actor: Actor, employee: Employee, day_credits: Iterable[Credit]
 ) -> list[CreditTotal]:
     """Sum `day_credits` by the kind that `actor` may know. Every response must go through here."""
-    pct_by_kind: Counter[CreditKind] = Counter()
-    minutes_by_kind: Counter[CreditKind] = Counter()
+    pct_by_kind: dict[CreditKind, int] = defaultdict(int)
+    minutes_by_kind: dict[CreditKind, int] = defaultdict(int)
     for credit in day_credits:
         kind = credit.kind
         if isinstance(kind, AbsenceKind):

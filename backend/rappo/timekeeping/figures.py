@@ -16,7 +16,7 @@ from rappo.timekeeping.calculations.week_figures import (
 from rappo.timekeeping.calculations.weeks import get_week_end
 from rappo.timekeeping.models import Week
 from rappo.timekeeping.queries import EmployeeDate, load_weeks
-from rappo.timekeeping.schedules import build_week_schedule
+from rappo.timekeeping.schedules import ScheduleCache
 
 
 class FigureCalculator:
@@ -34,6 +34,10 @@ class FigureCalculator:
     @cached_property
     def calendar(self) -> WorkCalendar:
         return load_work_calendar(self._entity)
+
+    @cached_property
+    def _schedules(self) -> ScheduleCache:
+        return ScheduleCache(self.calendar)
 
     @cached_property
     def _absences(self) -> dict[UUID, list[AbsencePeriod]]:
@@ -60,6 +64,6 @@ class FigureCalculator:
         return figures if figures.differs_from(self.get_figures(week)) else None
 
     def _calculate_figures(self, week: Week) -> WeekFigures:
+        schedule = self._schedules.get_schedule(week.employee, week.start_date)
         absences = self._absences[week.employee_id]
-        schedule = build_week_schedule(self.calendar, week.employee, week.start_date, absences)
-        return calculate_week_figures(schedule, week.daily_worked_minutes)
+        return calculate_week_figures(schedule, absences, week.daily_worked_minutes)

@@ -194,7 +194,7 @@ class BalanceAdjustment(Versioned, EntityRecord):
 class BalanceCheckpoint(Base):
     """The cached overtime from `start_date` to the Sunday before `week_start`.
 
-    It is valid only while `start_date` and `schedule_version` are still the employee's.
+    It is valid while `start_date` is the employee's, and up to their `schedule_change_date`.
     """
 
     __tablename__ = "balance_checkpoint"
@@ -205,4 +205,3 @@ class BalanceCheckpoint(Base):
     week_start: Mapped[date] = mapped_column(primary_key=True)
     overtime_minutes: Mapped[int]
     start_date: Mapped[date | None]
-    schedule_version: Mapped[int]

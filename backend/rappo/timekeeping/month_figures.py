@@ -8,8 +8,9 @@ from itertools import product
 from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 
+from rappo.core.array_parameters import build_id_filter
 from rappo.core.database import session
 from rappo.core.dates import ONE_DAY, get_local_date, get_month_end, get_today, list_week_dates
 from rappo.employees.models import Employee, EmploymentContract
@@ -31,6 +32,15 @@ from rappo.timekeeping.queries import list_entries_between
 from rappo.timekeeping.week_totals import build_shifts
 
 EntriesByDay = Mapping[tuple[UUID, date], list[TimeEntry]]
+
+ADJUSTMENTS_STATEMENT = (
+    select(BalanceAdjustment)
+    .where(
+        build_id_filter(BalanceAdjustment.employee_id, "employee_ids"),
+        BalanceAdjustment.day.between(bindparam("first_day"), bindparam("last_day")),
+    )
+    .order_by(BalanceAdjustment.day, BalanceAdjustment.id)
+)
 
 
 class Totals(NamedTuple):
@@ -134,13 +144,8 @@ def _load_adjustments(
     employees: Sequence[Employee], first_day: date, last_day: date
 ) -> dict[UUID, list[BalanceAdjustment]]:
     adjustments: dict[UUID, list[BalanceAdjustment]] = {employee.id: [] for employee in employees}
-    statement = select(BalanceAdjustment).where(
-        BalanceAdjustment.employee_id.in_(list(adjustments)),
-        BalanceAdjustment.day.between(first_day, last_day),
-    )
-    for adjustment in session.scalars(
-        statement.order_by(BalanceAdjustment.day, BalanceAdjustment.id)
-    ):
+    parameters = {"employee_ids": list(adjustments), "first_day": first_day, "last_day": last_day}
+    for adjustment in session.scalars(ADJUSTMENTS_STATEMENT, parameters):
         adjustments[adjustment.employee_id].append(adjustment)
     return adjustments
 

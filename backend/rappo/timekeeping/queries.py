@@ -1,17 +1,19 @@
 from collections.abc import Collection, Iterable
 from datetime import date, datetime, timedelta
-from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Date, Select, Uuid, bindparam, column, false, func, select
-from sqlalchemy.dialects.postgresql import ARRAY
+from sqlalchemy import Boolean, Date, Select, Uuid, and_, bindparam, false, or_, select
 from sqlalchemy.orm import joinedload
 from sqlalchemy.orm.attributes import set_committed_value
 
+from rappo.core.array_parameters import build_array_table, build_id_filter
 from rappo.core.database import session
-from rappo.core.dates import ONE_DAY, build_timestamp
+from rappo.core.dates import ONE_DAY, build_timestamp, get_now
 from rappo.employees.models import Employee
-from rappo.employees.queries import get_employee, select_visible_employee_ids
+from rappo.employees.queries import (
+    get_employee,
+    select_employee_records,
+)
 from rappo.entities.actor import Actor
 from rappo.entities.permissions import Permission, Role
 from rappo.timekeeping.models import TimeEntry, Week, WeekStatus
@@ -21,19 +23,14 @@ MAX_ENTRY_DURATION = timedelta(hours=24)
 EmployeeDate = tuple[Employee, date]
 
 # Building a statement takes longer than running it, so the most frequent ones are built once.
-# `KEY_ROWS` is a table of `EmployeeDate` values, bound by `build_key_parameters`.
-KEY_ROWS = (
-    func.unnest(bindparam("employee_ids", type_=ARRAY(Uuid)), bindparam("days", type_=ARRAY(Date)))
-    .table_valued(column("employee_id", Uuid), column("day", Date), with_ordinality="position")
-    .render_derived()
-)
+KEY_ROWS = build_array_table(employee_id=Uuid, day=Date)
 WEEKS_STATEMENT = select(Week).join(
     KEY_ROWS, (Week.employee_id == KEY_ROWS.c.employee_id) & (Week.start_date == KEY_ROWS.c.day)
 )
 ENTRIES_STATEMENT = (
     select(TimeEntry)
     .where(
-        TimeEntry.employee_id.in_(bindparam("employee_ids")),
+        build_id_filter(TimeEntry.employee_id, "employee_ids"),
         TimeEntry.start >= bindparam("start"),
         TimeEntry.start < bindparam("end"),
     )
@@ -52,25 +49,23 @@ OVERLAPPING_ENTRY_STATEMENT = (
     .where(
         TimeEntry.employee_id == bindparam("employee_id"),
         TimeEntry.id.is_distinct_from(bindparam("ignored_id")),
-        TimeEntry.start > bindparam("earliest_start"),
         TimeEntry.start < bindparam("end"),
-        TimeEntry.end > bindparam("start"),
-        TimeEntry.end > TimeEntry.start,
+        or_(
+            and_(
+                TimeEntry.start > bindparam("earliest_start"),
+                TimeEntry.end > bindparam("start"),
+                TimeEntry.end > TimeEntry.start,
+            ),
+            TimeEntry.end.is_(None) & bindparam("has_started", type_=Boolean),
+        ),
     )
     .order_by(TimeEntry.start)
     .limit(1)
 )
 
 
-def build_key_parameters(keys: Collection[EmployeeDate]) -> dict[str, Any]:
-    return {"employee_ids": [employee.id for employee, _ in keys], "days": [day for _, day in keys]}
-
-
 def select_visible_time_entries(actor: Actor) -> Select[TimeEntry]:
-    return select(TimeEntry).where(
-        TimeEntry.entity_id == actor.entity_id,
-        TimeEntry.employee_id.in_(select_visible_employee_ids(actor)),
-    )
+    return select_employee_records(actor, TimeEntry)
 
 
 def filter_time_entries(
@@ -120,21 +115,20 @@ def find_running_entry(employee: Employee) -> TimeEntry | None:
 def find_overlapping_entry(
     employee: Employee, start: datetime, end: datetime, ignored_id: UUID | None = None
 ) -> TimeEntry | None:
-    """Return the first finished entry that shares at least a minute with `start` to `end`."""
+    """Return the first entry that shares a minute with `start` to `end`. A running one ends now."""
     parameters = {
         "employee_id": employee.id,
         "ignored_id": ignored_id,
         "earliest_start": start - MAX_ENTRY_DURATION,
         "start": start,
         "end": end,
+        "has_started": start <= get_now(),
     }
     return session.scalar(OVERLAPPING_ENTRY_STATEMENT, parameters)
 
 
 def select_visible_weeks(actor: Actor) -> Select[Week]:
-    return select(Week).where(
-        Week.entity_id == actor.entity_id, Week.employee_id.in_(select_visible_employee_ids(actor))
-    )
+    return select_employee_records(actor, Week)
 
 
 def select_weeks_to_approve(actor: Actor) -> Select[Week]:
@@ -184,9 +178,13 @@ def _complete_week(week: Week | None, employee: Employee, week_start: date) -> W
 
 def load_weeks(keys: Collection[EmployeeDate]) -> dict[EmployeeDate, Week]:
     """Return the stored or empty week of each employee and Monday in `keys`."""
+    columns = {
+        "employee_id": [employee.id for employee, _ in keys],
+        "day": [day for _, day in keys],
+    }
     stored_weeks = {
         (week.employee_id, week.start_date): week
-        for week in session.scalars(WEEKS_STATEMENT, build_key_parameters(keys))
+        for week in session.scalars(WEEKS_STATEMENT, columns).all()
     }
     return {
         (employee, monday): _complete_week(

@@ -1,9 +1,8 @@
 """Builds the schedule of a week from an employee's contracts and the entity's calendar."""
 
-from collections.abc import Sequence
+from collections.abc import Hashable
 from datetime import date
 
-from rappo.absences.kinds import AbsencePeriod
 from rappo.core.dates import list_week_dates
 from rappo.employees.models import Employee, PayType
 from rappo.employees.work_calendar import WorkCalendar
@@ -13,6 +12,33 @@ from rappo.timekeeping.calculations.schedule import (
     WeekSchedule,
     calculate_share,
 )
+from rappo.timekeeping.calculations.weeks import get_week_end
+
+
+class ScheduleCache:
+    """Builds one schedule for all employees who work a whole week on the same terms."""
+
+    def __init__(self, calendar: WorkCalendar) -> None:
+        self._calendar = calendar
+        self._schedules: dict[Hashable, WeekSchedule] = {}
+
+    def get_schedule(self, employee: Employee, week_start: date) -> WeekSchedule:
+        contract = employee.find_contract(get_week_end(week_start))
+        if contract is None or contract.valid_from > week_start:
+            return build_week_schedule(self._calendar, employee, week_start)
+        key = (
+            week_start,
+            self._calendar.get_canton(employee, week_start),
+            contract.working_time_model_id,
+            contract.pay_type,
+            contract.workload_pct,
+            contract.weekly_hours,
+            contract.max_weekly_hours,
+            *contract.workdays,
+        )
+        if key not in self._schedules:
+            self._schedules[key] = build_week_schedule(self._calendar, employee, week_start)
+        return self._schedules[key]
 
 
 def is_employed_in_week(employee: Employee, week_start: date) -> bool:
@@ -20,7 +46,7 @@ def is_employed_in_week(employee: Employee, week_start: date) -> bool:
 
 
 def build_week_schedule(
-    calendar: WorkCalendar, employee: Employee, week_start: date, absences: Sequence[AbsencePeriod]
+    calendar: WorkCalendar, employee: Employee, week_start: date
 ) -> WeekSchedule:
     dates = list_week_dates(week_start)
     last_contract = employee.get_nearest_contract(dates[-1])
@@ -28,12 +54,7 @@ def build_week_schedule(
         days = [_build_day_schedule(calendar, employee, day, first_employed_day) for day in dates]
     else:
         days = [DaySchedule(day, last_contract.pay_type is PayType.HOURLY) for day in dates]
-    week_absences = [
-        period
-        for period in absences
-        if period.first_day <= dates[-1] and period.last_day >= dates[0]
-    ]
-    return WeekSchedule(days, week_absences, last_contract.max_weekly_hours * 60)
+    return WeekSchedule(days, last_contract.max_weekly_hours * 60)
 
 
 def _build_day_schedule(

@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from marshmallow import Schema, ValidationError, fields
+from marshmallow import ValidationError, fields
 
 from rappo.absences.schemas import Days
 from rappo.accounts.schemas import UserReferenceSchema
@@ -16,6 +16,7 @@ from rappo.core.fields import (
     Version,
 )
 from rappo.core.pagination import MAX_PAGE_SIZE, PageQuerySchema
+from rappo.core.schemas import Schema
 from rappo.employees.models import PayType
 from rappo.employees.schemas import EmployeeReferenceSchema
 from rappo.timekeeping.calculations.credits import CREDIT_KINDS

@@ -5,6 +5,7 @@ from datetime import datetime
 from typing import Any
 from uuid import UUID
 
+from sqlalchemy import Select, bindparam
 from sqlalchemy.orm.attributes import flag_modified
 
 from rappo.audit.services import record_audit_event
@@ -12,22 +13,20 @@ from rappo.core.database import session
 from rappo.core.dates import (
     get_current_week_start,
     get_local_date,
-    get_now,
     list_week_dates,
-    truncate_to_minute,
 )
 from rappo.core.errors import FieldError, NotFoundError
-from rappo.core.records import check_version, find_created_record, insert_record
+from rappo.core.records import check_version, insert_record
 from rappo.employees.access import can_enter_for
 from rappo.employees.live import publish_employee_change
 from rappo.employees.models import Employee
 from rappo.employees.queries import get_employee
 from rappo.entities.actor import Actor
+from rappo.entities.actor_statements import execute_for_actor, find_visible_record
 from rappo.timekeeping.calculations.intervals import Shift, center_pause, truncate_interval
 from rappo.timekeeping.entry_times import check_shift, set_entry_times
-from rappo.timekeeping.errors import OverlapError
 from rappo.timekeeping.models import TimeEntry, TimeEntrySource
-from rappo.timekeeping.queries import find_entry, find_running_entry, select_visible_time_entries
+from rappo.timekeeping.queries import find_entry, select_visible_time_entries
 from rappo.timekeeping.week_totals import (
     check_employed_in_week,
     open_week_for_edit,
@@ -45,7 +44,7 @@ def create_time_entry(
 ) -> TimeEntry:
     """Create a manual entry. `times` are the arguments of `_build_shift`."""
     employee = _lock_editable_employee(actor, employee_id)
-    if created_entry := find_created_record(select_visible_time_entries(actor), id):
+    if created_entry := find_visible_record(actor, select_visible_time_entries, id):
         return created_entry
     shift = _build_shift(**times)
     week = open_week_for_edit(employee, shift.day)
@@ -97,8 +96,7 @@ def _lock_editable_employee(actor: Actor, employee_id: UUID | None) -> Employee:
 
 
 def _lock_editable_entry(actor: Actor, entry_id: UUID) -> tuple[Employee, TimeEntry]:
-    statement = select_visible_time_entries(actor).where(TimeEntry.id == entry_id)
-    employee_id = session.scalar(statement.with_only_columns(TimeEntry.employee_id))
+    employee_id = execute_for_actor(actor, _select_entry_employee_id, entry_id=entry_id).scalar()
     employee = _lock_editable_employee(actor, employee_id) if employee_id else None
     # The entry may have changed while this request waited for the employee's lock.
     entry = find_entry(entry_id)
@@ -106,6 +104,11 @@ def _lock_editable_entry(actor: Actor, entry_id: UUID) -> tuple[Employee, TimeEn
         raise NotFoundError(f"time_entry {entry_id} not found")
     open_week_for_edit(employee, entry.week_start_date)
     return employee, entry
+
+
+def _select_entry_employee_id(actor: Actor) -> Select[UUID]:
+    statement = select_visible_time_entries(actor).where(TimeEntry.id == bindparam("entry_id"))
+    return statement.with_only_columns(TimeEntry.employee_id)
 
 
 def _build_shift(
@@ -134,11 +137,6 @@ def _check_manual_shift(employee: Employee, shift: Shift, entry_id: UUID | None)
         raise FieldError("start", "date_too_late", message, date=last_day)
     check_employed_in_week(employee, shift.day)
     check_shift(employee, shift, entry_id)
-    running_entry = find_running_entry(employee)
-    if running_entry is None or running_entry.id == entry_id:
-        return
-    if shift.start <= truncate_to_minute(get_now()) and shift.end > running_entry.start:
-        raise OverlapError(running_entry)
 
 
 def _describe_times(entry: TimeEntry) -> dict[str, Any]:

@@ -21,7 +21,11 @@ from rappo.timekeeping.figures import FigureCalculator
 from rappo.timekeeping.models import Week, WeekStatus
 from rappo.timekeeping.queries import find_running_entry, load_week
 from rappo.timekeeping.week_access import is_transition_allowed
-from rappo.timekeeping.week_notifications import notify_approvers, notify_employee
+from rappo.timekeeping.week_notifications import (
+    dismiss_approver_notifications,
+    notify_approvers,
+    notify_employee,
+)
 
 
 class WeekKey(NamedTuple):
@@ -34,7 +38,7 @@ def submit_week(actor: Actor, key: WeekKey) -> Week:
     _check_no_running_entry(week)
     _check_transition(week, WeekStatus.SUBMITTED)
     _change_status(actor, week, WeekStatus.SUBMITTED, "submitted")
-    notify_approvers(actor, week, "week_submitted")
+    notify_approvers(actor, week)
     return week
 
 
@@ -112,9 +116,12 @@ def _check_transition(week: Week, new_status: WeekStatus) -> None:
 def _change_status(
     actor: Actor, week: Week, new_status: WeekStatus, action: str, comment: str = ""
 ) -> None:
+    was_submitted = week.status is WeekStatus.SUBMITTED
     week.status = new_status
     week.comment = comment
     session.add(week)
+    if was_submitted:
+        dismiss_approver_notifications(week)
     record_audit_event(
         actor,
         week,

@@ -5,12 +5,16 @@ from typing import Any
 from uuid import UUID
 
 from sqlalchemy import Select
-from sqlalchemy.orm import joinedload, selectinload
+from sqlalchemy.orm import Bundle
 
 from rappo.core.dates import get_current_week_start
 from rappo.core.pagination import Page, fetch_page
-from rappo.employees.models import Employee
-from rappo.employees.queries import EMPLOYEE_SORT_COLUMNS, get_employee, select_visible_employees
+from rappo.employees.queries import (
+    EMPLOYEE_SORT_COLUMNS,
+    get_employee,
+    load_employees,
+    select_visible_employees,
+)
 from rappo.entities.actor import Actor
 from rappo.timekeeping.models import UNAPPROVED_STATUSES, Week, WeekStatus
 from rappo.timekeeping.queries import select_outdated_weeks, select_visible_weeks
@@ -55,15 +59,12 @@ def list_week_summaries(
 def _list_stored_weeks(
     actor: Actor, statement: Select[Week], *, cursor: str | None, limit: int
 ) -> Page[WeekSummary]:
-    load_employee = selectinload(Week.employee).options(
-        joinedload(Employee.membership), joinedload(Employee.contracts)
-    )
-    sort_columns = [Week.start_date, Week.employee_id]
-    weeks = fetch_page(
-        statement.options(load_employee), sort_columns, cursor, limit, descending=True
-    )
-    keys = [(week.employee, week.start_date) for week in weeks.items]
-    return Page(summarize_weeks(actor, keys), weeks.next_cursor)
+    key_columns = [Week.start_date, Week.employee_id]
+    key_statement: Select[Any] = statement.with_only_columns(Bundle("key", *key_columns))
+    rows = fetch_page(key_statement, key_columns, cursor, limit, descending=True)
+    employees = load_employees(actor, {row.employee_id for row in rows.items})
+    keys = [(employees[row.employee_id], row.start_date) for row in rows.items]
+    return Page(summarize_weeks(actor, keys), rows.next_cursor)
 
 
 def _list_team_weeks(

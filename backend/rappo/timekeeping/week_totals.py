@@ -15,6 +15,7 @@ from rappo.timekeeping.errors import OutsideEmploymentError, WeekLockedError
 from rappo.timekeeping.models import TimeEntry, TimeEntrySource, Week, WeekStatus
 from rappo.timekeeping.queries import list_entries_between, load_week
 from rappo.timekeeping.schedules import is_employed_in_week
+from rappo.timekeeping.week_notifications import dismiss_approver_notifications
 
 # An entry of up to 24 h can affect the rest before a working day that starts two days later.
 WARNING_RANGE = timedelta(days=2)
@@ -27,6 +28,7 @@ def open_week_for_edit(employee: Employee, day: date) -> Week:
         raise WeekLockedError(week)
     if week.status is WeekStatus.SUBMITTED:
         week.status = WeekStatus.OPEN
+        dismiss_approver_notifications(week)
         publish_employee_change(employee, "time")
     session.add(week)
     return week
@@ -44,9 +46,10 @@ def refresh_week_totals(employee: Employee, changed_day: date) -> None:
     entries = list_entries_between(
         [employee], first_week_start - WARNING_RANGE, last_week_start + ONE_WEEK
     )
-    for week_start in {first_week_start, last_week_start}:
-        if week := session.get(Week, (employee.id, week_start)):
-            _store_totals(week, entries)
+    # An adjacent week without entries has no warnings.
+    week_starts = {get_week_start(changed_day), *(entry.week_start_date for entry in entries)}
+    for week_start in week_starts & {first_week_start, last_week_start}:
+        _store_totals(session.get_one(Week, (employee.id, week_start)), entries)
 
 
 def build_shifts(entries: list[TimeEntry]) -> list[Shift]:

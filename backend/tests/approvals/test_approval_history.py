@@ -44,6 +44,26 @@ def test_history_finds_changed_file(app, company, document, approval):
     assert (history["is_intact"], history["documents"][0]["is_intact"]) == (False, False)
 
 
+def test_history_finds_decision_removed_from_request_and_log(app, company, approval):
+    execute_without_trigger(company, "DELETE FROM audit_event WHERE action = 'rejected'")
+    statements = """
+        UPDATE approval_request SET status = 'pending', open_approver_id = requester_id
+        WHERE id = :id;
+        UPDATE approval_step SET decision = 'pending' WHERE request_id = :id
+    """
+    execute_sql(app, statements, id=approval["id"])
+
+    assert not get_history(company.admin, approval)["is_log_intact"]
+
+
+def test_history_of_closed_request_ignores_later_events(company, approval):
+    company.create_location("Harbour")
+
+    execute_without_trigger(company, "DELETE FROM audit_event WHERE object_type = 'location'")
+
+    assert get_history(company.admin, approval)["is_log_intact"]
+
+
 def test_history_finds_missing_file(app, company, document, approval):
     with app.app_context():
         delete_file(document["storage_key"])

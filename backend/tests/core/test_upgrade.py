@@ -16,6 +16,7 @@ from tests.support.timekeeping import get_week
 
 AUDIT_KEY = "a" * 32
 TOKEN = "session-token"
+DATA_FILES_BY_REVISION = {"0001": "first_revision.sql", "0014": "revenue_day.sql"}
 ID_NAMES = ("entity", "user", "membership", "employee", "model", "time_entry", "audit_event")
 IDS = {f"{name}_id": str(UUID(int=number)) for number, name in enumerate(ID_NAMES, start=1)}
 
@@ -24,10 +25,11 @@ IDS = {f"{name}_id": str(UUID(int=number)) for number, name in enumerate(ID_NAME
 def upgraded_engine():
     with create_temporary_database() as url:
         engine = create_database_engine(url)
-        command.upgrade(create_alembic_config(url), "0001")
-        with engine.begin() as connection:
-            statements = Path(__file__).with_name("first_revision.sql").read_text()
-            connection.execute(text(statements), {**IDS, "token": TOKEN})
+        for revision, file_name in DATA_FILES_BY_REVISION.items():
+            command.upgrade(create_alembic_config(url), revision)
+            with engine.begin() as connection:
+                statements = Path(__file__).with_name(file_name).read_text()
+                connection.execute(text(statements), {**IDS, "token": TOKEN})
         command.upgrade(create_alembic_config(url), "head")
         yield engine
         engine.dispose()
@@ -63,6 +65,12 @@ def test_upgrade_gives_employee_an_empty_profile(admin):
     employee = get_body(admin.get(f"/employees/{admin.employee_id}"))
 
     assert (employee["last_name"], employee["iban"]) == ("Keller", "")
+
+
+def test_upgrade_keeps_revenue_split_by_type(admin):
+    report = get_body(admin.get("/revenue/report", **{"from": "2027-02-01", "to": "2027-02-28"}))
+
+    assert [total["amount"] for total in report["type_totals"]] == ["250.00"]
 
 
 def test_upgrade_gives_entity_a_cash_book(admin):

@@ -32,6 +32,24 @@ def test_balance_does_not_read_weeks_before_checkpoint(app, client):
     assert get_balance(client) == INITIAL_BALANCE
 
 
+def test_report_keeps_earlier_checkpoints(app, client):
+    statement = "UPDATE week SET daily_worked_minutes[5] = 0 WHERE employee_id = :id"
+    execute_sql(app, statement, id=client.employee_id)
+
+    create_report(client, "2027-03-01", "2027-03-01")
+
+    assert get_balance(client) == INITIAL_BALANCE + 504
+
+
+def test_moving_report_past_checkpoint_changes_balance(client):
+    report = create_report(client, "2027-02-22", "2027-02-22")
+    refresh_checkpoints(client)
+
+    client.patch(f"/reports/{report['id']}", version=1, **{"from": "2027-04-01", "to": None})
+
+    assert get_balance(client) == INITIAL_BALANCE
+
+
 def test_entry_before_checkpoint_changes_balance(client):
     create_entry(client, "2027-02-22")
 

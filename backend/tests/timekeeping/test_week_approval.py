@@ -165,6 +165,26 @@ def test_submission_notifies_only_approvers_of_employee(company):
     assert is_notified == [True, True, False, False]
 
 
+def test_approval_marks_notifications_of_other_approvers_as_read(company):
+    manager = company.manager
+    submit_week(company.employee, LAST_WEEK)
+
+    approve_week(company.admin, company.employee, LAST_WEEK)
+
+    [notification] = list_notifications(manager)
+    assert notification["read_at"]
+
+
+def test_bulk_approval_publishes_one_live_event(company, live_events):
+    weeks = [{"id": f"{company.employee.employee_id}_{week}"} for week in ("2027-W08", LAST_WEEK)]
+
+    events = live_events.list_events(
+        "time", lambda: get_body(company.admin.post("/week-approvals", weeks=weeks))
+    )
+
+    assert len(events) == 1
+
+
 def test_return_notifies_employee_with_link_to_week(company):
     post_action(company.admin, company.employee, LAST_WEEK, "return", comment="Friday is missing")
 
@@ -172,6 +192,7 @@ def test_return_notifies_employee_with_link_to_week(company):
 
     expected_link = {
         "purpose": "week",
+        "id": f"{company.employee.employee_id}_{LAST_WEEK}",
         "employee_id": company.employee.employee_id,
         "week": LAST_WEEK,
     }

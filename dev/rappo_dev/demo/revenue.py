@@ -17,7 +17,7 @@ from rappo.entities.models import Location
 from rappo.revenue.calculations import PREVIOUS_YEAR_OFFSET
 from rappo.revenue.lines import LineInput, LineType, build_line
 from rappo.revenue.models import RevenueLine
-from rappo.revenue.services import add_imported_day, create_revenue_day
+from rappo.revenue.services import add_imported_days, create_revenue_day
 from rappo.revenue.suggested_types import add_suggested_payment_types, add_suggested_revenue_types
 from rappo_dev.demo.clock import FIRST_DAY, TODAY, travel_to
 from rappo_dev.demo.companies import Demo
@@ -37,8 +37,8 @@ def load_revenue(demo: Demo) -> None:
         *list_dates(first_reported_day, FIRST_DAY - ONE_DAY),
     ]
     for location in demo.restaurant.locations.values():
-        for day in imported_days:
-            add_imported_day(admin, location.id, day, _build_lines(line_types, location, day))
+        days = [(day, _build_lines(line_types, location, day)) for day in imported_days]
+        add_imported_days(admin, location.id, days)
         _enter_days(admin, line_types, location)
 
 

@@ -1,4 +1,4 @@
-from marshmallow import Schema, fields
+from marshmallow import fields
 from redis import RedisError
 from sqlalchemy import select
 
@@ -6,6 +6,7 @@ from rappo.core.api import Blueprint
 from rappo.core.database import session
 from rappo.core.redis_access import get_redis
 from rappo.core.route_access import allow_anonymous
+from rappo.core.schemas import Schema
 
 blueprint = Blueprint("health", __name__)
 

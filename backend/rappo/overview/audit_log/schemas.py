@@ -1,7 +1,8 @@
-from marshmallow import Schema, fields
+from marshmallow import fields
 
 from rappo.approvals.schemas import AuditEventSchema
 from rappo.core.fields import Choice, Date, Text
+from rappo.core.schemas import Schema
 from rappo.overview.audit_log.areas import AuditArea, get_area
 
 

@@ -1,7 +1,8 @@
-from marshmallow import Schema, fields
+from marshmallow import fields
 
 from rappo.accounting.schemas import MonthCloseSchema
 from rappo.core.fields import Choice, Month
+from rappo.core.schemas import Schema
 from rappo.entities.models import Industry
 from rappo.overview.clients.open_items import OpenItemKind
 

@@ -1,6 +1,7 @@
-from marshmallow import Schema, fields
+from marshmallow import fields
 
 from rappo.core.fields import Amount
+from rappo.core.schemas import Schema
 from rappo.overview.home.counts import COUNTED_QUERIES
 from rappo.overview.home.up_next import UpNextKind
 

@@ -1,7 +1,8 @@
-from marshmallow import Schema, fields
+from marshmallow import fields
 
 from rappo.absences.kinds import AbsenceKind
 from rappo.core.fields import Choice
+from rappo.core.schemas import Schema
 from rappo.overview.presence.services import PresenceStatus
 
 

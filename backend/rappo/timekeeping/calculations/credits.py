@@ -41,10 +41,17 @@ class _ExactCredit:
     minutes: Fraction
 
 
-def calculate_credits(schedule: WeekSchedule, daily_worked_minutes: Sequence[int]) -> list[Credit]:
+def calculate_credits(
+    schedule: WeekSchedule, absences: Sequence[AbsencePeriod], daily_worked_minutes: Sequence[int]
+) -> list[Credit]:
     """Return the credits in the order of their days. Those of one day cover at most 100%."""
     exact_credits = _list_calendar_credits(schedule.days, daily_worked_minutes)
-    for period in sorted(schedule.absences, key=_get_precedence):
+    week_absences = [
+        period
+        for period in absences
+        if period.first_day <= schedule.days[-1].day and period.last_day >= schedule.days[0].day
+    ]
+    for period in sorted(week_absences, key=_get_precedence):
         indexes = [index for index, day in enumerate(schedule.days) if period.contains_day(day.day)]
         period_credits = _list_absence_credits(period, indexes, schedule.days, exact_credits)
         exact_credits += period_credits
@@ -67,7 +74,7 @@ def calculate_credits(schedule: WeekSchedule, daily_worked_minutes: Sequence[int
 def _list_calendar_credits(
     days: Sequence[DaySchedule], daily_worked_minutes: Sequence[int]
 ) -> list[_ExactCredit]:
-    has_early_work = any(
+    has_early_work = days[0].is_before_employment and any(
         day.is_before_employment and worked_minutes
         for day, worked_minutes in zip(days, daily_worked_minutes, strict=True)
     )

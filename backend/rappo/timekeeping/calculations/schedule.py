@@ -1,14 +1,14 @@
-"""What the contract, the calendar and the absences say about a week."""
+"""What the contract and the calendar say about a week."""
 
 from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import date
 from decimal import Decimal
 from fractions import Fraction
-from functools import lru_cache
+from functools import cached_property, lru_cache
 from typing import NamedTuple
 
-from rappo.absences.kinds import AbsencePeriod
+from rappo.timekeeping.calculations.rounding import round_weekly_minutes
 
 NO_SHARE = Fraction(0)
 
@@ -27,8 +27,11 @@ class DaySchedule(NamedTuple):
 @dataclass(frozen=True)
 class WeekSchedule:
     days: Sequence[DaySchedule]
-    absences: Sequence[AbsencePeriod]
     max_weekly_minutes: int
+
+    @cached_property
+    def daily_target_minutes(self) -> list[int]:
+        return round_weekly_minutes([day.share for day in self.days])
 
 
 @lru_cache(maxsize=1024)

@@ -3,6 +3,7 @@
 from calendar import SUNDAY
 from collections.abc import Iterable
 from datetime import date, time
+from functools import lru_cache
 
 from rappo.core.dates import ONE_DAY, build_timestamp, count_minutes, get_local_date, list_dates
 from rappo.timekeeping.calculations.intervals import Interval, Shift
@@ -28,6 +29,7 @@ def _list_window_dates(shift: Shift) -> list[date]:
     return list_dates(shift.day, get_local_date(shift.end) + ONE_DAY)
 
 
+@lru_cache(maxsize=1024)
 def _build_window(day: date, end: time) -> Interval:
     return Interval(build_timestamp(day - ONE_DAY, NIGHT_START), build_timestamp(day, end))
 
@@ -36,6 +38,7 @@ def _count_worked_minutes(shift: Shift, windows: Iterable[Interval]) -> int:
     return sum(
         _count_overlap(shift, window) - sum(_count_overlap(pause, window) for pause in shift.pauses)
         for window in windows
+        if window.start < shift.end and shift.start < window.end
     )
 
 

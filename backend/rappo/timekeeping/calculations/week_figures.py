@@ -1,11 +1,12 @@
 """Target, credits and overtime of a week."""
 
+from collections.abc import Sequence
 from dataclasses import dataclass
 from itertools import accumulate, pairwise
 from typing import Any
 
+from rappo.absences.kinds import AbsencePeriod
 from rappo.timekeeping.calculations.credits import CREDIT_KINDS, Credit, calculate_credits
-from rappo.timekeeping.calculations.rounding import round_weekly_minutes
 from rappo.timekeeping.calculations.schedule import WeekSchedule
 
 
@@ -57,9 +58,12 @@ class WeekFigures:
         )
 
 
-def calculate_week_figures(schedule: WeekSchedule, daily_worked_minutes: list[int]) -> WeekFigures:
-    targets = round_weekly_minutes([day.share for day in schedule.days])
-    week_credits = calculate_credits(schedule, daily_worked_minutes)
+def calculate_week_figures(
+    schedule: WeekSchedule, absences: Sequence[AbsencePeriod], daily_worked_minutes: list[int]
+) -> WeekFigures:
+    """Calculate the week of `schedule`. `absences` may include those of other weeks."""
+    targets = schedule.daily_target_minutes
+    week_credits = calculate_credits(schedule, absences, daily_worked_minutes)
     credited = [0] * len(schedule.days)
     for credit in week_credits:
         credited[credit.day_index] += credit.minutes

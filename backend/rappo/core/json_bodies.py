@@ -1,8 +1,9 @@
-"""Turns every unparsable JSON body into a 400."""
+"""Parsing and encoding of JSON bodies. Every unparsable one gets a 400."""
 
 from typing import Any
 
-from flask import Request
+import orjson
+from flask import Request, Response
 from flask.json.provider import DefaultJSONProvider
 from marshmallow import Schema, missing
 from webargs.flaskparser import FlaskParser
@@ -14,6 +15,9 @@ class JsonProvider(DefaultJSONProvider):
             return super().loads(s, **kwargs)
         except RecursionError:
             raise ValueError("JSON is nested too deeply") from None
+
+    def response(self, value: Any) -> Response:
+        return Response(orjson.dumps(value), mimetype=self.mimetype)
 
 
 class ArgumentsParser(FlaskParser):
