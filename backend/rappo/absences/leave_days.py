@@ -33,13 +33,14 @@ def find_leave_days(
     employee: Employee, calendar: WorkCalendar, leave: AbsencePeriod, incapacity_days: set[date]
 ) -> dict[date, EmploymentContract]:
     """Return the contract of each workday of `leave`, except holidays and `incapacity_days`."""
+    holidays = calendar.find_holiday_dates(employee, leave.first_day, leave.last_day)
     return {
         day: contract
-        for day in list_dates(leave.first_day, leave.last_day)
-        if day not in incapacity_days
-        and (contract := employee.find_contract(day))
-        and day.isoweekday() in contract.workdays
-        and not calendar.is_holiday(employee, day)
+        for contract, *day_range in _split_by_contract(employee, leave.first_day, leave.last_day)
+        for day in list_dates(*day_range)
+        if day.isoweekday() in contract.workdays
+        and day not in incapacity_days
+        and day not in holidays
     }
 
 
@@ -62,9 +63,10 @@ def calculate_entitlement(
     employee: Employee, calendar: WorkCalendar, account: LeaveAccount, year: int
 ) -> Fraction:
     """Return the days that the contracts of `year` earn, pro rata by calendar day."""
+    periods = _split_by_contract(employee, date(year, 1, 1), date(year, 12, 31))
     weighted_days = sum(
-        _get_yearly_entitlement(contract, calendar, account) * day_count
-        for contract, day_count in _count_contract_days(employee, year)
+        _get_yearly_entitlement(contract, calendar, account) * ((last_day - first_day).days + 1)
+        for contract, first_day, last_day in periods
     )
     return Fraction(weighted_days, 366 if isleap(year) else 365)
 
@@ -80,11 +82,13 @@ def _get_yearly_entitlement(
     return Fraction(YEARLY_HOLIDAY_LEAVE_DAYS if has_holiday_leave else 0)
 
 
-def _count_contract_days(employee: Employee, year: int) -> Iterator[tuple[EmploymentContract, int]]:
-    first_day, last_day = date(year, 1, 1), date(year, 12, 31)
+def _split_by_contract(
+    employee: Employee, first_day: date, last_day: date
+) -> Iterator[tuple[EmploymentContract, date, date]]:
+    """Yield each contract in force within the range, with its first and last day there."""
     for contract in reversed(employee.contracts):
         contract_start = max(contract.valid_from, first_day)
         contract_end = min(contract.valid_until or last_day, last_day)
         if contract_start <= contract_end:
-            yield contract, (contract_end - contract_start).days + 1
+            yield contract, contract_start, contract_end
         last_day = min(last_day, contract.valid_from - ONE_DAY)

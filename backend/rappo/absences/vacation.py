@@ -5,7 +5,7 @@ from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import date
 from decimal import Decimal
-from enum import Enum, auto
+from enum import StrEnum, auto
 from fractions import Fraction
 from uuid import UUID
 
@@ -20,10 +20,17 @@ from rappo.absences.leave_days import (
 )
 from rappo.absences.models import LeaveAccount, LeaveAdjustment, LeaveAdjustmentKind
 from rappo.absences.periods import load_absence_periods
+from rappo.core.array_parameters import build_id_filter
 from rappo.core.database import session
 from rappo.core.dates import get_local_date
 from rappo.employees.models import Employee, PayType
 from rappo.employees.work_calendar import WorkCalendar
+
+ADJUSTMENTS_STATEMENT = (
+    select(LeaveAdjustment)
+    .where(build_id_filter(LeaveAdjustment.employee_id, "employee_ids"))
+    .order_by(LeaveAdjustment.created_at)
+)
 
 
 @dataclass(frozen=True)
@@ -54,7 +61,7 @@ class LeaveBalances:
     holiday_leave: LeaveBalance | None
 
 
-class DayState(Enum):
+class DayState(StrEnum):
     EARLIER_YEAR = auto()
     TAKEN = auto()
     PLANNED = auto()
@@ -143,8 +150,7 @@ def load_leave_histories(
 ) -> list[LeaveHistory]:
     """Load what the balances of `year` need, and at least the absences of the year before."""
     adjustments: dict[UUID, list[LeaveAdjustment]] = {employee.id: [] for employee in employees}
-    statement = select(LeaveAdjustment).where(LeaveAdjustment.employee_id.in_(adjustments))
-    for adjustment in session.scalars(statement.order_by(LeaveAdjustment.created_at)):
+    for adjustment in session.scalars(ADJUSTMENTS_STATEMENT, {"employee_ids": list(adjustments)}):
         adjustments[adjustment.employee_id].append(adjustment)
     opening_years = [
         _get_opening(employee, adjustments[employee.id], account, year)[0]

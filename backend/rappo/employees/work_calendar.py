@@ -54,6 +54,16 @@ class WorkCalendar:
     def is_holiday(self, employee: Employee, day: date) -> bool:
         return self.get_holiday_name(employee, day, Language.EN) is not None
 
+    def find_holiday_dates(self, employee: Employee, first_day: date, last_day: date) -> set[date]:
+        cantons = {period["canton"] for period in employee.earlier_cantons}
+        return {
+            day
+            for canton in cantons | {self.get_location_canton(employee.membership.location_ids)}
+            for year in range(first_day.year, last_day.year + 1)
+            for day in self._get_holiday_names(canton, year, Language.EN)
+            if first_day <= day <= last_day and self.is_holiday(employee, day)
+        }
+
     def get_holiday_name(self, employee: Employee, day: date, language: Language) -> str | None:
         """Return None on an ordinary day, and on every day under `HolidayRule.LEAVE_DAYS`."""
         name = self._get_holiday_names(self.get_canton(employee, day), day.year, language).get(day)
