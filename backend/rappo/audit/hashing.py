@@ -6,11 +6,13 @@ from datetime import UTC
 from typing import Any
 from uuid import UUID
 
+from sqlalchemy import Row
+
 from rappo.audit.models import AuditEvent
 from rappo.core.settings import get_settings
 
 
-def calculate_event_hash(event: AuditEvent, previous_hash: str) -> str:
+def calculate_event_hash(event: AuditEvent | Row[Any], previous_hash: str) -> str:
     return _calculate_hmac(
         [
             previous_hash,

@@ -38,7 +38,7 @@ def is_range_intact(entity_id: UUID, first_sequence: int, last_sequence: int) ->
 def _verify_events(entity_id: UUID, first_sequence: int, last_sequence: int) -> tuple[int, str]:
     """Return the sequence and hash of the last event before a changed or missing one."""
     statement = (
-        select(AuditEvent)
+        select(AuditEvent.__table__)
         .where(
             AuditEvent.entity_id == entity_id,
             AuditEvent.sequence.between(first_sequence, last_sequence),
@@ -48,7 +48,7 @@ def _verify_events(entity_id: UUID, first_sequence: int, last_sequence: int) -> 
     )
     valid_event_count = first_sequence - 1
     last_hash = _find_event_hash(entity_id, valid_event_count) or ""
-    with session.scalars(statement) as events:
+    with session.execute(statement) as events:
         for event in events:
             if event.hash != calculate_event_hash(event, last_hash):
                 break
