@@ -11,7 +11,7 @@ from marshmallow import fields
 
 from rappo.absences.schemas import MIN_BALANCE_YEAR, Days
 from rappo.core.dates import get_current_week_start, get_today, get_week_start
-from rappo.core.fields import DecimalString, Email
+from rappo.core.fields import DecimalString, Email, build_validation_error
 from rappo.core.translations import Language
 from rappo.employees.employment import DEFAULT_TERMS
 from rappo.employees.fields import VacationWeeks, WeeklyHours
@@ -27,6 +27,7 @@ from rappo.imports.reading.tables import ParsedRow, Table, read_table
 from rappo.imports.vocabulary import Choices, build_column, build_enum_choices
 from rappo.timekeeping.balance_schemas import MAX_ADJUSTMENT_MINUTES
 
+MIN_FULL_TIME_HOURS = 40
 MAX_BALANCE_HOURS = MAX_ADJUSTMENT_MINUTES // 60
 BALANCE_HOURS_FIELD = DecimalString(f"-{MAX_BALANCE_HOURS}", str(MAX_BALANCE_HOURS))
 PROFILE_FIELDS = ProfileUpdateSchema().fields
@@ -66,6 +67,7 @@ def build_employee_columns(context: EmployeeContext) -> list[Column]:
         define_column("location", locations.parse_choices, options=locations.names),
         define_choice_column("language", build_enum_choices("languages", Language, language)),
         define_column("start_date", parse_date),
+        define_column("end_date", parse_date),
         define_choice_column("pay_type", build_enum_choices("pay_types", PayType, language)),
         define_column("workload_pct", numbers.parse_workload),
         define_choice_column("working_time_model_id", Choices(context.model_ids_by_name)),
@@ -92,21 +94,22 @@ def plan_employee_rows(data: bytes, context: EmployeeContext) -> ImportPlan[Empl
     table = read_table(data, build_employee_columns(context), "email")
     table.reject_duplicates("email")
     location_ids = list(context.location_ids_by_name.values())
-    default_values = DEFAULT_TERMS | {
+    default_values: dict[str, Any] = DEFAULT_TERMS | {
         "role": Role.EMPLOYEE,
         "location": location_ids if len(location_ids) == 1 else [],
         "start_date": get_current_week_start(),
     }
-    for row in table.rows:
+    valid_rows = []
+    for row in (row for row in table.rows if not row.errors):
         row.values = default_values | row.values
-        if not row.errors:
+        skip_reason = _get_skip_reason(row, context)
+        if skip_reason is None:
             _resolve_balance_date(table, row)
-    skip_reasons = context.skip_reasons_by_email
-    valid_rows = [
-        EmployeeRow(row.source.number, skip_reasons.get(row.values["email"]), row.values)
-        for row in table.rows
-        if not row.errors
-    ]
+            _check_weekly_hours(table, row)
+            if "end_date" in row.values:
+                table.check_date_range(row, "end_date", row.values["start_date"], date.max)
+        if not row.errors:
+            valid_rows.append(EmployeeRow(row.source.number, skip_reason, row.values))
     return ImportPlan(table, valid_rows)
 
 
@@ -123,6 +126,25 @@ def _parse_balance_minutes(cell: Cell) -> int:
 
 def _parse_child_count(cell: Cell) -> Any:
     return PROFILE_FIELDS["child_count"].deserialize(numbers.parse_integer(cell))
+
+
+def _get_skip_reason(row: ParsedRow, context: EmployeeContext) -> SkipReason | None:
+    if skip_reason := context.skip_reasons_by_email.get(row.values["email"]):
+        return skip_reason
+    has_left = row.values.get("end_date", date.max) <= get_today()
+    return SkipReason.FORMER_EMPLOYEE if has_left else None
+
+
+def _check_weekly_hours(table: Table, row: ParsedRow) -> None:
+    """Reject 33.6 hours beside 80%, because the workload would reduce them a second time."""
+    hours, workload_pct = row.values.get("weekly_hours"), row.values["workload_pct"]
+    if hours is None or "100" in table.get_title("weekly_hours"):
+        return
+    full_time_hours = round(hours * 100 / workload_pct, 2)
+    if hours < MIN_FULL_TIME_HOURS <= full_time_hours:
+        message = f"weekly_hours is {hours}, expected {full_time_hours} if it includes workload_pct"
+        error = build_validation_error("ambiguous_weekly_hours", message)
+        table.add_error(row, "weekly_hours", error)
 
 
 def _resolve_balance_date(table: Table, row: ParsedRow) -> None:

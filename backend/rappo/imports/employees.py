@@ -16,6 +16,7 @@ from rappo.core.records import apply_changes
 from rappo.core.threads import run_in_thread
 from rappo.core.translations import Language
 from rappo.employees.contracts import TERM_NAMES
+from rappo.employees.memberships import set_end_date
 from rappo.employees.models import Employee, WorkingTimeModel
 from rappo.employees.work_calendar import WorkCalendar, load_work_calendar
 from rappo.entities.actor import Actor
@@ -105,6 +106,8 @@ def _invite_employee(actor: Actor, values: dict[str, Any]) -> Employee:
     membership = create_invite(actor, location_ids=values["location"], **invite_values)
     employee = session.scalars(select(Employee).filter_by(membership_id=membership.id)).one()
     apply_changes(employee, {key: values[key] for key in PROFILE_FIELDS if key in values})
+    if "end_date" in values:
+        set_end_date(actor, employee, values["end_date"])
     return employee
 
 

@@ -138,8 +138,13 @@ def _build_row(row: ParsedRow, context: RevenueContext) -> RevenueRow:
     amounts = {types_by_key[key]: value for key, value in values.items() if key in types_by_key}
     is_split = any(line_type in amounts for line_type in context.sales_types)
     unsplit_amount = ZERO_AMOUNT if is_split else values.get("total", ZERO_AMOUNT)
+    is_blank = not amounts and "total" not in values
+    # A sheet that is prepared for the whole year sums the empty cells of each coming day to 0.
+    is_prepared = values["date"] >= get_today() and not any(
+        [values.get("total"), *amounts.values()]
+    )
     skip_reason = None
-    if not amounts and "total" not in values:
+    if is_blank or is_prepared:
         skip_reason = SkipReason.NO_AMOUNTS
     elif (values["location"], values["date"]) in context.existing_days:
         skip_reason = SkipReason.DAY_EXISTS

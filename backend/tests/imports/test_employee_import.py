@@ -113,6 +113,28 @@ def test_preview_skips_leaver(company):
     assert [row["skip_reason"] for row in get_body(response)["skipped_rows"]] == ["former_employee"]
 
 
+def test_preview_skips_row_with_past_end_date(company):
+    response = post_preview(company.admin, "employees", build_employee_file(Austritt="31.12.26"))
+
+    assert [row["skip_reason"] for row in get_body(response)["skipped_rows"]] == ["former_employee"]
+
+
+def test_import_sets_future_end_date(company):
+    employee = import_employee(company, Austritt="31.10.27")
+
+    assert (employee["status"], employee["end_date"]) == ("invited", "2027-10-31")
+
+
+@pytest.mark.parametrize(
+    ("title", "expected_errors"),
+    [("Wochenstunden", [("E2", "ambiguous_weekly_hours")]), ("Wochenstunden bei 100%", [])],
+)
+def test_part_time_weekly_hours_need_an_unambiguous_title(company, title, expected_errors):
+    data = build_employee_file(Pensum="80%", **{title: "33.6"})
+
+    assert list_cell_errors(company.admin, "employees", data) == expected_errors
+
+
 def test_preview_rejects_repeated_email(company):
     data = build_csv(HEADER, "Nina;Roth;roth@example.com", "Urs;Roth;ROTH@example.com")
 

@@ -52,6 +52,12 @@ def test_import_saves_zero_as_closed_day_and_skips_blank_day(admin):
     assert [(day["date"], day["lines"]) for day in days] == [("2026-01-09", [])]
 
 
+def test_import_skips_coming_days_whose_total_is_zero(admin):
+    days = import_days(admin, "Date;Kitchen;Total", "10.3.27;100;100", "11.3.27;;0", "12.3.27;;0")
+
+    assert [day["date"] for day in days] == ["2027-03-10"]
+
+
 def test_second_import_adds_nothing(admin):
     days = import_days(admin, "Date;Kitchen", "9.1.26;100")
 

@@ -62,6 +62,7 @@ def test_decode_text_prefers_utf8_for_text_with_symbols():
         ['"Data";"Cifra d\u2019affari"', '" 9.1.27 ";"12.50"'],
         ["sep=;", "Umsatz, Januar", "Datum;1.2.27", "", "Datum;Umsatz", ";", "9.1.27;12.50", ";;"],
         ["Datum;Umsatz", "9.1.27;12.50", "Total Januar;12.50", "Datum;Umsatz"],
+        ["Datum;Umsatz", "9.1.27;12.50", "Wochentotal;12.50", "Januar Total;12.50", "Sous-total;1"],
     ],
 )
 def test_read_table_gives_same_values_for_csv_layouts(lines):

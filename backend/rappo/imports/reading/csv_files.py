@@ -23,12 +23,11 @@ def read_csv_rows(data: bytes, score_header: HeaderScorer) -> Iterator[Row]:
 
 
 def decode_text(data: bytes) -> str:
-    # The default `threshold` rejects short texts with much punctuation as noise.
-    matches = charset_normalizer.from_bytes(
-        data, cp_isolation=ENCODINGS, threshold=math.inf, preemptive_behaviour=False
-    )
-    # Not `best()`, which ranks cp1252 above valid UTF-8 that holds a symbol such as U+2212.
-    match = min(matches, key=lambda candidate: ENCODINGS.index(candidate.encoding), default=None)
+    # With a one-byte sample, validity decides. The statistics on a larger one would reject short
+    # texts as noise, and rank cp1252 above UTF-8 that holds a symbol such as U+2212.
+    match = charset_normalizer.from_bytes(
+        data, steps=1, chunk_size=1, threshold=math.inf, cp_isolation=ENCODINGS
+    ).best()
     if match is None or "\0" in str(match):
         raise UnreadableFileError
     return str(match)

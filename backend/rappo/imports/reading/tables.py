@@ -1,5 +1,6 @@
 """Conversion of a CSV or XLSX file to rows of parsed values and their errors."""
 
+import re
 from collections.abc import Iterator, Sequence
 from dataclasses import dataclass, field
 from datetime import date
@@ -12,7 +13,7 @@ from openpyxl.utils import get_column_letter
 from rappo.core.errors import UnprocessableError
 from rappo.core.fields import build_validation_error
 from rappo.core.serialization import convert_to_json_value
-from rappo.imports.reading.cells import Row, format_cell, normalize_name
+from rappo.imports.reading.cells import Row, format_cell
 from rappo.imports.reading.columns import (
     MAX_COLUMN_COUNT,
     MAX_HEADER_POSITION,
@@ -25,7 +26,7 @@ from rappo.imports.reading.xlsx_files import ZIP_SIGNATURE, open_xlsx_rows
 
 MAX_ROW_COUNT = 10_000
 MAX_EXCERPT_LENGTH = 80
-TOTAL_LABELS = {"total", "totals", "totale", "totaux", "sum", "summe", "somme", "gesamt"}
+TOTAL_LABEL = re.compile(r"(total[es]?|totaux|summe|\b(sum|somme|gesamt))\b", re.IGNORECASE)
 
 
 @dataclass(frozen=True)
@@ -52,6 +53,9 @@ class Table:
     indexes_by_key: dict[str, int]
     ignored_sheets: list[str]
     rows: list[ParsedRow] = field(default_factory=list)
+
+    def get_title(self, key: str) -> str:
+        return _get_excerpt(self.header, self.indexes_by_key[key])
 
     def add_error(self, row: ParsedRow, key: str, error: ValidationError) -> None:
         self.add_error_at(row, self.indexes_by_key[key], error)
@@ -137,9 +141,9 @@ def _check_column_count(row: Row) -> Row:
 
 def _is_totals_row(row: Row, identifier_index: int) -> bool:
     label = next(cell for cell in row.cells if cell != "")
-    first_word = format_cell(label).split(maxsplit=1)[0]
-    has_identifier = row.get_cell(identifier_index) not in ("", label)
-    return not has_identifier and normalize_name(first_word) in TOTAL_LABELS
+    text = format_cell(label)
+    has_identifier = row.get_cell(identifier_index) not in ("", label) or "@" in text
+    return not has_identifier and TOTAL_LABEL.search(text) is not None
 
 
 def _parse_row(table: Table, source: Row, columns: Sequence[Column]) -> ParsedRow:
