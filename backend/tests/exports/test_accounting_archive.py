@@ -11,7 +11,7 @@ from tests.support.creditors import (
     post_transition,
 )
 from tests.support.documents import build_pdf, upload_document
-from tests.support.exports import read_workbook
+from tests.support.exports import delete_stored_file, read_workbook
 from tests.support.journal import export_accounting, read_banana_journal
 from tests.support.revenue import build_lines, create_line_types, create_revenue_day
 
@@ -43,6 +43,14 @@ def test_receipts_are_named_by_their_numbers(company):
     assert [row["Receipt"] for row in read_sheet(files, "Journal")] == receipt_names
     assert list(files)[4:] == [f"Receipts/{name}" for name in receipt_names]
     assert files["Receipts/Kasse-1.pdf"] == data
+
+
+def test_receipt_that_storage_lacks_is_listed(app, company):
+    delete_stored_file(app, create_invoice(company.admin, invoice_no="1001")["document_id"])
+
+    files = export_accounting(company.admin, "2027-02")
+
+    assert files["missing-files.txt"] == b"Receipts/KR-1001.pdf"
 
 
 def test_banana_file_is_tab_separated_utf8_with_iso_dates(company):

@@ -4,15 +4,15 @@ from pathlib import PurePosixPath
 import pytest
 
 from rappo.core.database import Base
-from rappo.core.storage import delete_file
 from rappo.exports.entity_data import EXCLUDED_TABLES
 from tests.support.absences import create_certified_report
 from tests.support.accounts import sign_up
 from tests.support.api import get_body
+from tests.support.cash import create_cash_entry
 from tests.support.database import execute_sql
 from tests.support.documents import build_pdf, upload_document
 from tests.support.employees import post_removal
-from tests.support.exports import download_export, read_archive
+from tests.support.exports import delete_stored_file, download_export, read_archive
 from tests.support.tasks import create_task
 from tests.support.timekeeping import create_entry
 
@@ -61,6 +61,14 @@ def test_entity_export_holds_records_and_their_child_rows(company):
     assert list_values(archive, "pause", "time_entry_id") == [entry["id"]]
 
 
+def test_amounts_are_strings(company):
+    create_cash_entry(company.admin, "12.50")
+
+    archive = download_archive(company.admin, "entity-data")
+
+    assert list_values(archive, "cash_entry", "amount") == ["12.50"]
+
+
 def test_rows_of_several_batches_form_one_array(company, monkeypatch):
     monkeypatch.setattr("rappo.exports.data_archive.ROW_BATCH_SIZE", 2)
     location_ids = {company.create_location(name) for name in ("Bern", "Genève", "Zürich")}
@@ -82,11 +90,17 @@ def test_entity_export_keeps_original_bytes_of_files_with_same_name(company):
     assert [archive[path] for path in paths] == contents
 
 
+def test_file_name_without_extension_is_kept_whole(company):
+    document = upload_document(company.admin, "Lease 12.03.2027")
+
+    archive = download_archive(company.admin, "entity-data")
+
+    assert list_file_paths(archive) == [f"files/general/Lease 12.03.2027 {document['id']}.pdf"]
+
+
 def test_entity_export_lists_file_that_storage_lacks(app, company):
     document_id = upload_document(company.admin)["id"]
-    [row] = execute_sql(app, "SELECT storage_key FROM document WHERE id = :id", id=document_id)
-    with app.app_context():
-        delete_file(row.storage_key)
+    delete_stored_file(app, document_id)
 
     archive = download_archive(company.admin, "entity-data")
 

@@ -3,7 +3,9 @@ from zipfile import ZipFile
 
 from openpyxl import load_workbook
 
+from rappo.core.storage import delete_file
 from tests.support.api import get_body
+from tests.support.database import execute_sql
 
 
 def create_export(client, kind_path, **values):
@@ -32,3 +34,9 @@ def read_workbook(data):
         titles, *rows = worksheet.values
         sheets[worksheet.title] = [dict(zip(titles, row, strict=True)) for row in rows]
     return sheets
+
+
+def delete_stored_file(app, document_id):
+    [row] = execute_sql(app, "SELECT storage_key FROM document WHERE id = :id", id=document_id)
+    with app.app_context():
+        delete_file(row.storage_key)

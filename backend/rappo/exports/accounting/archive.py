@@ -1,6 +1,7 @@
 """The ZIP of the accounting export."""
 
 from collections.abc import Mapping, Sequence
+from mimetypes import guess_extension
 from typing import BinaryIO
 from uuid import UUID
 from zipfile import ZipFile
@@ -14,7 +15,7 @@ from rappo.exports.accounting import sheets
 from rappo.exports.accounting.banana import write_banana_journal
 from rappo.exports.accounting.journal import JournalBuilder
 from rappo.exports.accounting.postings import JournalEntry
-from rappo.exports.archives import add_stored_file, add_workbook, open_member, sanitize_file_name
+from rappo.exports.archives import add_stored_files, add_workbook, open_member, sanitize_file_name
 from rappo.exports.context import ExportContext
 
 SPREADSHEET_PROGRESS_PCT = 10
@@ -39,9 +40,11 @@ def write_accounting_archive(context: ExportContext, file: BinaryIO) -> None:
             write_banana_journal(member, entries)
         for sheet in (vat_sheet, open_creditor_sheet):
             add_workbook(archive, f"{sheet.title}.xlsx", [sheet])
-        for document_id in context.track_progress(receipt_names, SPREADSHEET_PROGRESS_PCT):
-            path = f"{texts['receipts']}/{receipt_names[document_id]}"
-            add_stored_file(archive, path, documents[document_id].storage_key)
+        files = [
+            (f"{texts['receipts']}/{name}", documents[document_id].storage_key)
+            for document_id, name in receipt_names.items()
+        ]
+        add_stored_files(archive, context.track_progress(files, SPREADSHEET_PROGRESS_PCT))
 
 
 def _fetch_documents(actor: Actor, entries: Sequence[JournalEntry]) -> dict[UUID, Document]:
@@ -62,6 +65,6 @@ def _build_receipt_names(
         stem = sanitize_file_name(entry.number)
         name_count = name_counts[stem.casefold()] = name_counts.get(stem.casefold(), 0) + 1
         suffix = f" ({name_count})" if name_count > 1 else ""
-        _, _, extension = documents[entry.document_id].mime.partition("/")
-        names[entry.document_id] = f"{stem}{suffix}.{extension}"
+        extension = guess_extension(documents[entry.document_id].mime)
+        names[entry.document_id] = f"{stem}{suffix}{extension}"
     return names
