@@ -1,6 +1,6 @@
 """File storage in the directory or S3 bucket that `STORAGE_URL` names.
 
-All I/O runs on gevent's native threads. In a greenlet, disk I/O would block every other request,
+In the API, all I/O runs on native threads. In a greenlet, disk I/O would block every other request,
 and s3fs would reject the call because its event loop runs in the same thread.
 """
 

@@ -2,6 +2,7 @@ from collections.abc import Callable, Mapping
 from typing import Any, ParamSpec, TypeVar
 
 import gevent  # type: ignore[import-untyped]
+from gevent.monkey import is_module_patched  # type: ignore[import-untyped]
 from gevent.util import wrap_errors  # type: ignore[import-untyped]
 
 ParametersT = ParamSpec("ParametersT")
@@ -17,6 +18,9 @@ class SilentThreadPool:
         args: tuple[Any, ...] = (),
         kwargs: Mapping[str, Any] | None = None,
     ) -> ResultT:
+        # The worker runs no greenlets, and a thread switch takes longer than a file operation.
+        if not is_module_patched("socket"):
+            return function(*args, **(kwargs or {}))
         result: ResultT | Exception = gevent.get_hub().threadpool.apply(
             wrap_errors(Exception, function), args, kwargs
         )
