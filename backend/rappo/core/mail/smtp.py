@@ -2,6 +2,7 @@
 
 import smtplib
 import ssl
+from functools import cache
 from urllib.parse import unquote, urlsplit
 
 from flask import Flask, current_app
@@ -26,14 +27,21 @@ class SmtpConnection(Connection):
     def configure_host(self) -> smtplib.SMTP:
         url = urlsplit(get_settings().smtp_url)
         address = (url.hostname or "", url.port or 0)
-        tls_context = ssl.create_default_context()
         host: smtplib.SMTP
         if url.scheme == "smtps":
-            host = smtplib.SMTP_SSL(*address, timeout=SMTP_TIMEOUT_SECONDS, context=tls_context)
+            host = smtplib.SMTP_SSL(
+                *address, timeout=SMTP_TIMEOUT_SECONDS, context=_get_tls_context()
+            )
         else:
             host = smtplib.SMTP(*address, timeout=SMTP_TIMEOUT_SECONDS)
             if url.scheme != "smtp+insecure":
-                host.starttls(context=tls_context)
+                host.starttls(context=_get_tls_context())
         if url.username:
             host.login(unquote(url.username), unquote(url.password or ""))
         return host
+
+
+@cache
+def _get_tls_context() -> ssl.SSLContext:
+    """Loading the system's certificates takes longer than sending a mail."""
+    return ssl.create_default_context()
