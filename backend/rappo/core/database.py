@@ -4,19 +4,15 @@ import enum
 import logging
 from collections.abc import Callable
 from datetime import datetime
-from functools import lru_cache
 from typing import Any, ClassVar, cast
-from uuid import UUID
 
 from flask import Flask, current_app, g
-from psycopg2 import extensions
 from sqlalchemy import DateTime, Engine, Enum, MetaData, Text, create_engine, event, make_url
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import DeclarativeBase, Session
 from werkzeug.local import LocalProxy
 
-UUID_OID = 2950
-UUID_ARRAY_OID = 2951
+from rappo.core.uuid_parsing import register_uuid_parser
 
 logger = logging.getLogger(__name__)
 
@@ -54,19 +50,8 @@ def create_database_engine(database_url: str) -> Engine:
         hide_parameters=True,
         connect_args={"options": "-c timezone=UTC", "connect_timeout": 5},
     )
-    event.listen(engine, "connect", _register_uuid_parser)
+    event.listen(engine, "connect", register_uuid_parser)
     return engine
-
-
-# `UUID` parses in Python, and the ids of entities, users and employees repeat across rows.
-_parse_uuid = lru_cache(maxsize=16384)(UUID)
-
-
-def _register_uuid_parser(connection: extensions.connection, _record: object) -> None:
-    uuid_type = extensions.new_type((UUID_OID,), "UUID", lambda text, _: text and _parse_uuid(text))
-    array_type = extensions.new_array_type((UUID_ARRAY_OID,), "UUID[]", uuid_type)
-    extensions.register_type(uuid_type, connection)
-    extensions.register_type(array_type, connection)
 
 
 def init_database(app: Flask, database_url: str) -> None:
