@@ -19,10 +19,15 @@ function dependsOnResource({ resources }, name) {
 }
 
 /** Refetches the queries that depend on `resources`: those of `entityId` and those of the user. */
-export function invalidateResources(entityId, resources) {
-  return queryClient.invalidateQueries({
-    predicate: ({ meta }) =>
-      (!meta.entityId || meta.entityId === entityId) &&
-      resources.some((name) => dependsOnResource(meta, name)),
-  });
+export async function invalidateResources(entityId, resources) {
+  const predicate = ({ meta }) =>
+    (!meta.entityId || meta.entityId === entityId) &&
+    resources.some((name) => dependsOnResource(meta, name));
+  const loadingQueries = queryClient
+    .getQueryCache()
+    .findAll({ predicate, fetchStatus: 'fetching' })
+    .filter(({ state }) => state.data === undefined);
+  await queryClient.invalidateQueries({ predicate });
+  // A query's first request is awaited instead of restarted, so its response may predate the change.
+  await queryClient.invalidateQueries({ predicate: (query) => loadingQueries.includes(query) });
 }
