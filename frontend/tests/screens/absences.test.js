@@ -78,6 +78,7 @@ it('sends an offline report and its certificate once, despite a lost response an
   setConnected(false);
   await press('Send report');
   await expectText('Not sent yet');
+  await expectText('Certificate');
 
   await new Promise((resolve) => {
     setRequestInterceptor(async (config, sendRequest) => {
@@ -161,4 +162,16 @@ it('subtracts a negative adjustment from the vacation balance', async () => {
   await press('Save');
 
   await expectLabel('Left: 32.5');
+});
+
+it('returns to Home with a report that waits for a connection', async () => {
+  await renderApp(employee);
+  await press('Report sick');
+  setConnected(false);
+  await expectText(/^Offline\. Reports/);
+
+  await press('Send report');
+
+  await expectText('Not sent yet');
+  await expectText('Not clocked in');
 });

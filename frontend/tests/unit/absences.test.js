@@ -1,6 +1,7 @@
 import { initI18n } from '../../src/i18n/setup';
 import { formatDayCount, parseDayCount } from '../../src/pages/absences/days';
 import * as translations from '../../src/pages/absences/locales';
+import { buildAbsenceSections } from '../../src/pages/absences/sections';
 import { describePeriods, getBarPosition } from '../../src/pages/absences/timeline';
 
 beforeAll(() => initI18n([translations]));
@@ -39,4 +40,14 @@ it('describes the past and tentative parts of an open report in one line', () =>
   ];
 
   expect(describePeriods(periods)).toEqual(['Absent · Since 1 Mar 2020']);
+});
+
+it.each([
+  ['approved', 'current'],
+  ['rejected', 'inactive'],
+  ['cancelled', 'inactive'],
+])('lists %s future leave as %s', (status, expectedKey) => {
+  const sections = buildAbsenceSections([{ status, to: '2090-07-11' }]);
+
+  expect(sections.find(({ items }) => items.length > 0).key).toBe(expectedKey);
 });

@@ -28,7 +28,8 @@ function OpenReportNotice({ employeeId }) {
   );
 }
 
-function ReportForm({ type, employee, draft, onSaved }) {
+/** With a connection, `onSent` replaces going back. Without one, its screen might not load. */
+function ReportForm({ type, employee, draft, onSent }) {
   const { t } = useTranslation();
   const membership = useMembership();
   const id = useClientId();
@@ -85,7 +86,7 @@ function ReportForm({ type, employee, draft, onSaved }) {
       canSubmitOffline
       shouldConfirmDiscard={false}
       onSubmit={sendReport}
-      onSaved={onSaved}
+      onSaved={isConnected ? onSent : undefined}
     >
       {restoredDraft && (
         <Notice
@@ -118,7 +119,7 @@ export function ReportFormScreen({ route }) {
           type={type}
           employee={employee}
           draft={draft}
-          onSaved={employee === ownEmployee ? openReports : undefined}
+          onSent={employee === ownEmployee ? openReports : undefined}
         />
       )}
     </QueryScreen>
