@@ -5,6 +5,7 @@ import {
   expectText,
   press,
   renderApp,
+  setConnected,
   setRequestInterceptor,
 } from '../support';
 
@@ -21,6 +22,17 @@ it('leads an admin to a leave request that waits', async () => {
   await press('1 leave request');
 
   await expectText('Waiting for a decision');
+});
+
+it('lists a finished shift that waits for a connection', async () => {
+  await renderApp(await createAdmin());
+  await expectText('Not clocked in');
+  setConnected(false);
+
+  await press('Start');
+  await press('Stop');
+
+  await expectText('Not sent yet');
 });
 
 it('restarts without the cached response that caused a crash', async () => {

@@ -79,6 +79,15 @@ it('lets the approver enter time for an employee', async () => {
   await expectLabel('Worked: 6 h');
 });
 
+it('warns that editing a submitted week opens it again', async () => {
+  await openTimesheets();
+  await press('Marta Silva');
+
+  await press('08:00 – 12:00');
+
+  await expectText(/^This week is submitted/);
+});
+
 it('lets the approver delete an entry', async () => {
   await openTimesheets();
   await press('Marta Silva');

@@ -8,10 +8,19 @@ import { UpNextList } from './components/UpNextList';
 import { useHomeQuery } from './hooks';
 import { usePermission } from '../../api/memberships';
 import { QueryView, Screen } from '../../components';
+import { useHasOfflineBanner } from '../../components/feedback/OfflineBanner';
 import { UnsentReports } from '../absences/components/UnsentReports';
+import { usePendingShifts } from '../time/clockQueue';
 import { CompactClockCard } from '../time/components/ClockCard';
 import { LeaverClockNotices } from '../time/components/LeaverClockNotices';
+import { PendingShifts } from '../time/components/PendingShifts';
 import { RejectedShifts } from '../time/components/RejectedShifts';
+
+/** Finished shifts that cannot be sent. With a connection they would only flash by. */
+function OfflineShifts() {
+  const shifts = usePendingShifts().filter((shift) => shift.end);
+  return useHasOfflineBanner() && <PendingShifts shifts={shifts} />;
+}
 
 export function HomeScreen() {
   const { t } = useTranslation();
@@ -25,6 +34,7 @@ export function HomeScreen() {
       onRefresh={homeQuery.refetch}
     >
       {canTrackTime && <CompactClockCard />}
+      <OfflineShifts />
       <RejectedShifts />
       <LeaverClockNotices />
       <UnsentReports />

@@ -1,12 +1,12 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useQueuedShifts } from './clockQueue';
+import { usePendingShifts } from './clockQueue';
 import { useMembership } from '../../api/memberships';
-import { QueryView, RowGroup, Screen } from '../../components';
+import { QueryView, Screen } from '../../components';
 import { ClockCard } from './components/ClockCard';
 import { DayList } from './components/DayList';
-import { PendingShiftRow } from './components/EntryRow';
+import { PendingShifts } from './components/PendingShifts';
 import { RejectedShifts } from './components/RejectedShifts';
 import { UnsubmittedWeekNotice } from './components/UnsubmittedWeekNotice';
 import { WeekCard } from './components/WeekCard';
@@ -24,9 +24,7 @@ export function TimeClockScreen() {
   const [pastWeek, setPastWeek] = useState(null);
   const isoWeek = pastWeek ?? currentWeek;
   const weekQuery = useWeekQuery(membership.employee_id, isoWeek);
-  const pendingShifts = useQueuedShifts().filter(
-    (shift) => shift.entityId === membership.entity_id && !shift.error,
-  );
+  const pendingShifts = usePendingShifts();
   const shiftsOutsideDayList = pendingShifts.filter(
     (shift) => getIsoWeek(getLocalDay(shift.start)) !== weekQuery.data?.week,
   );
@@ -44,13 +42,7 @@ export function TimeClockScreen() {
     >
       <ClockCard />
       <RejectedShifts />
-      {shiftsOutsideDayList.length > 0 && (
-        <RowGroup>
-          {shiftsOutsideDayList.map((shift) => (
-            <PendingShiftRow key={shift.id} shift={shift} />
-          ))}
-        </RowGroup>
-      )}
+      <PendingShifts shifts={shiftsOutsideDayList} />
       <WeekCard
         isoWeek={isoWeek}
         week={weekQuery.data}

@@ -56,7 +56,7 @@ function WorkedTimeNotice() {
  */
 export function TimeEntryFormScreen({ route }) {
   const { t } = useTranslation();
-  const { entry, rejectedShift, employee, day, balanceStartDate } = route.params;
+  const { entry, rejectedShift, employee, day, balanceStartDate, weekStatus } = route.params;
   const id = useClientId();
   const createTimeEntry = useCreateTimeEntry();
   const updateTimeEntry = useUpdateTimeEntry();
@@ -108,6 +108,7 @@ export function TimeEntryFormScreen({ route }) {
       errorFields={ERROR_FIELDS}
       onSubmit={saveEntry}
     >
+      {weekStatus === 'submitted' && <Notice message={t('entries.reopensWeek')} />}
       <TimeFields />
       <PauseFields />
       <ReasonField />

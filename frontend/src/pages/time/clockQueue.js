@@ -62,3 +62,9 @@ export function useRunningShift() {
     serverEntry && !queuedShifts.some((shift) => shift.id === serverEntry.id);
   return isServerEntryCurrent ? convertEntryToShift(serverEntry) : null;
 }
+
+/** Returns the shifts of the active entity that wait to be sent. */
+export function usePendingShifts() {
+  const entityId = useMembership().entity_id;
+  return useQueuedShifts().filter((shift) => shift.entityId === entityId && !shift.error);
+}

@@ -10,9 +10,13 @@ export function createClockEvent(api, event) {
   return api.post('/clock/events', event);
 }
 
+export function buildWeekId(employeeId, isoWeek) {
+  return `${employeeId}_${isoWeek}`;
+}
+
 /** @returns {Promise<import('../../api/schema').WeekDetail>} */
 export function fetchWeek(api, employeeId, isoWeek) {
-  return api.get(`/weeks/${encodeURIComponent(`${employeeId}_${isoWeek}`)}`);
+  return api.get(`/weeks/${encodeURIComponent(buildWeekId(employeeId, isoWeek))}`);
 }
 
 /** @returns {Promise<import('../../api/schema').LeaverEntry[]>} */

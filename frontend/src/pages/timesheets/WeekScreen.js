@@ -5,9 +5,11 @@ import { joinParts } from '../../utils/text';
 import { MonthButton } from '../balances/components/MonthButton';
 import { formatWorkload } from '../employees/formatWorkload';
 import { useLocationNames } from '../entities/hooks';
+import { useMarkRecordRead } from '../notifications/hooks';
 import { DayList } from '../time/components/DayList';
 import { WeekCard } from '../time/components/WeekCard';
 import { useWeekQuery } from '../time/hooks';
+import { buildWeekId } from '../time/services';
 import { hasWeekDecisions, WeekDecisions } from './components/WeekDecisions';
 
 export function WeekScreen({ navigation, route }) {
@@ -15,6 +17,7 @@ export function WeekScreen({ navigation, route }) {
   const weekQuery = useWeekQuery(route.params.employee_id, route.params.week);
   const week = weekQuery.data;
   const locationNames = useLocationNames(week?.employee.location_ids ?? []);
+  useMarkRecordRead(buildWeekId(route.params.employee_id, route.params.week));
   return (
     <Screen
       header={

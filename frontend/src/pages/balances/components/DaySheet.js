@@ -26,7 +26,7 @@ export function DaySheet({ month, day, onDismiss }) {
 
   function openForm(params) {
     onDismiss();
-    openEntryForm(month, params);
+    openEntryForm(month, { ...params, weekStatus: week.status });
   }
 
   function openWeek() {

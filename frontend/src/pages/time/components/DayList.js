@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { EntryRow, PendingShiftRow } from './EntryRow';
+import { EntryRow } from './EntryRow';
+import { PendingShiftRow } from './PendingShifts';
 import { EmptyState, OnlineButton, RowGroup, SectionHeader, TextLink } from '../../../components';
 import { useIsOnline } from '../../../stores/connectionStore';
 import { formatDayTitle } from '../../../utils/dateFormats';
@@ -23,7 +24,9 @@ function DaySection({ week, day, trailing }) {
           <EntryRow
             key={entry.id}
             entry={entry}
-            onPress={isEditable ? () => openEntryForm(week, { entry }) : undefined}
+            onPress={
+              isEditable ? () => openEntryForm(week, { entry, weekStatus: week.status }) : undefined
+            }
           />
         ))}
         {day.pendingShifts.map((shift) => (
@@ -54,7 +57,7 @@ export function DayList({ week, pendingShifts = [] }) {
   const addProps = {
     icon: 'plus',
     label: t('entries.add'),
-    onPress: () => openEntryForm(week, { day: defaultDay.date }),
+    onPress: () => openEntryForm(week, { day: defaultDay.date, weekStatus: week.status }),
   };
 
   if (days.length === 0) {

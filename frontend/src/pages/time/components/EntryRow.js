@@ -4,18 +4,6 @@ import { Pill, PillRow, Row, RowValue } from '../../../components';
 import { formatHours } from '../../../utils/hours';
 import { formatPauses, formatTimeRange } from '../entryTexts';
 
-export function PendingShiftRow({ shift }) {
-  const { t } = useTranslation();
-  return (
-    <Row
-      icon="timer-outline"
-      title={formatTimeRange(shift)}
-      subtitle={formatPauses(shift.pauses)}
-      trailing={<Pill tone="warning" label={t('entries.pending')} />}
-    />
-  );
-}
-
 export function EntryRow({ entry, ...rowProps }) {
   const { t } = useTranslation();
   const isManual = entry.source === 'manual';
