@@ -24,9 +24,22 @@ module.exports = defineConfig([
     files: ['frontend/src/**'],
     rules: {
       'no-restricted-globals': ['error', 'document', 'localStorage', 'location', 'name', 'window'],
+    },
+  },
+  {
+    files: ['frontend/**'],
+    rules: {
       'no-restricted-imports': [
         'error',
-        { name: 'date-fns', message: 'Import date-fns/<function>: Metro bundles the whole index.' },
+        ...['date-fns', 'date-fns-tz'].map((name) => ({
+          name,
+          message: `Import ${name}/<function>: the index loads all of date-fns.`,
+        })),
+        {
+          name: 'react-native-paper',
+          importNames: ['MD3DarkTheme', 'MD3LightTheme'],
+          message: "Paper's Babel plugin has no mapping for it, and bundles every component.",
+        },
       ],
     },
   },

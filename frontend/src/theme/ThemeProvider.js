@@ -1,21 +1,23 @@
 import { useColorScheme } from 'react-native';
-import { configureFonts, MD3DarkTheme, MD3LightTheme, PaperProvider } from 'react-native-paper';
+import { configureFonts, DefaultTheme, PaperProvider } from 'react-native-paper';
 
 import { DARK_PALETTE, LIGHT_PALETTE } from './palettes';
 import { TEXT_VARIANTS } from './typography';
 import { usePreferencesStore } from '../stores/preferencesStore';
 
-function buildPaperTheme(baseTheme, palette) {
+/** Sets every colour that the Paper components in use read, so one base serves both palettes. */
+function buildPaperTheme(palette) {
   const fontConfig = {
     fontFamily: TEXT_VARIANTS.body.fontFamily,
     fontWeight: 'normal',
     letterSpacing: 0,
   };
   return {
-    ...baseTheme,
+    ...DefaultTheme,
+    dark: palette === DARK_PALETTE,
     fonts: configureFonts({ config: fontConfig }),
     colors: {
-      ...baseTheme.colors,
+      ...DefaultTheme.colors,
       primary: palette.tones.primary.foreground,
       primaryContainer: palette.tones.primary.background,
       error: palette.tones.error.foreground,
@@ -31,13 +33,18 @@ function buildPaperTheme(baseTheme, palette) {
       outline: palette.outline,
       outlineVariant: palette.hairline,
       backdrop: palette.backdrop,
-      elevation: { ...baseTheme.colors.elevation, level2: palette.card, level3: palette.card },
+      elevation: {
+        ...DefaultTheme.colors.elevation,
+        level1: palette.card,
+        level2: palette.card,
+        level3: palette.card,
+      },
     },
   };
 }
 
-const LIGHT_THEME = buildPaperTheme(MD3LightTheme, LIGHT_PALETTE);
-const DARK_THEME = buildPaperTheme(MD3DarkTheme, DARK_PALETTE);
+const LIGHT_THEME = buildPaperTheme(LIGHT_PALETTE);
+const DARK_THEME = buildPaperTheme(DARK_PALETTE);
 
 export function ThemeProvider({ children }) {
   const systemScheme = useColorScheme();

@@ -8,17 +8,18 @@ import { getISOWeek } from 'date-fns/getISOWeek';
 import { parseISO } from 'date-fns/parseISO';
 import { startOfISOWeek } from 'date-fns/startOfISOWeek';
 import { startOfMinute } from 'date-fns/startOfMinute';
-import { formatInTimeZone, fromZonedTime } from 'date-fns-tz';
+import { fromZonedTime } from 'date-fns-tz/fromZonedTime';
+import { toZonedTime } from 'date-fns-tz/toZonedTime';
 
 const TIME_ZONE = 'Europe/Zurich';
 const DAY_FORMAT = 'yyyy-MM-dd';
 
 export function getLocalDay(timestamp) {
-  return formatInTimeZone(timestamp, TIME_ZONE, DAY_FORMAT);
+  return format(toZonedTime(timestamp, TIME_ZONE), DAY_FORMAT);
 }
 
 export function getLocalTime(timestamp) {
-  return formatInTimeZone(timestamp, TIME_ZONE, 'HH:mm');
+  return format(toZonedTime(timestamp, TIME_ZONE), 'HH:mm');
 }
 
 export function getToday() {

@@ -1,6 +1,6 @@
 /** User actions, by visible labels. Each waits for its control. */
 import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
-import { parseISO } from 'date-fns';
+import { parseISO } from 'date-fns/parseISO';
 import { Platform } from 'react-native';
 
 const PRESSABLE_ROLES = /^(button|radio|checkbox|tab)$/;
