@@ -36,21 +36,22 @@ export function createNetworkError(config) {
 }
 
 /** Reads the `uri` parts of React Native's `FormData`, as the phone's networking module does. */
-function convertBody(data) {
-  if (!(data instanceof FormData)) return data;
+function encodeFormData(config) {
+  if (!(config.data instanceof FormData)) return config;
   const form = new NodeFormData();
-  for (const { fieldName, uri, name, type } of data.getParts()) {
+  for (const { fieldName, uri, name, type } of config.data.getParts()) {
     form.append(fieldName, readLocalFile(uri), {
       filename: encodeURIComponent(name),
       contentType: type,
     });
   }
-  return form;
+  // With upload progress, axios never ends the request of a streamed form, and its socket stays open.
+  return { ...config, data: form.getBuffer(), headers: config.headers.concat(form.getHeaders()) };
 }
 
 /** An axios adapter: jest-expo has no working XMLHttpRequest. */
 export async function sendTestRequest(config) {
   if (!isConnected) throw createNetworkError(config);
-  const sendRequest = () => getAdapter('http')({ ...config, data: convertBody(config.data) });
+  const sendRequest = () => getAdapter('http')(encodeFormData(config));
   return interceptRequest ? interceptRequest(config, sendRequest) : sendRequest();
 }
