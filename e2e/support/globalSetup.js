@@ -1,4 +1,6 @@
-const { execFileSync } = require('node:child_process');
+const { exec } = require('node:child_process');
+const { availableParallelism } = require('node:os');
+const { promisify } = require('node:util');
 
 const getPort = require('get-port');
 
@@ -11,7 +13,9 @@ async function startPreview() {
     cwd: DEV_DIRECTORY,
     env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
   };
-  execFileSync('npx', ['expo', 'export', '--platform', 'web', '--no-minify'], options);
+  // By default, Metro uses only one of two cores.
+  const exportCommand = `npx expo export --platform web --no-minify --max-workers ${availableParallelism()}`;
+  await promisify(exec)(exportCommand, options);
   const port = await getPort();
   const stopPreview = startProcess(`npx expo serve --port ${port}`, options);
   process.env.TEST_PREVIEW_URL = `http://localhost:${port}`;
@@ -20,7 +24,9 @@ async function startPreview() {
 }
 
 module.exports = async function setUpServers() {
-  const stopPreview = await startPreview();
-  const stopBackend = await startTestBackend({ hasDemoData: true });
+  const [stopPreview, stopBackend] = await Promise.all([
+    startPreview(),
+    startTestBackend({ hasDemoData: true }),
+  ]);
   return () => Promise.all([stopPreview(), stopBackend()]);
 };

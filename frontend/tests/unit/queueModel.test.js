@@ -1,5 +1,6 @@
 /** Drives the queue and the HTTP client through seeded random histories against a model server. */
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import axios from 'axios';
 
 import { ModelServer } from '../support/ModelServer';
 
@@ -28,7 +29,9 @@ async function startApp(server, secureValues) {
   server.dropConnections();
   jest.resetModules();
   jest.doMock('@react-native-async-storage/async-storage', () => AsyncStorage);
-  Object.assign(require('../../src/adapters/registry').adapters, {
+  // axios keeps no state between its instances, and is slow to load.
+  jest.doMock('axios', () => axios);
+  require('../../src/adapters/registry').registerAdapters({
     reminders: { cancelAllReminders() {} },
     httpConfig: { adapter: (config) => server.receiveRequest(config) },
     files: { clearDownloads: jest.fn() },

@@ -1,3 +1,5 @@
+import { screen } from '@testing-library/react-native';
+
 import {
   createAdmin,
   createMember,
@@ -8,6 +10,7 @@ import {
   renderApp,
 } from '../support';
 import { createApproval } from '../support/approvals';
+import { createDocument } from '../support/files';
 
 it('9. Approval audit', async () => {
   const admin = await createAdmin();
@@ -26,4 +29,14 @@ it('9. Approval audit', async () => {
   await press('Unchanged since the request');
   await expectText('Step 1 rejected');
   await expectText('“The van is missing”');
+});
+
+it('10. Restricted document', async () => {
+  const admin = await createAdmin();
+  const document = await createDocument(admin, { name: 'Salaries.pdf', visible_roles: 'admin' });
+
+  await renderApp(await createMember(admin), { url: document.link });
+
+  await expectText('Not found');
+  expect(screen.queryByText('Salaries.pdf')).toBeNull();
 });
