@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
+import { appearance } from './appearance';
 import { DateTimePicker } from './DateTimePicker';
 import { files } from './files';
 import { PageViewer } from './PageViewer';
@@ -15,9 +16,10 @@ export const browserAdapters = {
   secureStorage: AsyncStorage,
   DateTimePicker,
   PageViewer,
+  appearance,
   files,
   pickers,
-  sharing,
   printer,
   reminders,
+  sharing,
 };

@@ -15,6 +15,7 @@ function openFileInput(accept, isMultiple) {
 export const pickers = {
   requestCameraAccess: async () => true,
   takePhoto: () => openFileInput('image/*', false),
+  getPendingPhoto: async () => null,
   pickPhotos: ({ isMultiple }) => openFileInput('image/*', isMultiple),
   pickDocuments: ({ isMultiple }) => openFileInput('.pdf,.jpg,.jpeg,.png,.heic', isMultiple),
   pickSpreadsheet: () => openFileInput('.csv,.txt,.xlsx', false),

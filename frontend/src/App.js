@@ -19,7 +19,7 @@ import { RootNavigator } from './navigation/RootNavigator';
 import { registerQueueHandlers } from './offline/queue';
 import { restoreQueue } from './offline/queueStore';
 import { useConnectionStore } from './stores/connectionStore';
-import { usePreferencesStore } from './stores/preferencesStore';
+import { restorePreferences } from './stores/preferencesStore';
 import { restoreSession } from './stores/sessionStore';
 import { ThemeProvider } from './theme/ThemeProvider';
 import { FONT_FILES } from './theme/typography';
@@ -29,7 +29,7 @@ SplashScreen.preventAutoHideAsync();
 async function initApp(adapters) {
   registerAdapters(adapters);
   registerQueueHandlers(queueHandlers);
-  await usePreferencesStore.persist.rehydrate();
+  await restorePreferences();
   await initI18n(features.map((feature) => feature.translations));
   await Promise.all([restoreSession(), restoreQueue()]);
 }

@@ -7,6 +7,7 @@ import { Platform, StyleSheet } from 'react-native';
 import { useTheme } from 'react-native-paper';
 
 import { BottomSheet, Button } from '../components';
+import { useIsScreenFocused } from '../components/layout/useIsScreenFocused';
 
 const VALUE_FORMATS = { date: 'yyyy-MM-dd', time: 'HH:mm' };
 
@@ -21,6 +22,8 @@ function AndroidPicker({ mode, value, onConfirm, onDismiss }) {
     onValueChange: (_event, date) => onConfirm(format(date, VALUE_FORMATS[mode])),
     onDismiss,
   }));
+  // The dialog would cover the screen that a link opens above its own.
+  if (!useIsScreenFocused()) return null;
   return <NativePicker mode={mode} is24Hour firstDayOfWeek={1} {...pickerProps} />;
 }
 

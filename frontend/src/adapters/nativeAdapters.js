@@ -1,3 +1,4 @@
+import { appearance } from './appearance';
 import { DateTimePicker } from './DateTimePicker';
 import { files } from './files';
 import { PageViewer } from './PageViewer';
@@ -12,6 +13,7 @@ export const nativeAdapters = {
   secureStorage,
   DateTimePicker,
   PageViewer,
+  appearance,
   files,
   pickers,
   printer,

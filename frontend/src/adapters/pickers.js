@@ -2,6 +2,7 @@ import * as DocumentPicker from 'expo-document-picker';
 import { File } from 'expo-file-system';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
+import { Platform } from 'react-native';
 
 const DOCUMENT_TYPES = ['application/pdf', 'image/jpeg', 'image/png', 'image/heic', 'image/heif'];
 // Android's file providers report a CSV file under any of the first four types.
@@ -15,6 +16,7 @@ const SPREADSHEET_TYPES = [
 // About 250 dpi on A4, which keeps small print readable.
 const MAX_PHOTO_EDGE_PIXELS = 3000;
 const JPEG_QUALITY = 0.85;
+const ANDROID_10_API_LEVEL = 29;
 
 /** iOS may return a TIFF or RAW file, which the server rejects. */
 async function convertToJpeg({ uri, width, height }) {
@@ -53,11 +55,22 @@ async function openDocumentPicker(mimeTypes, isMultiple) {
 /** Each picker resolves with `LocalFile`s, or with none if cancelled. Photos have no `name`. */
 export const pickers = {
   async requestCameraAccess() {
-    return (await ImagePicker.requestCameraPermissionsAsync()).granted;
+    if (!(await ImagePicker.requestCameraPermissionsAsync()).granted) return false;
+    // Before Android 10, the module's camera also requires write access to the storage.
+    const needsStorageAccess = Platform.OS === 'android' && Platform.Version < ANDROID_10_API_LEVEL;
+    if (!needsStorageAccess) return true;
+    const isWriteOnly = true;
+    return (await ImagePicker.requestMediaLibraryPermissionsAsync(isWriteOnly)).granted;
   },
 
   async takePhoto() {
     return convertPhotos(await ImagePicker.launchCameraAsync({ mediaTypes: 'images' }));
+  },
+
+  /** Resolves once with the photo whose camera outlived the app's Android activity, or with null. */
+  async getPendingPhoto() {
+    const asset = (await ImagePicker.getPendingResultAsync())?.assets?.[0];
+    return asset ? convertToJpeg(asset) : null;
   },
 
   async pickPhotos({ isMultiple }) {

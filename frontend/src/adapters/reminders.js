@@ -26,11 +26,11 @@ export const reminders = {
     return granted || (canAskAgain && (await Notifications.requestPermissionsAsync()).granted);
   },
 
-  /** Replaces a scheduled reminder with the same `id`. */
-  scheduleReminder({ id, date, title, body }) {
+  /** Replaces a scheduled reminder with the same `id`. See `subscribeToResponses` for `data`. */
+  scheduleReminder({ id, date, title, body, data }) {
     return Notifications.scheduleNotificationAsync({
       identifier: id,
-      content: { title, body, sound: true },
+      content: { title, body, data, sound: true },
       trigger: {
         type: Notifications.SchedulableTriggerInputTypes.DATE,
         date,
@@ -45,5 +45,20 @@ export const reminders = {
 
   cancelAllReminders() {
     return Notifications.cancelAllScheduledNotificationsAsync();
+  },
+
+  /**
+   * Calls `onResponse(data)` for each reminder that the user presses, including one that launched
+   * the app. Returns a function that unsubscribes.
+   */
+  subscribeToResponses(onResponse) {
+    function handleResponse({ notification }) {
+      Notifications.clearLastNotificationResponse();
+      onResponse(notification.request.content.data);
+    }
+    const launchResponse = Notifications.getLastNotificationResponse();
+    if (launchResponse) handleResponse(launchResponse);
+    const subscription = Notifications.addNotificationResponseReceivedListener(handleResponse);
+    return () => subscription.remove();
   },
 };

@@ -1,10 +1,12 @@
 import { getFocusedRouteNameFromRoute } from '@react-navigation/native';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useMembership } from '../api/memberships';
 import { Avatar, Card, HeaderBackground, Icon, Pill, Text, Touchable } from '../components';
+import { useLinkStore } from './links';
 import { useMenuEntries } from './menu';
 import { openRoute } from './navigationRef';
 import { useSignOut } from '../pages/auth/hooks';
@@ -71,6 +73,9 @@ export function DrawerContent({ state, navigation }) {
   const signOut = useSignOut();
   const activeName = getFocusedRouteNameFromRoute(state.routes[0]) ?? 'Home';
   const groups = [...new Set(entries.map((entry) => entry.group))];
+
+  // An open drawer would cover the module that a link opens.
+  useEffect(() => useLinkStore.subscribe(() => navigation.closeDrawer()), [navigation]);
 
   function selectRoute(name) {
     navigation.closeDrawer();

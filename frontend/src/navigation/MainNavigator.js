@@ -3,6 +3,7 @@ import { createDrawerNavigator } from '@react-navigation/drawer';
 import { useTranslation } from 'react-i18next';
 
 import { moduleScreens } from '../features';
+import { usePhotoRecovery } from '../pages/documents/photoRecovery';
 import { usePalette } from '../theme';
 import { BottomBar } from './BottomBar';
 import { DrawerContent } from './DrawerContent';
@@ -27,6 +28,8 @@ function ModuleNavigator() {
 export function MainNavigator() {
   const { t } = useTranslation();
   const palette = usePalette();
+  // This navigator unmounts with its user or entity, and so does a recovered photo.
+  usePhotoRecovery();
   const screenOptions = {
     headerShown: false,
     drawerType: 'front',

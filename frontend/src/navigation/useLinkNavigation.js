@@ -1,14 +1,20 @@
 import { useEffect } from 'react';
 
+import { adapters } from '../adapters/registry';
 import { useMembership, useMembershipsQuery } from '../api/memberships';
 import { linkRoutes } from '../features';
-import { useLinkStore } from './links';
+import { openRouteInEntity, useLinkStore } from './links';
 import { openRoute } from './navigationRef';
 import { linkScreens } from '../pages/auth';
+import { dismissDialog } from '../stores/feedbackStore';
 import { setActiveEntity } from '../stores/preferencesStore';
 
 function findRouteName({ purpose, routeName }) {
   return Object.hasOwn(linkRoutes, purpose) ? linkRoutes[purpose] : routeName;
+}
+
+function openReminder({ entityId, routeName }) {
+  openRouteInEntity(entityId, routeName);
 }
 
 /** Navigates to the link that was last passed to `openLink`, once that is possible. */
@@ -19,6 +25,8 @@ export function useLinkNavigation(isNavigatorReady) {
   // The first memberships reset the stack, which would close a screen opened before.
   const canNavigate = isNavigatorReady && !areMembershipsLoading;
 
+  useEffect(() => adapters.reminders.subscribeToResponses(openReminder), []);
+
   useEffect(() => {
     const routeName = link && findRouteName(link);
     if (!canNavigate || !routeName) return;
@@ -27,6 +35,7 @@ export function useLinkNavigation(isNavigatorReady) {
       setActiveEntity(linkedMembership.entity_id);
     } else if (activeMembership || routeName in linkScreens) {
       useLinkStore.setState({ link: null });
+      dismissDialog();
       openRoute(routeName, link.params);
     }
   }, [canNavigate, link, memberships, activeMembership]);

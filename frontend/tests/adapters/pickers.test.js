@@ -1,6 +1,7 @@
 import * as DocumentPicker from 'expo-document-picker';
 import { ImageManipulator } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
+import { Platform } from 'react-native';
 
 import { pickers } from '../../src/adapters/pickers';
 import { registerAdapters } from '../../src/adapters/registry';
@@ -73,6 +74,29 @@ it('falls back to the file picker if camera access is denied', async () => {
   });
 
   expect(await pickFiles('camera')).toEqual([{ ...file, type: 'application/pdf' }]);
+});
+
+it('requires storage access for the camera only on Android 9 and older', async () => {
+  const versionSpy = jest.spyOn(Platform, 'Version', 'get').mockReturnValue(28);
+  ImagePicker.requestMediaLibraryPermissionsAsync.mockResolvedValue({ granted: false });
+
+  const hasAccess = await pickers.requestCameraAccess();
+
+  versionSpy.mockRestore();
+  expect(hasAccess).toBe(Platform.OS === 'ios');
+});
+
+it('returns a pending photo as a JPEG file', async () => {
+  const assets = [{ uri: 'file:///a.heic', width: 800, height: 600 }];
+  ImagePicker.getPendingResultAsync.mockResolvedValue({ assets });
+
+  expect(await pickers.getPendingPhoto()).toEqual({ uri: JPEG.uri, type: 'image/jpeg', size: 4 });
+});
+
+it.each([null, CANCELLED, { code: 'E_PICKER' }])('has no pending photo for %j', async (result) => {
+  ImagePicker.getPendingResultAsync.mockResolvedValue(result);
+
+  expect(await pickers.getPendingPhoto()).toBeNull();
 });
 
 it('offers CSV and XLSX files as spreadsheets', async () => {

@@ -2,6 +2,9 @@ import * as Notifications from 'expo-notifications';
 
 import { reminders } from '../../src/adapters/reminders';
 
+const DATA = { routeName: 'TimeClock' };
+const RESPONSE = { notification: { request: { content: { data: DATA } } } };
+
 beforeEach(() => jest.clearAllMocks());
 
 it('creates the channel before it asks for permission', async () => {
@@ -30,4 +33,24 @@ it('schedules a reminder on the channel that it created', async () => {
   expect(Notifications.scheduleNotificationAsync.mock.lastCall).toMatchObject([
     { identifier: 'shift', trigger: { type: 'date', date, channelId } },
   ]);
+});
+
+it('reports the reminder that launched the app, and clears it', () => {
+  const onResponse = jest.fn();
+  Notifications.getLastNotificationResponse.mockReturnValueOnce(RESPONSE);
+
+  reminders.subscribeToResponses(onResponse);
+
+  expect(onResponse.mock.calls).toEqual([[DATA]]);
+  expect(Notifications.clearLastNotificationResponse).toHaveBeenCalled();
+});
+
+it('reports a reminder that is pressed while the app runs', () => {
+  const onResponse = jest.fn();
+  reminders.subscribeToResponses(onResponse);
+  const [handleResponse] = Notifications.addNotificationResponseReceivedListener.mock.lastCall;
+
+  handleResponse(RESPONSE);
+
+  expect(onResponse.mock.calls).toEqual([[DATA]]);
 });

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
-import { addHours } from 'date-fns';
+import { screen } from '@testing-library/react-native';
+import { addHours } from 'date-fns/addHours';
 import * as Notifications from 'expo-notifications';
 
 import { enqueueClockEvent } from '../../src/pages/time/clockQueue';
@@ -113,6 +114,19 @@ it('schedules a reminder for 12 hours after clocking in', async () => {
       { identifier: employee.membership.id, trigger: { date: addHours(start, 12) } },
     ]),
   );
+});
+
+it('opens the time clock from its reminder', async () => {
+  Notifications.scheduleNotificationAsync.mockClear();
+  await clockInHoursAgo(1);
+  await renderApp(employee);
+  await waitForScreen(() => expect(Notifications.scheduleNotificationAsync).toHaveBeenCalled());
+  const [request] = Notifications.scheduleNotificationAsync.mock.lastCall;
+  const [handleResponse] = Notifications.addNotificationResponseReceivedListener.mock.lastCall;
+
+  handleResponse({ notification: { request } });
+
+  await waitForScreen(() => expect(screen.getByRole('tab', { name: 'Time' })).toBeSelected());
 });
 
 it('cancels the reminder on clocking out', async () => {

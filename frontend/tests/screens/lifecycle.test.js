@@ -1,5 +1,5 @@
 import * as Notifications from 'expo-notifications';
-import { Keyboard } from 'react-native';
+import { Appearance, Keyboard } from 'react-native';
 
 import { queryClient } from '../../src/api/queryClient';
 import {
@@ -8,12 +8,18 @@ import {
   expectText,
   fill,
   openModule,
+  openUrl,
   press,
   pressInDialog,
   renderApp,
+  restartApp,
   resumeApp,
+  select,
   setConnected,
+  waitForScreen,
 } from '../support';
+import { createApproval, getApprovalUrl } from '../support/approvals';
+import { buildPdfFile, createFileAdapters, createLocalFile } from '../support/files';
 
 let admin;
 
@@ -34,6 +40,20 @@ async function expireSession() {
   await admin.api.post('/auth/logout');
   await queryClient.invalidateQueries();
   await expectText('E-mail me a link');
+}
+
+async function openApprovalLink() {
+  openUrl(getApprovalUrl(await createApproval(admin, [admin])));
+  await expectText('Tax return 2026');
+}
+
+async function restartWithPendingPhoto() {
+  const adapters = createFileAdapters();
+  adapters.pickers.getPendingPhoto.mockResolvedValue(createLocalFile(buildPdfFile('Photo.pdf')));
+  await restartApp({ adapters });
+  await expectText('Your photo was kept');
+  await pressInDialog('Close');
+  return adapters.pickers;
 }
 
 it('notices a connection that returned in the background', async () => {
@@ -69,6 +89,54 @@ it('closes a sheet when the session expires', async () => {
   await expireSession();
 
   await expectNoText('Muster AG');
+});
+
+it('closes a dialog when a link opens another screen', async () => {
+  await openDiscardDialog();
+
+  await openApprovalLink();
+
+  await expectNoText('Keep editing');
+});
+
+it('hides a sheet while the screen of a link is above its own', async () => {
+  await press('Switch company: Muster AG');
+  await expectText('Switch company');
+
+  await openApprovalLink();
+  await expectNoText('Switch company');
+
+  await press('Back');
+  await expectText('Switch company');
+});
+
+it('passes the chosen appearance to the operating system, also after a restart', async () => {
+  const setNativeScheme = jest.spyOn(Appearance, 'setColorScheme');
+  await openModule('Settings');
+
+  await select(/^Appearance/, 'Dark');
+  await restartApp();
+
+  expect(setNativeScheme.mock.calls).toEqual([['dark'], ['dark']]);
+});
+
+it('uses the photo of a camera that outlived the app', async () => {
+  const pickers = await restartWithPendingPhoto();
+
+  await press('Scan receipt');
+  await pressInDialog('Use photo');
+
+  await expectText('Check the receipt');
+  expect(pickers.takePhoto).not.toHaveBeenCalled();
+});
+
+it('opens the camera if a recovered photo is declined', async () => {
+  const pickers = await restartWithPendingPhoto();
+
+  await press('Scan receipt');
+  await pressInDialog('Take a new photo');
+
+  await waitForScreen(() => expect(pickers.takePhoto).toHaveBeenCalled());
 });
 
 it('cancels all reminders at sign-out', async () => {

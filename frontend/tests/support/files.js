@@ -22,6 +22,7 @@ export function createFileAdapters(files = []) {
     pickers: {
       requestCameraAccess: jest.fn(async () => true),
       takePhoto: createPicker(),
+      getPendingPhoto: jest.fn(async () => null),
       pickPhotos: createPicker(),
       pickDocuments: createPicker(),
       pickSpreadsheet: createPicker(),

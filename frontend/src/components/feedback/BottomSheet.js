@@ -17,6 +17,7 @@ import {
 import { Touchable } from '../controls/Touchable';
 import { Icon } from '../display/Icon';
 import { Text } from '../display/Text';
+import { useIsScreenFocused } from '../layout/useIsScreenFocused';
 
 const TOP_MARGIN = 48;
 
@@ -25,6 +26,7 @@ export function BottomSheet({ title, onDismiss, footer, children }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const isScreenFocused = useIsScreenFocused();
   const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
   const size = {
     maxHeight: useWindowDimensions().height - insets.top - TOP_MARGIN,
@@ -36,6 +38,8 @@ export function BottomSheet({ title, onDismiss, footer, children }) {
     Keyboard.dismiss();
   }, []);
 
+  // A portal would cover the screen that a link opens above the sheet's own.
+  if (!isScreenFocused) return null;
   return (
     <Portal>
       <Modal

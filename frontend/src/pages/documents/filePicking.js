@@ -1,12 +1,18 @@
 import { t } from 'i18next';
 
+import { offerRecoveredPhoto } from './photoRecovery';
 import { adapters } from '../../adapters/registry';
 import { getLocalTime, getToday } from '../../utils/dates';
+
+async function takePhoto() {
+  const recoveredPhoto = await offerRecoveredPhoto();
+  return recoveredPhoto ? [recoveredPhoto] : adapters.pickers.takePhoto();
+}
 
 async function openPicker(source, options) {
   const { pickers } = adapters;
   if (source === 'photos') return pickers.pickPhotos(options);
-  if (source === 'camera' && (await pickers.requestCameraAccess())) return pickers.takePhoto();
+  if (source === 'camera' && (await pickers.requestCameraAccess())) return takePhoto();
   return pickers.pickDocuments(options);
 }
 

@@ -11,7 +11,7 @@ const REMINDER_DELAY_HOURS = 12;
 /** Keeps a reminder scheduled for the running `shift` of the active entity, and none without it. */
 export function useShiftReminder(shift) {
   const { t } = useTranslation();
-  const { id, entity } = useMembership();
+  const { id, entity, entity_id: entityId } = useMembership();
   const start = shift?.start;
 
   useEffect(() => {
@@ -27,11 +27,12 @@ export function useShiftReminder(shift) {
         date,
         title: t('clock.reminder.title'),
         body: t('clock.reminder.body', { name: entity.name, start }),
+        data: { entityId, routeName: 'TimeClock' },
       });
     }
     scheduleReminder(addHours(start, REMINDER_DELAY_HOURS));
     return () => {
       isCurrent = false;
     };
-  }, [id, entity.name, start, t]);
+  }, [id, entityId, entity.name, start, t]);
 }

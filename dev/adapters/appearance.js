@@ -1,0 +1,6 @@
+export const appearance = {
+  setColorScheme(colorScheme) {
+    document.documentElement.style.colorScheme =
+      colorScheme === 'system' ? 'light dark' : colorScheme;
+  },
+};
