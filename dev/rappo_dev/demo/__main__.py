@@ -9,13 +9,13 @@ from rappo_dev.api import app
 from rappo_dev.demo.absences import load_absences
 from rappo_dev.demo.approvals import load_approvals
 from rappo_dev.demo.balances import load_balances
-from rappo_dev.demo.cash import load_cash
+from rappo_dev.demo.cash import load_cash, load_month_close
 from rappo_dev.demo.companies import LOGINS, create_companies
 from rappo_dev.demo.creditors import load_creditors
 from rappo_dev.demo.documents import load_documents
 from rappo_dev.demo.employees import load_employees
 from rappo_dev.demo.notifications import load_notifications
-from rappo_dev.demo.revenue import load_revenue
+from rappo_dev.demo.revenue import load_revenue_history
 from rappo_dev.demo.tasks import load_tasks
 from rappo_dev.demo.timekeeping import load_timekeeping
 
@@ -28,9 +28,10 @@ FEATURE_LOADERS = [
     load_documents,
     load_tasks,
     load_approvals,
+    load_revenue_history,
     load_cash,
-    load_revenue,
     load_creditors,
+    load_month_close,
     load_notifications,
 ]
 

@@ -7,6 +7,7 @@ from typing import Any
 
 from rappo.accounts.models import User
 from rappo.accounts.services import create_user
+from rappo.core.dates import ONE_DAY
 from rappo.core.translations import Language
 from rappo.employees.models import PayType
 from rappo.entities.actor import Actor
@@ -17,7 +18,7 @@ from rappo.onboarding.entity_creation import create_entity
 from rappo.onboarding.invite_acceptance import activate_membership
 from rappo.onboarding.invites import create_invite
 from rappo.onboarding.locations import set_up_location
-from rappo_dev.demo.clock import FIRST_DAY, travel_to
+from rappo_dev.demo.clock import FIRST_DAY, TODAY, travel_to
 
 LOGINS = json.loads((Path(__file__).parents[2] / "demoLogins.json").read_text())
 
@@ -70,15 +71,16 @@ def create_companies() -> Demo:
         trustee = create_demo_user("Reto Meier", LOGINS["emails"]["trustee"])
         demo.restaurant.add_member(trustee, Role.TRUSTEE)
         demo.builder.add_member(trustee, Role.TRUSTEE)
-    create_invite(
-        demo.restaurant.admin,
-        email="nina@seeblick.example",
-        role=Role.EMPLOYEE,
-        first_name="Nina",
-        last_name="Graf",
-        location_ids=[demo.restaurant.locations["Lakeside"].id],
-        pay_type=PayType.HOURLY,
-    )
+    with travel_to(TODAY - ONE_DAY, "11:40"):
+        create_invite(
+            demo.restaurant.admin,
+            email="nina@seeblick.example",
+            role=Role.EMPLOYEE,
+            first_name="Nina",
+            last_name="Graf",
+            location_ids=[demo.restaurant.locations["Lakeside"].id],
+            pay_type=PayType.HOURLY,
+        )
     return demo
 
 

@@ -9,7 +9,7 @@ from stdnum import ean, iban
 
 from rappo.core.database import session
 from rappo.core.dates import ONE_DAY, get_month_end
-from rappo.employees import profile_changes, working_time_models
+from rappo.employees import working_time_models
 from rappo.employees.contracts import create_contract
 from rappo.employees.holiday_overrides import set_holiday
 from rappo.employees.memberships import remove_employee
@@ -18,7 +18,6 @@ from rappo.employees.presets import SERVICES_PRESET
 from rappo.employees.profiles import update_profile
 from rappo.employees.queries import get_employee, get_working_time_model
 from rappo.entities.actor import Actor
-from rappo.notifications.services import mark_notifications_read
 from rappo_dev.demo.clock import FIRST_DAY, TODAY, travel_to
 from rappo_dev.demo.companies import Demo, DemoCompany
 
@@ -60,25 +59,21 @@ def load_employees(demo: Demo) -> None:
 
 
 def _fill_profiles(company: DemoCompany) -> None:
+    """Set the columns directly: `update_profile` would list each value as a payroll change."""
     for index, (first_name, profile) in enumerate(PROFILES.items()):
         if first_name not in company.members:
             continue
         address, birth_date, marital_status, child_count, contact_name = profile
-        _update_own_profile(
-            company.members[first_name],
-            address=address,
-            phone=f"079 555 01 2{index}",
-            emergency_contact=f"{contact_name}, 078 555 02 4{index}",
-            birth_date=date.fromisoformat(birth_date),
-            marital_status=MaritalStatus(marital_status),
-            child_count=child_count,
-            ahv_number=_build_ahv_number(index),
-            iban=_build_iban(index),
-        )
-    changes = profile_changes.select_unacknowledged_profile_changes(company.admin)
-    for change in session.scalars(changes).all():
-        profile_changes.acknowledge_profile_change(company.admin, change.id)
-    mark_notifications_read(company.admin.user)
+        employee = get_employee(company.members[first_name], None)
+        employee.address = address
+        employee.phone = f"079 555 01 2{index}"
+        employee.emergency_contact = f"{contact_name}, 078 555 02 4{index}"
+        employee.birth_date = date.fromisoformat(birth_date)
+        employee.marital_status = MaritalStatus(marital_status)
+        employee.child_count = child_count
+        employee.ahv_number = _build_ahv_number(index)
+        employee.iban = _build_iban(index)
+    session.flush()
 
 
 def _update_own_profile(actor: Actor, **values: Any) -> None:

@@ -23,7 +23,7 @@ def _load_trustee_tasks(company: DemoCompany) -> None:
     task = _assign_task(
         reto,
         anna,
-        "Send last month's bank statements",
+        "Send last month’s bank statements",
         days_ago=4,
         due_in_days=4,
         description="Both accounts, please: the business account and the rent deposit.",
@@ -32,7 +32,7 @@ def _load_trustee_tasks(company: DemoCompany) -> None:
     _add_comment(reto, task, "Yes, as long as it shows the closing balance.", days_ago=1)
 
     task = _assign_task(reto, luca, "Upload the receipt for stamps", days_ago=9, due_in_days=-2)
-    _add_comment(luca, task, "I'll ask at the post office for a copy.", days_ago=2)
+    _add_comment(luca, task, "I’ll ask at the post office for a copy.", days_ago=2)
 
     task = _assign_task(anna, reto, "Prepare the VAT return", days_ago=8, due_in_days=21)
     _move_task(reto, task, TaskStatus.IN_PROGRESS, days_ago=2)
@@ -43,7 +43,7 @@ def _load_trustee_tasks(company: DemoCompany) -> None:
     _add_comment(reto, task, "I still need her signed contract.", days_ago=5)
     _move_task(reto, task, TaskStatus.WAITING, days_ago=5)
 
-    task = _assign_task(anna, reto, "Check Arben's withholding tax rate", days_ago=15)
+    task = _assign_task(anna, reto, "Check Arben’s withholding tax rate", days_ago=15)
     _move_task(reto, task, TaskStatus.DONE, days_ago=10)
 
 
@@ -84,7 +84,7 @@ def _load_staff_tasks(company: DemoCompany) -> None:
 def _load_builder_tasks(company: DemoCompany) -> None:
     peter, reto = company.admin, company.trustee
     _assign_task(peter, reto, "Send the payroll totals to Suva", days_ago=0, due_in_days=12)
-    _assign_task(reto, peter, "Send the excavator's leasing contract", days_ago=12, due_in_days=-3)
+    _assign_task(reto, peter, "Send the excavator’s leasing contract", days_ago=12, due_in_days=-3)
     _assign_task(peter, company.members["Tiago"], "Take the van to its inspection", days_ago=2)
 
 
