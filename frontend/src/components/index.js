@@ -55,6 +55,7 @@ export { DetailHeader } from './layout/DetailHeader';
 export { HeaderBackground } from './layout/HeaderBackground';
 export { HeaderButton } from './layout/HeaderButton';
 export { HeaderMenu } from './layout/HeaderMenu';
+export { ListCell } from './layout/ListCell';
 export { ListScreen } from './layout/ListScreen';
 export { QueryScreen } from './layout/QueryScreen';
 export { Screen } from './layout/Screen';

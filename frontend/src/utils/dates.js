@@ -71,6 +71,10 @@ export function shiftMonth(month, monthCount) {
   return format(addMonths(parseISO(month), monthCount), 'yyyy-MM');
 }
 
+export function getPreviousMonth() {
+  return shiftMonth(getMonth(getToday()), -1);
+}
+
 export function getMonthEnd(month) {
   return shiftDay(`${shiftMonth(month, 1)}-01`, -1);
 }

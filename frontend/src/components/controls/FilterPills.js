@@ -1,19 +1,41 @@
+import { useEffect, useRef, useState } from 'react';
 import { ScrollView } from 'react-native';
 
 import { Touchable } from './Touchable';
 import { createStyles, MIN_TARGET_SIZE, RADII, SCREEN_PADDING } from '../../theme';
 import { Text } from '../display/Text';
 
+/** Centers a selected pill that would otherwise lie beyond the edge of the screen. */
+function getScrollOffset(pill, viewportWidth) {
+  if (!pill || !viewportWidth || pill.x + pill.width < viewportWidth) return 0;
+  return pill.x + (pill.width - viewportWidth) / 2;
+}
+
 /** A scrolling row of single-choice pills. Pass `isOnCard` where the background is a card. */
 export function FilterPills({ options, value, onChange, isOnCard = false }) {
   const styles = useStyles();
+  const scrollRef = useRef(null);
+  const [viewportWidth, setViewportWidth] = useState(0);
+  const [layoutsByValue, setLayoutsByValue] = useState({});
+  const scrollOffset = getScrollOffset(layoutsByValue[value], viewportWidth);
+
+  useEffect(() => {
+    scrollRef.current.scrollTo({ x: scrollOffset });
+  }, [scrollOffset]);
+
+  function recordLayout(optionValue, layout) {
+    setLayoutsByValue((layouts) => ({ ...layouts, [optionValue]: layout }));
+  }
+
   return (
     <ScrollView
+      ref={scrollRef}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
       style={styles.scrollView}
       contentContainerStyle={styles.row}
+      onLayout={({ nativeEvent }) => setViewportWidth(nativeEvent.layout.width)}
     >
       {options.map((option) => {
         const isSelected = option.value === value;
@@ -23,6 +45,7 @@ export function FilterPills({ options, value, onChange, isOnCard = false }) {
             role="radio"
             aria-checked={isSelected}
             style={styles.target}
+            onLayout={({ nativeEvent }) => recordLayout(option.value, nativeEvent.layout)}
             onPress={() => onChange(option.value)}
           >
             <Text

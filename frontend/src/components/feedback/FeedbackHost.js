@@ -75,6 +75,6 @@ const styles = StyleSheet.create({
   dialogContent: { gap: 8, paddingHorizontal: 20, paddingBottom: 20 },
   message: { marginBottom: 8 },
   snackbar: { marginHorizontal: 16, borderRadius: RADII.button },
-  // Clears the bottom bar and the footer of a form.
-  snackbarWrapper: { ...CONTENT_COLUMN, bottom: 76, pointerEvents: 'none' },
+  // Clears the bottom bar with its floating button, and the footer of a form.
+  snackbarWrapper: { ...CONTENT_COLUMN, bottom: 132, pointerEvents: 'none' },
 });

@@ -5,7 +5,7 @@ import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { HeaderBackground } from './HeaderBackground';
-import { CONTENT_COLUMN, createStyles, GAP, SCREEN_PADDING } from '../../theme';
+import { CONTENT_COLUMN, createStyles, GAP, RADII, SCREEN_PADDING } from '../../theme';
 import { OfflineBanner, useHasOfflineBanner } from '../feedback/OfflineBanner';
 
 const FLOATING_ACTION_CLEARANCE = 84;
@@ -25,6 +25,7 @@ export function getContentPadding({ hasOverlap, floatingAction }) {
 export function ScreenFrame({
   header,
   hasOverlap,
+  isFullWidth,
   footer,
   floatingAction,
   offlineMessage,
@@ -39,7 +40,7 @@ export function ScreenFrame({
   return (
     <View style={styles.page}>
       <HeaderBackground hasOverlap={hasOverlap}>{header}</HeaderBackground>
-      <View style={styles.body}>
+      <View style={[styles.body, !isFullWidth && CONTENT_COLUMN]}>
         {children}
         {floatingAction && <View style={styles.floatingAction}>{floatingAction}</View>}
       </View>
@@ -61,8 +62,14 @@ export function ScreenFrame({
 
 const useStyles = createStyles((palette) => ({
   page: { flex: 1, backgroundColor: palette.page },
-  body: { ...CONTENT_COLUMN, flex: 1 },
-  floatingAction: { position: 'absolute', right: SCREEN_PADDING, bottom: SCREEN_PADDING },
+  body: { flex: 1 },
+  floatingAction: {
+    position: 'absolute',
+    right: SCREEN_PADDING,
+    bottom: SCREEN_PADDING,
+    borderRadius: RADII.button,
+    boxShadow: `0 4px 14px -2px ${palette.backdrop}`,
+  },
   footer: { borderTopWidth: 1, borderTopColor: palette.hairline, backgroundColor: palette.card },
   footerContent: {
     ...CONTENT_COLUMN,
