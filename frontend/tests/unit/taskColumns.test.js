@@ -1,4 +1,4 @@
-import { getScrollDirection, getStatusAt } from '../../src/pages/tasks/boardLayout';
+import { getColumnWidth, getScrollDirection, getStatusAt } from '../../src/pages/tasks/boardLayout';
 import { buildColumns, combineColumnQueries } from '../../src/pages/tasks/columns';
 
 const BOARD_WIDTH = 390;
@@ -39,6 +39,14 @@ it('reports the error of a status that failed to load', () => {
   const query = combineColumnQueries(buildColumns(buildQueries({ waiting: { error } }), []));
 
   expect([query.data, query.error]).toEqual([undefined, error]);
+});
+
+it.each([
+  [320, 256],
+  [390, 280],
+  [820, 188],
+])('maps the board width %i to the column width %i', (boardWidth, expectedWidth) => {
+  expect(getColumnWidth(boardWidth)).toBe(expectedWidth);
 });
 
 it.each([

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useStatusOptions } from './components/StatusSheet';
 import { useCreateTask, useTaskQuery, useUpdateTask } from './hooks';
+import { useMembership } from '../../api/memberships';
 import {
   Avatar,
   Card,
@@ -90,7 +91,7 @@ function TaskForm({ task, onSubmit, ...screenProps }) {
       {...screenProps}
     >
       <Card>
-        <TextField name="title" label={t('tasks.title')} isRequired autoFocus={!task.id} />
+        <TextField name="title" label={t('tasks.title')} isRequired autoFocus={!task.title} />
         <TextField name="description" label={t('tasks.description')} multiline />
         <AssigneeField task={task} />
         <DateField name="due" label={t('tasks.due')} icon="calendar-outline" isClearable />
@@ -105,14 +106,16 @@ function TaskForm({ task, onSubmit, ...screenProps }) {
   );
 }
 
-function CreateTaskForm({ navigation }) {
+function CreateTaskForm({ navigation, defaultValues }) {
   const { t } = useTranslation();
+  const { entity } = useMembership();
   const id = useClientId();
   const createTask = useCreateTask();
   return (
     <TaskForm
-      task={NEW_TASK}
+      task={{ ...NEW_TASK, ...defaultValues }}
       title={t('tasks.new')}
+      subtitle={entity.name}
       submitLabel={t('tasks.create')}
       successMessage={t('tasks.created')}
       onSubmit={(values) => createTask({ id, ...buildPayload(values) })}
@@ -138,7 +141,9 @@ function EditTaskForm({ id }) {
   );
 }
 
+/** Edits the task with `id`, or creates one that starts with `defaultValues`. */
 export function TaskFormScreen({ navigation, route }) {
-  const id = route.params?.id;
-  return id ? <EditTaskForm id={id} /> : <CreateTaskForm navigation={navigation} />;
+  const { id, defaultValues } = route.params ?? {};
+  if (id) return <EditTaskForm id={id} />;
+  return <CreateTaskForm navigation={navigation} defaultValues={defaultValues} />;
 }

@@ -20,10 +20,29 @@ import {
   SearchBar,
 } from '../../components';
 import { ModuleHeader } from '../../navigation/ModuleHeader';
-import { GAP, SCREEN_PADDING } from '../../theme';
+import { CONTENT_COLUMN, GAP, SCREEN_PADDING } from '../../theme';
 import { useDebouncedValue } from '../../utils/useDebouncedValue';
 
 const FILTERS = ['all', 'mine', 'created', 'overdue'];
+
+function NoTasksState({ filter, createButton }) {
+  const { t } = useTranslation();
+  const icon = 'checkbox-marked-circle-outline';
+  if (filter !== 'all') {
+    return (
+      <EmptyState
+        icon={icon}
+        title={t(`tasks.noMatch.${filter}`)}
+        message={t('tasks.noMatchMessage')}
+      />
+    );
+  }
+  return (
+    <EmptyState icon={icon} title={t('tasks.emptyTitle')} message={t('tasks.emptyMessage')}>
+      {createButton}
+    </EmptyState>
+  );
+}
 
 export function TasksScreen({ navigation, route }) {
   const { t } = useTranslation();
@@ -59,7 +78,7 @@ export function TasksScreen({ navigation, route }) {
       actions={
         <>
           <HeaderButton
-            icon={isSearchOpen ? 'magnify-close' : 'magnify'}
+            icon={isSearchOpen ? 'close' : 'magnify'}
             label={isSearchOpen ? t('tasks.closeSearch') : t('common.search')}
             onPress={toggleSearch}
           />
@@ -96,23 +115,20 @@ export function TasksScreen({ navigation, route }) {
       onPress={() => navigation.navigate('TaskForm')}
     />
   );
-  const emptyState = isFirstUse ? (
-    <EmptyState
-      icon="checkbox-marked-circle-outline"
-      title={t('tasks.emptyTitle')}
-      message={t('tasks.emptyMessage')}
-    >
-      {createButton}
-    </EmptyState>
-  ) : (
+  const emptyState = search ? (
     <NoMatchState />
+  ) : (
+    <NoTasksState filter={filter} createButton={createButton} />
   );
-  const frameProps = { header, floatingAction: !isFirstUse && !isSearchOpen && createButton };
+  const frameProps = {
+    header,
+    floatingAction: !isFirstUse && !isSearchOpen && !query.isLoadingError && createButton,
+  };
 
   return (
     <>
       {isBoard ? (
-        <ScreenFrame {...frameProps}>
+        <ScreenFrame isFullWidth {...frameProps}>
           <View style={styles.boardControls}>{controls}</View>
           {hasTasks ? (
             <TaskBoard
@@ -145,6 +161,7 @@ export function TasksScreen({ navigation, route }) {
 
 const styles = StyleSheet.create({
   boardControls: {
+    ...CONTENT_COLUMN,
     gap: GAP,
     paddingHorizontal: SCREEN_PADDING,
     paddingTop: 14,

@@ -1,13 +1,17 @@
 import { STATUSES } from './statuses';
 import { GAP, SCREEN_PADDING } from '../../theme';
 
-const MAX_COLUMN_WIDTH = 280;
+const MIN_COLUMN_WIDTH = 180;
+const SCROLLING_COLUMN_WIDTH = 280;
 // Keeps the edge of the next column in view on a narrow phone.
 const MIN_REMAINING_WIDTH = 64;
 const SCROLL_ZONE_WIDTH = 40;
 
+/** The columns share `boardWidth` where all of them fit, and otherwise scroll. */
 export function getColumnWidth(boardWidth) {
-  return Math.min(MAX_COLUMN_WIDTH, boardWidth - MIN_REMAINING_WIDTH);
+  const sharedWidth = (boardWidth - 2 * SCREEN_PADDING + GAP) / STATUSES.length - GAP;
+  if (sharedWidth >= MIN_COLUMN_WIDTH) return sharedWidth;
+  return Math.min(SCROLLING_COLUMN_WIDTH, boardWidth - MIN_REMAINING_WIDTH);
 }
 
 /** Returns the distance between the left edges of two adjacent columns. */

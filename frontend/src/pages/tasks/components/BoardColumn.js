@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { ActivityIndicator, useTheme } from 'react-native-paper';
 
 import { DraggableTaskCard } from './DraggableTaskCard';
-import { Text, useRefreshControl } from '../../../components';
+import { ListCell, Text, useRefreshControl } from '../../../components';
 import { createStyles, RADII, SCREEN_PADDING } from '../../../theme';
 import { formatTaskCount } from '../columns';
 
@@ -52,6 +52,7 @@ export function BoardColumn({ column, width, dragControl, onChooseStatus, onRefr
             />
           </View>
         )}
+        CellRendererComponent={ListCell}
         ListEmptyComponent={
           <Text variant="caption" tone="neutral" align="center" style={styles.hint}>
             {t('tasks.emptyColumn')}
