@@ -25,7 +25,7 @@ it('9. Approval audit', async () => {
   await press('Reject request');
 
   await expectText(/^Rejected on/);
-  await expectText('Never opened');
+  await expectText('Step not reached');
   await press('Unchanged since the request');
   await expectText('Step 1 rejected');
   await expectText('“The van is missing”');

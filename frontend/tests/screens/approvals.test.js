@@ -72,6 +72,17 @@ it('withdraws a pending request', async () => {
   await expectText('Withdrawn before the decision');
 });
 
+it('starts a new request from a withdrawn one', async () => {
+  const approval = await createApproval(admin, [employee, admin]);
+  await admin.api.post(`/approvals/${approval.id}/withdraw`, {});
+  await renderApp(admin, { url: getApprovalUrl(approval) });
+
+  await press('New request');
+  await press('Send request');
+
+  await expectText('Opens after Marta Silva');
+});
+
 it('exports the history with hashes and escaped comments', async () => {
   const document = await createDocument(admin);
   const approval = await createApproval(admin, [admin], { document_ids: [document.id] });

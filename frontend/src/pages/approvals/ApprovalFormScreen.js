@@ -17,26 +17,23 @@ import { useClientId } from '../../utils/useClientId';
 import { DocumentsField } from '../documents/components/DocumentsField';
 import { useMembersQuery } from '../entities/hooks';
 
-function buildDefaultValues(approval) {
-  if (!approval) return { title: '', type: null, description: '', documents: [], approvers: [] };
-  const { title, type, description, documents, steps, version } = approval;
-  return {
-    title,
-    type,
-    description,
-    documents,
-    approvers: steps.map((step) => step.approver),
-    version,
-  };
+const EMPTY_APPROVAL = { title: '', type: null, description: '', documents: [], steps: [] };
+
+function buildFormValues({ title, type, description, documents, steps }) {
+  return { title, type, description, documents, approvers: steps.map((step) => step.approver) };
 }
 
-function ApprovalForm({ approval, members, onCreated }) {
+function ApprovalForm({ approval, template = EMPTY_APPROVAL, members, onCreated }) {
   const { t } = useTranslation();
   const { entity } = useMembership();
   const id = useClientId();
   const createApproval = useCreateApproval();
   const updateApproval = useUpdateApproval();
-  const form = useForm({ defaultValues: buildDefaultValues(approval) });
+  const form = useForm({
+    defaultValues: approval
+      ? { ...buildFormValues(approval), version: approval.version }
+      : buildFormValues(template),
+  });
   const typeOptions = Object.entries(APPROVAL_TYPE_ICONS).map(([value, icon]) => ({
     value,
     icon,
@@ -77,6 +74,7 @@ function ApprovalForm({ approval, members, onCreated }) {
   );
 }
 
+/** Edits the request in `route.params.approval`, or creates one, as a copy of `template` if given. */
 export function ApprovalFormScreen({ navigation, route }) {
   const { t } = useTranslation();
   return (
@@ -84,6 +82,7 @@ export function ApprovalFormScreen({ navigation, route }) {
       {(members) => (
         <ApprovalForm
           approval={route.params?.approval}
+          template={route.params?.template}
           members={members}
           onCreated={({ id }) => navigation.replace('Approval', { id })}
         />

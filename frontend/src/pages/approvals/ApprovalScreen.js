@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { usePermission } from '../../api/memberships';
 import {
   Card,
   DetailHeader,
@@ -25,6 +26,24 @@ import { useMarkRecordRead } from '../notifications/hooks';
 
 const CLOSED_TONES = { approved: 'success', rejected: 'error', withdrawn: 'warning' };
 
+function ClosedNotice({ approval }) {
+  const { t } = useTranslation();
+  const { status, closed_at: closedAt } = approval;
+  const canRepeat = usePermission('raise_approvals') && status !== 'approved';
+  const action = {
+    label: t('approvals.create'),
+    onPress: () => openRoute('ApprovalForm', { template: approval }),
+  };
+  return (
+    <Notice
+      tone={CLOSED_TONES[status]}
+      icon="lock-outline"
+      message={t(`approvals.closed.${status}`, { date: getLocalDay(closedAt) })}
+      action={canRepeat && action}
+    />
+  );
+}
+
 function ApprovalDetails({ approval, onRefresh }) {
   const { t } = useTranslation();
   const { id, requester, documents } = approval;
@@ -46,15 +65,7 @@ function ApprovalDetails({ approval, onRefresh }) {
       footer={approval.can_decide && <ApprovalDecisions approval={approval} />}
       onRefresh={() => Promise.all([onRefresh(), historyQuery.refetch()])}
     >
-      {approval.closed_at && (
-        <Notice
-          tone={CLOSED_TONES[approval.status]}
-          icon="lock-outline"
-          message={t(`approvals.closed.${approval.status}`, {
-            date: getLocalDay(approval.closed_at),
-          })}
-        />
-      )}
+      {approval.closed_at && <ClosedNotice approval={approval} />}
       {approval.description ? (
         <Card>
           <Text selectable>{approval.description}</Text>

@@ -1,6 +1,7 @@
 import { Row, Text } from '../../../components';
 import { openLink } from '../../../navigation/links';
 import { getLocalTime } from '../../../utils/dates';
+import { joinParts } from '../../../utils/text';
 import { AREA_ICONS } from '../areas';
 import { formatEventTitle, listEventDetails } from '../eventTexts';
 
@@ -20,16 +21,19 @@ export function AuditEventRow({ event }) {
   return (
     <Row
       icon={AREA_ICONS[event.area]}
-      title={event.actor.name}
-      subtitle={formatEventTitle(event)}
-      trailing={
-        <Text variant="caption" tone="neutral" isNumeric>
-          {getLocalTime(event.at)}
+      title={
+        <Text variant="caption" tone="neutral">
+          {joinParts(getLocalTime(event.at), event.actor.name)}
         </Text>
       }
+      subtitle={<Text>{formatEventTitle(event)}</Text>}
       onPress={purpose ? () => openLink({ purpose, params: { id: event.object_id } }) : undefined}
     >
-      {details.length > 0 && <Text variant="caption">{details.join('\n')}</Text>}
+      {details.length > 0 && (
+        <Text variant="caption" tone="neutral">
+          {details.join('\n')}
+        </Text>
+      )}
     </Row>
   );
 }
