@@ -65,6 +65,38 @@ it('lets the trustee mark an entry as reviewed', async () => {
   await expectText('Reviewed by Reto Meier');
 });
 
+it('returns to the entries to review after a review', async () => {
+  await openCashBook(admin);
+  await select('To review 1', 'Stamps');
+
+  await press('Mark as reviewed');
+
+  await expectText('Nothing to review');
+});
+
+it('asks for a missing receipt in a task for the creator of the entry', async () => {
+  await openEntry(admin);
+
+  await select('More', 'Ask in a task');
+  await press('Create task');
+
+  await expectText('Task created');
+  expect((await admin.api.get('/tasks')).items).toMatchObject([
+    { title: 'Add the receipt for “Stamps”', assignee: { id: admin.user.id } },
+  ]);
+});
+
+it('shows the current month after a count from an earlier one', async () => {
+  await openCashBook(admin);
+  await press('Previous month');
+
+  await select('More', 'Cash count');
+  await fill('Counted CHF', '470');
+  await press('Save count');
+
+  await expectLabel('Cash balance: CHF 470.00');
+});
+
 it('closes the current month after a warning, and reopens it', async () => {
   await openCashBook(admin);
   await select('More', 'Close month');

@@ -5,13 +5,14 @@ import { useAction } from '../../components';
 import { getMonth, getToday } from '../../utils/dates';
 
 /** Closes `month` after a confirmation that names what is still open. */
-export function useCloseMonthAction(month, missingReceiptCount) {
+export function useCloseMonthAction(month, { missingReceiptCount, missingDayCount }) {
   const { t } = useTranslation();
   const closeMonth = useCloseMonth();
   const isCurrentMonth = month === getMonth(getToday());
   const messages = [
     isCurrentMonth && t('cash.month.closeEarly'),
     t('cash.month.closeMessage'),
+    missingDayCount > 0 && t('cash.month.missingDays', { count: missingDayCount }),
     missingReceiptCount > 0 && t('cash.month.missingReceipts', { count: missingReceiptCount }),
   ];
   return useAction(() => closeMonth(month), {

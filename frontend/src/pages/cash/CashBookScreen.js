@@ -10,6 +10,7 @@ import { EntryRow } from './components/EntryRow';
 import { MonthCard } from './components/MonthCard';
 import { useAllCashBooksQuery, useCashEntriesQuery, useCashMonthQuery } from './hooks';
 import { ModuleHeader } from '../../navigation/ModuleHeader';
+import { openRoute } from '../../navigation/navigationRef';
 import { formatDayTitle } from '../../utils/dateFormats';
 import { getMonth, getMonthEnd, shiftMonth } from '../../utils/dates';
 import { useDebouncedValue } from '../../utils/useDebouncedValue';
@@ -54,6 +55,10 @@ export function CashBookScreen({ navigation, route: { params = {} } }) {
   const refetch = () =>
     Promise.all([booksQuery, monthQuery, entriesQuery].map((query) => query.refetch()));
 
+  function openEntry({ id }) {
+    openRoute('CashEntry', { id, shouldReturnAfterReview: filter === 'unreviewed' });
+  }
+
   function buildSections(entries) {
     return [...new Set(entries.map((entry) => entry.date))].map((day) => ({
       key: day,
@@ -62,7 +67,7 @@ export function CashBookScreen({ navigation, route: { params = {} } }) {
         caption: search && day.slice(0, 4),
       },
       items: entries.filter((entry) => entry.date === day),
-      renderItem: (entry) => <EntryRow entry={entry} />,
+      renderItem: (entry) => <EntryRow entry={entry} onPress={() => openEntry(entry)} />,
     }));
   }
 
@@ -84,7 +89,12 @@ export function CashBookScreen({ navigation, route: { params = {} } }) {
         label={isSearching ? t('cash.closeSearch') : t('common.search')}
         onPress={() => setSearchText(isSearching ? null : '')}
       />
-      <CashBookMenu book={book} month={month} cashMonth={cashMonth} />
+      <CashBookMenu
+        book={book}
+        month={month}
+        cashMonth={cashMonth}
+        onCounted={() => setParams({ month: getMonth(today), filter: undefined })}
+      />
     </>
   );
   const searchHeader = (
@@ -102,14 +112,7 @@ export function CashBookScreen({ navigation, route: { params = {} } }) {
   );
   const monthHeader = (
     <>
-      <MonthCard
-        books={books}
-        book={book}
-        month={month}
-        figures={figures}
-        close={cashMonth?.close}
-        onChange={setParams}
-      />
+      <MonthCard books={books} book={book} month={month} figures={figures} onChange={setParams} />
       <EntryFilterPills
         figures={figures}
         filter={filter}
@@ -127,6 +130,7 @@ export function CashBookScreen({ navigation, route: { params = {} } }) {
       listHeader={isSearching ? searchHeader : monthHeader}
       floatingAction={
         !book.is_archived &&
+        !entriesQuery.isLoadingError &&
         !isSearching && (
           <AddEntryButton book={book} month={month} isMonthClosed={Boolean(cashMonth?.close)} />
         )

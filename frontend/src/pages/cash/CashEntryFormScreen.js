@@ -36,8 +36,6 @@ import { useListItem } from '../accounting/hooks';
 import { pickFiles } from '../documents/filePicking';
 import { ExtractionNotice } from '../extraction/components/ExtractionNotice';
 
-const PREVIEW_HEIGHT = 170;
-
 function showEntryMonth(entry) {
   openRoute('CashBook', { cash_book_id: entry.cash_book_id, month: getMonth(entry.date) });
 }
@@ -117,12 +115,11 @@ function CashEntryForm({ books, params: { entry, source, cash_book_id: bookId, d
         <ReceiptSection
           {...receiptUpload}
           documentId={draft.document_id}
-          previewHeight={PREVIEW_HEIGHT}
           canReplace={!entry}
           addRowProps={{ subtitle: t('cash.add.cameraHint') }}
         />
       )}
-      {extraction && extraction.ai_status !== 'done' && (
+      {extraction && (
         <ExtractionNotice status={extraction.ai_status} failureReason={extraction.failure_reason} />
       )}
       {extraction && isForeignCurrency(extraction) && (

@@ -2,64 +2,21 @@ import { useTranslation } from 'react-i18next';
 
 import { CASH_BOOK_LIST } from './cashBookList';
 import { EntryHistory } from './components/EntryHistory';
+import { EntryMenu } from './components/EntryMenu';
 import { EntrySummary } from './components/EntrySummary';
 import { ReceiptSection } from './components/ReceiptSection';
-import { VoidSheet } from './components/VoidSheet';
 import { isReceiptMissing } from './formatting';
 import { useAttachReceipt, useCashEntryQuery, useReviewCashEntry } from './hooks';
 import { getEntryPath } from './services';
 import { useReceiptUpload } from './useReceiptUpload';
 import { usePermission } from '../../api/memberships';
-import {
-  ActionButton,
-  DetailHeader,
-  HeaderMenu,
-  QueryScreen,
-  Screen,
-  useAction,
-} from '../../components';
-import { openRoute } from '../../navigation/navigationRef';
+import { ActionButton, DetailHeader, QueryScreen, Screen } from '../../components';
 import { VatRows } from '../accounting/components/VatRows';
 import { useListItem } from '../accounting/hooks';
 import { CommentThread } from '../comments/components/CommentThread';
 import { useMarkRecordRead } from '../notifications/hooks';
 
-function EntryMenu({ entry, book, canReview, canChange }) {
-  const { t } = useTranslation();
-  const reviewAction = useAction(useReviewCashEntry(), { successMessage: t('common.saved') });
-  const actions = [
-    canChange &&
-      entry.source === 'manual' && {
-        value: 'edit',
-        icon: 'pencil-outline',
-        label: t('cash.form.edit'),
-        run: () => openRoute('CashEntryForm', { entry }),
-      },
-    canReview &&
-      entry.reviewed_at && {
-        value: 'review',
-        icon: 'undo-variant',
-        label: t('cash.review.withdraw'),
-        run: () => reviewAction.run(entry, false),
-      },
-    canChange && {
-      value: 'void',
-      icon: 'cancel',
-      tone: 'error',
-      label: t('cash.void.title'),
-      renderSheet: (onDismiss) => <VoidSheet entry={entry} book={book} onDismiss={onDismiss} />,
-    },
-  ].filter(Boolean);
-  if (actions.length === 0) return null;
-  return (
-    <HeaderMenu
-      title={t('cash.entryTitle', { number: entry.number })}
-      actions={actions.map((action) => ({ ...action, disabled: reviewAction.isDisabled }))}
-    />
-  );
-}
-
-function CashEntryDetail({ entry, onRefresh }) {
+function CashEntryDetail({ entry, onRefresh, onReviewed }) {
   const { t } = useTranslation();
   const book = useListItem(CASH_BOOK_LIST, entry.cash_book_id);
   const reviewCashEntry = useReviewCashEntry();
@@ -75,7 +32,7 @@ function CashEntryDetail({ entry, onRefresh }) {
     <DetailHeader
       title={t('cash.entryTitle', { number: entry.number })}
       subtitle={book?.name}
-      actions={<EntryMenu entry={entry} book={book} canReview={canReview} canChange={canChange} />}
+      actions={canReview && <EntryMenu entry={entry} book={book} canChange={canChange} />}
     />
   );
   const reviewButton = canReview && !entry.reviewed_at && (
@@ -83,7 +40,7 @@ function CashEntryDetail({ entry, onRefresh }) {
       icon="check-all"
       label={t('cash.review.mark')}
       successMessage={t('cash.review.marked')}
-      onPress={() => reviewCashEntry(entry, true)}
+      onPress={() => reviewCashEntry(entry, true).then(onReviewed)}
     />
   );
 
@@ -105,12 +62,20 @@ function CashEntryDetail({ entry, onRefresh }) {
   );
 }
 
-export function CashEntryScreen({ route }) {
+export function CashEntryScreen({ navigation, route }) {
   const { t } = useTranslation();
-  const entryQuery = useCashEntryQuery(route.params.id);
+  const { id, shouldReturnAfterReview } = route.params;
+  const entryQuery = useCashEntryQuery(id);
+
+  function handleReviewed() {
+    if (shouldReturnAfterReview && navigation.isFocused()) navigation.goBack();
+  }
+
   return (
     <QueryScreen title={t('menu.CashBook')} query={entryQuery}>
-      {(entry) => <CashEntryDetail entry={entry} onRefresh={entryQuery.refetch} />}
+      {(entry) => (
+        <CashEntryDetail entry={entry} onRefresh={entryQuery.refetch} onReviewed={handleReviewed} />
+      )}
     </QueryScreen>
   );
 }

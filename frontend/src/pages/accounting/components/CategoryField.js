@@ -16,9 +16,9 @@ import { CATEGORY_LIST } from '../categoryList';
 import { selectActiveItems, useListItemsQuery } from '../hooks';
 
 /** Chooses a category id or null, and creates missing categories without leaving the form. */
-export function CategoryField({ name = 'category_id', ...buttonProps }) {
+export function CategoryField({ warning }) {
   const { t } = useTranslation();
-  const { value, onChange, errorMessage } = useField({ name });
+  const { value, onChange, errorMessage } = useField({ name: 'category_id' });
   const canManage = usePermission(CATEGORY_LIST.permission);
   const categoriesQuery = useListItemsQuery(CATEGORY_LIST);
   const [sheet, setSheet] = useState(null);
@@ -43,9 +43,9 @@ export function CategoryField({ name = 'category_id', ...buttonProps }) {
         text={findCategory(value)?.name}
         icon="chevron-down"
         errorMessage={errorMessage}
+        warning={warning}
         onPress={() => setSheet('options')}
         onClear={value ? () => onChange(null) : undefined}
-        {...buttonProps}
       />
       {sheet === 'options' && (
         <OptionSheet

@@ -5,9 +5,9 @@ import { SelectField } from '../../../components';
 import { getToday } from '../../../utils/dates';
 import { buildVatRateOptions } from '../vat';
 
-/** Chooses one of the rates that apply on `day`. */
-export function VatRateField({ name = 'vat_rate', day = getToday(), ...props }) {
+/** Chooses one of the rates that apply today. */
+export function VatRateField() {
   const { t } = useTranslation();
-  const options = buildVatRateOptions(day, useWatch({ name }) ?? '0');
-  return <SelectField name={name} label={t('accounting.vatRate')} options={options} {...props} />;
+  const options = buildVatRateOptions(getToday(), useWatch({ name: 'vat_rate' }) ?? '0');
+  return <SelectField name="vat_rate" label={t('accounting.vatRate')} options={options} />;
 }

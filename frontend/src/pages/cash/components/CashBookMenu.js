@@ -3,13 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { CountSheet } from './CountSheet';
 import { OpeningBalanceSheet } from './OpeningBalanceSheet';
 import { usePermission } from '../../../api/memberships';
-import { CommentSheet, HeaderMenu, useAction } from '../../../components';
+import { HeaderMenu, useAction } from '../../../components';
 import { openRoute } from '../../../navigation/navigationRef';
 import { useIsOnline } from '../../../stores/connectionStore';
 import { formatMonth } from '../../../utils/dateFormats';
 import { getMonth, getToday } from '../../../utils/dates';
 import { joinParts } from '../../../utils/text';
-import { useReopenMonth } from '../../accounting/hooks';
+import { ReopenMonthSheet } from '../../accounting/components/ReopenMonthSheet';
 import { useCloseMonthAction } from '../../accounting/useCloseMonthAction';
 import { useShareMonthPdf } from '../hooks';
 
@@ -18,29 +18,19 @@ function useMonthLockAction(month, cashMonth) {
   const { t } = useTranslation();
   const isAdmin = usePermission('manage_entity');
   const canManage = usePermission('manage_accounting');
-  const reopenMonth = useReopenMonth();
   const currentMonth = getMonth(getToday());
   const missingReceiptCount = cashMonth?.books.reduce(
     (count, figures) => count + figures.missing_receipt_count,
     0,
   );
-  const closeAction = useCloseMonthAction(month, missingReceiptCount);
+  const closeAction = useCloseMonthAction(month, { missingReceiptCount });
 
   if (cashMonth?.is_last_closed && isAdmin) {
     return {
       value: 'reopen',
       icon: 'lock-open-outline',
       label: t('cash.month.reopen'),
-      renderSheet: (onDismiss) => (
-        <CommentSheet
-          title={t('cash.month.reopen')}
-          message={t('cash.month.reopenMessage', { month })}
-          submitLabel={t('cash.month.reopen')}
-          successMessage={t('cash.month.reopened')}
-          onSubmit={(comment) => reopenMonth(month, comment)}
-          onDismiss={onDismiss}
-        />
-      ),
+      renderSheet: (onDismiss) => <ReopenMonthSheet month={month} onDismiss={onDismiss} />,
     };
   }
   const canClose = month < currentMonth ? canManage : month === currentMonth && isAdmin;
@@ -53,7 +43,7 @@ function useMonthLockAction(month, cashMonth) {
   };
 }
 
-export function CashBookMenu({ book, month, cashMonth }) {
+export function CashBookMenu({ book, month, cashMonth, onCounted }) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const canManage = usePermission('manage_accounting');
@@ -66,7 +56,9 @@ export function CashBookMenu({ book, month, cashMonth }) {
       icon: 'scale-balance',
       label: t('cash.count.title'),
       description: book.last_count_date && t('cash.count.last', { date: book.last_count_date }),
-      renderSheet: (onDismiss) => <CountSheet book={book} onDismiss={onDismiss} />,
+      renderSheet: (onDismiss) => (
+        <CountSheet book={book} onSaved={onCounted} onDismiss={onDismiss} />
+      ),
     },
     {
       value: 'pdf',

@@ -25,7 +25,7 @@ function CountStats({ bookBalance }) {
   return <StatStrip stats={stats} />;
 }
 
-export function CountSheet({ book, onDismiss }) {
+export function CountSheet({ book, onSaved, onDismiss }) {
   const { t } = useTranslation();
   const id = useClientId();
   const createCashCount = useCreateCashCount();
@@ -38,7 +38,9 @@ export function CountSheet({ book, onDismiss }) {
       submitLabel={t('cash.count.save')}
       successMessage={t('cash.count.saved')}
       onSubmit={(values) =>
-        createCashCount(book.id, { id, counted_amount: parseAmount(values.counted_amount) })
+        createCashCount(book.id, { id, counted_amount: parseAmount(values.counted_amount) }).then(
+          onSaved,
+        )
       }
       onDismiss={onDismiss}
     >

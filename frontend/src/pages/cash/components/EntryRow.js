@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Icon, Row, RowValue, Text } from '../../../components';
-import { openRoute } from '../../../navigation/navigationRef';
+import { useIsSmallScreen } from '../../../theme';
 import { formatAmount, formatSignedAmount } from '../../../utils/money';
 import { joinParts } from '../../../utils/text';
 import { CATEGORY_LIST } from '../../accounting/categoryList';
@@ -43,9 +43,11 @@ function EntrySubtitle({ entry }) {
   );
 }
 
-export function EntryRow({ entry }) {
+export function EntryRow({ entry, onPress }) {
   const { t } = useTranslation();
   const category = useListItem(CATEGORY_LIST, entry.category_id);
+  const icon = (category && CATEGORY_LIST.getItemIcon(category)) ?? SOURCE_ICONS[entry.source];
+  const isSmallScreen = useIsSmallScreen();
   const isVoided = Boolean(entry.voided_at);
   const tone = isVoided ? 'neutral' : getAmountTone(entry.cash_amount);
   const voidedTitle = (
@@ -55,7 +57,7 @@ export function EntryRow({ entry }) {
   );
   return (
     <Row
-      icon={(category && CATEGORY_LIST.getItemIcon(category)) ?? SOURCE_ICONS[entry.source]}
+      icon={!isSmallScreen && icon}
       tone={tone}
       title={isVoided ? voidedTitle : getEntryTitle(entry)}
       subtitle={<EntrySubtitle entry={entry} />}
@@ -66,7 +68,7 @@ export function EntryRow({ entry }) {
           caption={isVoided ? t('cash.voided') : entry.balance && formatAmount(entry.balance)}
         />
       }
-      onPress={() => openRoute('CashEntry', { id: entry.id })}
+      onPress={onPress}
     />
   );
 }

@@ -1,19 +1,15 @@
 import { useTranslation } from 'react-i18next';
 
 import { LargeAmount } from './LargeAmount';
+import { MonthLockNotice } from './MonthLockNotice';
 import { usePermission } from '../../../api/memberships';
 import { Card, Notice, StatStrip, Text, useAction } from '../../../components';
 import { formatDay } from '../../../utils/dateFormats';
 import { getMonth } from '../../../utils/dates';
 import { formatAmount, formatSignedAmount } from '../../../utils/money';
 import { joinParts } from '../../../utils/text';
-import { describeEntryKind, describeMonthClose, getAmountTone, getEntryTitle } from '../formatting';
-import { useCashMonthQuery, useCorrectCashCount } from '../hooks';
-
-function MonthLockNotice({ month }) {
-  const close = useCashMonthQuery(month).data?.close;
-  return close && <Notice tone="neutral" icon="lock-outline" message={describeMonthClose(close)} />;
-}
+import { describeEntryKind, getAmountTone, getEntryTitle } from '../formatting';
+import { useCorrectCashCount } from '../hooks';
 
 function OutdatedCountNotice({ entry }) {
   const { t } = useTranslation();

@@ -3,21 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { LargeAmount } from './LargeAmount';
-import {
-  Card,
-  MonthSwitcher,
-  Notice,
-  OptionSheet,
-  StatStrip,
-  Text,
-  TextLink,
-} from '../../../components';
+import { MonthLockNotice } from './MonthLockNotice';
+import { Card, MonthSwitcher, OptionSheet, StatStrip, Text, TextLink } from '../../../components';
 import { formatMonth } from '../../../utils/dateFormats';
 import { getMonth, getMonthEnd, getToday } from '../../../utils/dates';
 import { formatAmount, formatFrancs } from '../../../utils/money';
 import { joinParts } from '../../../utils/text';
 import { CASH_BOOK_LIST } from '../cashBookList';
-import { buildMonthStats, describeMonthClose } from '../formatting';
+import { buildMonthStats } from '../formatting';
 
 const UNKNOWN_AMOUNT = '–';
 
@@ -58,7 +51,7 @@ function BookSwitcher({ books, book, onSelect }) {
 }
 
 /** `figures` is undefined until it has loaded. `onChange` receives a `month` or a `cash_book_id`. */
-export function MonthCard({ books, book, month, figures, close, onChange }) {
+export function MonthCard({ books, book, month, figures, onChange }) {
   const { t } = useTranslation();
   const hasOtherBooks = books.length > 1;
   const isPastMonth = month < getMonth(getToday());
@@ -90,7 +83,7 @@ export function MonthCard({ books, book, month, figures, close, onChange }) {
         />
       </View>
       <StatStrip stats={figures ? buildMonthStats(figures) : buildUnknownStats()} />
-      {close && <Notice tone="neutral" icon="lock-outline" message={describeMonthClose(close)} />}
+      <MonthLockNotice month={month} />
     </Card>
   );
 }

@@ -11,14 +11,7 @@ import { UploadProgressRow } from '../../documents/components/UploadProgressRow'
  * An entry's receipt, its upload, or the row that adds one, which takes `addRowProps`.
  * `upload` and `uploadReceipt` come from `useReceiptUpload`.
  */
-export function ReceiptSection({
-  documentId,
-  previewHeight,
-  canReplace,
-  addRowProps,
-  upload,
-  uploadReceipt,
-}) {
+export function ReceiptSection({ documentId, canReplace, addRowProps, upload, uploadReceipt }) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const [isPicking, setIsPicking] = useState(false);
@@ -34,7 +27,7 @@ export function ReceiptSection({
   return (
     <>
       {documentId ? (
-        <DocumentPreview documentId={documentId} height={previewHeight} />
+        <DocumentPreview documentId={documentId} />
       ) : (
         <RowGroup>
           <Row

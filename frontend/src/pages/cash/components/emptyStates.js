@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { OpeningBalanceSheet } from './OpeningBalanceSheet';
-import { Card, EmptyState, Row, TextLink } from '../../../components';
+import { Card, EmptyState, OnlineButton, Row } from '../../../components';
 
 // In a shorter window, the illustration would push the text behind the floating button.
 const MIN_ILLUSTRATION_WINDOW_HEIGHT = 780;
@@ -29,7 +29,7 @@ export function EmptyMonthState({ book, month, filter }) {
   const title = t(`cash.empty.${state}.title`);
   const message = t(`cash.empty.${state}.message`, { month });
   const action = state === 'book' && (
-    <TextLink label={t('cash.openingBalance.enter')} onPress={() => setIsSheetOpen(true)} />
+    <OnlineButton label={t('cash.openingBalance.enter')} onPress={() => setIsSheetOpen(true)} />
   );
   return (
     <>

@@ -1,13 +1,16 @@
 import { useTranslation } from 'react-i18next';
-import { Image, View } from 'react-native';
+import { Image, useWindowDimensions, View } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
 
 import { getErrorMessage } from '../../../api/errorMessages';
 import { hasQueryData, Icon, Text, Touchable } from '../../../components';
 import { openRoute } from '../../../navigation/navigationRef';
-import { createStyles, RADII } from '../../../theme';
+import { createStyles, MAX_CONTENT_WIDTH, RADII } from '../../../theme';
 import { useDocumentQuery, usePagesQuery } from '../hooks';
 import { describePreviewStatus } from '../previewStates';
+
+const PHONE_HEIGHT = 190;
+const TABLET_HEIGHT = 470;
 
 function Placeholder({ icon, title }) {
   const styles = useStyles();
@@ -58,9 +61,10 @@ function PreviewContent({ documentId }) {
 }
 
 /** The first page of a document. Pressing it opens the viewer. */
-export function DocumentPreview({ documentId, height = 220 }) {
+export function DocumentPreview({ documentId }) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const height = useWindowDimensions().width >= MAX_CONTENT_WIDTH ? TABLET_HEIGHT : PHONE_HEIGHT;
   return (
     <Touchable
       aria-label={t('documents.open')}

@@ -21,8 +21,8 @@ const useStyles = createStyles((palette) => ({
   // The negative margin keeps the height of the row when the image replaces the icon.
   image: {
     width: 40,
-    height: 52,
-    marginVertical: -6,
+    height: 56,
+    marginVertical: -8,
     borderWidth: 1,
     borderColor: palette.outline,
     borderRadius: 6,
