@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { createRestaurantAdmin } from '../../../dev/scripts/testRevenue';
 import { buildInvoicePdf, buildReceiptPhoto } from '../../../dev/scripts/testScans';
 import { getToday } from '../../src/utils/dates';
 import { createAdmin, expectLabel, expectText, fill, press, renderApp } from '../support';
@@ -17,7 +18,6 @@ import {
   uploadPickedInvoices,
 } from '../support/creditors';
 import { buildPdfFile, createFileAdapters } from '../support/files';
-import { createRestaurantAdmin } from '../support/revenue';
 
 it('6. Receipt scan', async () => {
   const admin = await createAdmin();
@@ -63,7 +63,7 @@ it('7. Failed extraction', async () => {
 it('8. Revenue totals', async () => {
   await renderApp(await createRestaurantAdmin());
   await press('Revenue');
-  await press('Enter day');
+  await press('Enter revenue');
 
   await fill('Kitchen', '1’200.00');
   await fill('Card', '1150');

@@ -1,6 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
-import { getToday, shiftDay } from '../../src/utils/dates';
+import {
+  createRestaurantAdmin,
+  createRevenueDay,
+  listRevenueDays,
+} from '../../../dev/scripts/testRevenue';
+import { getMonth, getToday, shiftDay } from '../../src/utils/dates';
 import {
   createAdmin,
   expectLabel,
@@ -12,28 +17,19 @@ import {
   renderApp,
   waitForScreen,
 } from '../support';
-import { createRestaurantAdmin, listRevenueDays } from '../support/revenue';
 
 const SAVED_DATE = shiftDay(getToday(), -2);
 
 async function createAdminWithSavedDay() {
   const admin = await createRestaurantAdmin();
-  const lines = [
-    { kind: 'revenue', type_name: 'Kitchen', amount: '100.00' },
-    { kind: 'payment', type_name: 'Card', amount: '100.00' },
-  ];
-  await admin.api.post('/revenue/days', {
-    location_id: admin.location.id,
-    date: SAVED_DATE,
-    lines,
-  });
+  await createRevenueDay(admin, SAVED_DATE);
   return admin;
 }
 
 async function openDayForm(admin) {
   await renderApp(admin);
   await press('Revenue');
-  await press('Enter day');
+  await press('Enter revenue');
 }
 
 it('sets up types and a location from the first day without losing the amounts', async () => {
@@ -75,6 +71,16 @@ it('keeps typed amounts when the chosen date has a saved day', async () => {
 
   await expectText(/already saved with CHF 100.00/);
   expect(screen.getByLabelText('Kitchen')).toHaveDisplayValue('55');
+});
+
+it('disables saving a day of a closed month', async () => {
+  const admin = await createRestaurantAdmin();
+  await admin.api.post(`/cash/months/${getMonth(getToday())}/close`);
+
+  await openDayForm(admin);
+
+  await expectText(/^Month closed by Anna Keller/);
+  expect(screen.getByRole('button', { name: 'Save day' })).toBeDisabled();
 });
 
 it('names the missing day in the report', async () => {

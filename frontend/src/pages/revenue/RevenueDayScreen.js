@@ -1,44 +1,15 @@
 import { subHours } from 'date-fns/subHours';
 import { useTranslation } from 'react-i18next';
 
+import { ReadOnlyDay } from './components/ReadOnlyDay';
 import { RevenueDayForm } from './components/RevenueDayForm';
-import { TypeSplit } from './components/TypeSplit';
-import { useRevenueDayQuery } from './hooks';
 import { usePermission } from '../../api/memberships';
-import { DetailHeader, EmptyState, QueryScreen, QueryView, Screen } from '../../components';
-import { formatDayTitle } from '../../utils/dateFormats';
+import { QueryScreen } from '../../components';
 import { getLocalDay } from '../../utils/dates';
-import { joinParts } from '../../utils/text';
-import { useLocationNames, useLocationsQuery } from '../entities/hooks';
+import { useLocationsQuery } from '../entities/hooks';
 
 // Someone who counts the till after midnight is closing the previous day.
 const BUSINESS_DAY_START_HOUR = 5;
-
-function ReadOnlyDay({ locationId, date }) {
-  const { t } = useTranslation();
-  const dayQuery = useRevenueDayQuery(locationId, date);
-  const subtitle = joinParts(useLocationNames([locationId]), formatDayTitle(date, 'long'));
-  return (
-    <Screen
-      header={<DetailHeader title={t('revenue.dayTitle')} subtitle={subtitle} />}
-      onRefresh={dayQuery.refetch}
-    >
-      <QueryView query={dayQuery}>
-        {(day) =>
-          day?.lines.length > 0 ? (
-            <TypeSplit typeTotals={day.lines} />
-          ) : (
-            <EmptyState
-              icon="calendar-blank-outline"
-              title={day ? t('revenue.closed') : t('revenue.missing')}
-              message={t('revenue.noAmounts')}
-            />
-          )
-        }
-      </QueryView>
-    </Screen>
-  );
-}
 
 export function RevenueDayScreen({ route }) {
   const { t } = useTranslation();

@@ -15,28 +15,68 @@ import {
   RowValue,
 } from '../../components';
 import { openRoute } from '../../navigation/navigationRef';
-import { formatDayTitle } from '../../utils/dateFormats';
+import { formatDay, formatDayTitle } from '../../utils/dateFormats';
 import { getMonthEnd } from '../../utils/dates';
 import { formatAmount } from '../../utils/money';
 
-function DayRow({ day }) {
+function DayAmount({ amount }) {
   const { t } = useTranslation();
+  if (amount === null) return <Pill tone="warning" label={t('revenue.missing')} />;
+  if (Number(amount) === 0) return <Pill label={t('revenue.closed')} />;
+  return <RowValue value={formatAmount(amount)} />;
+}
+
+function DayRow({ day, icon, ...textProps }) {
   const isMissing = day.amount === null;
   return (
     <Row
-      icon={isMissing ? 'calendar-alert' : 'storefront-outline'}
+      icon={isMissing ? 'calendar-alert' : icon}
       tone={isMissing ? 'warning' : 'primary'}
-      title={day.name}
-      trailing={
-        isMissing ? (
-          <Pill tone="warning" label={t('revenue.missing')} />
-        ) : (
-          <RowValue value={formatAmount(day.amount)} />
-        )
-      }
-      onPress={() => openRoute('RevenueDay', { location_id: day.id, date: day.date })}
+      {...textProps}
+      trailing={<DayAmount amount={day.amount} />}
+      onPress={() => openRoute('RevenueDay', { location_id: day.location.id, date: day.date })}
     />
   );
+}
+
+/** Returns the missing days of `report`, with the entered ones for the filter `all`, newest first. */
+function listDays(report, filter) {
+  return report.period_starts
+    .map((date, index) =>
+      report.locations.map((location) => ({
+        id: `${location.id}:${date}`,
+        location,
+        date,
+        amount: location.amounts[index],
+      })),
+    )
+    .reverse()
+    .flat()
+    .filter(({ location, date, amount }) =>
+      amount === null ? location.missing_dates.includes(date) : filter === 'all',
+    );
+}
+
+/** Several locations get a section per date. A single one gets one list of dates. */
+function buildSections(report, filter) {
+  const days = listDays(report, filter);
+  if (report.locations.length === 1) {
+    const renderItem = (day) => (
+      <DayRow
+        day={day}
+        icon="calendar-check-outline"
+        title={formatDayTitle(day.date, 'weekday')}
+        subtitle={formatDay(day.date)}
+      />
+    );
+    return [{ key: 'days', header: { title: report.locations[0].name }, items: days, renderItem }];
+  }
+  return [...new Set(days.map((day) => day.date))].map((date) => ({
+    key: date,
+    header: { title: formatDayTitle(date, 'long') },
+    items: days.filter((day) => day.date === date),
+    renderItem: (day) => <DayRow day={day} icon="storefront-outline" title={day.location.name} />,
+  }));
 }
 
 export function RevenueDaysScreen({ navigation, route }) {
@@ -57,26 +97,11 @@ export function RevenueDaysScreen({ navigation, route }) {
     },
   ];
 
-  function buildSections(report) {
-    const sections = report.period_starts.map((date, index) => ({
-      key: date,
-      header: { title: formatDayTitle(date, 'long') },
-      items: report.locations
-        .filter(
-          (item) =>
-            item.missing_dates.includes(date) || (filter === 'all' && item.amounts[index] !== null),
-        )
-        .map(({ id, name, amounts }) => ({ id, name, date, amount: amounts[index] })),
-      renderItem: (day) => <DayRow day={day} />,
-    }));
-    return sections.reverse();
-  }
-
   return (
     <ListScreen
       header={<DetailHeader title={t('revenue.days')} subtitle={entity.name} />}
       query={reportQuery}
-      buildSections={buildSections}
+      buildSections={(report) => buildSections(report, filter)}
       listHeader={
         <>
           <Card>

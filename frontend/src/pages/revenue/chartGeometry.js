@@ -1,6 +1,8 @@
 /** Coordinates of the sales chart, for the screen and the PDF. Amounts become floats only here. */
 const MARGIN = { left: 36, right: 20, top: 10, bottom: 24 };
 const MAX_X_LABEL_COUNT = 5;
+// A small circle around the current point, for a single day between two gaps.
+const DOT_PATH = 'm-3 0a3 3 0 1 0 6 0a3 3 0 1 0 -6 0';
 
 function roundUpScale(value) {
   const magnitude = 10 ** Math.floor(Math.log10(value));
@@ -57,8 +59,8 @@ export function buildChartGeometry(report, width, height) {
       label: formatTick(value),
     })),
     xLabelIndexes: [...report.period_starts.keys()].filter((index) => index % labelStep === 0),
-    // The short stroke makes a single day between two gaps visible as a dot.
-    buildLinePath: (amounts) => buildPath(amounts, () => 'h0.1'),
+    buildLinePath: (amounts) =>
+      buildPath(amounts, (indexes) => (indexes.length > 1 ? '' : DOT_PATH)),
     buildAreaPath: (amounts) =>
       buildPath(amounts, ([firstIndex]) => `V${plot.bottom}H${getX(firstIndex).toFixed(1)}Z`),
   };

@@ -3,12 +3,11 @@ import { useEntityMutation, useEntityQuery } from '../../api/hooks';
 
 const CHANGED_RESOURCES = ['revenue', 'cash'];
 
-export function useRevenueReportQuery(filters, options) {
+export function useRevenueReportQuery(filters) {
   return useEntityQuery({
     key: ['revenue-report', filters],
     resources: ['revenue', 'locations'],
     fetchData: (api) => services.fetchRevenueReport(api, filters),
-    ...options,
   });
 }
 

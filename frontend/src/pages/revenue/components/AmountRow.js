@@ -44,7 +44,7 @@ export function AmountRow({ name, label, isSigned }) {
               style={styles.signButton}
               onPress={toggleSign}
             >
-              <Icon name="plus-minus-variant" tone="neutral" size={18} />
+              <Icon name="plus-minus" tone="primary" size={20} />
             </Touchable>
           )}
           <TextInput

@@ -6,9 +6,12 @@ import { LineSection } from './LineSection';
 import { FormScreen, Notice } from '../../../components';
 import { askConfirmation } from '../../../stores/feedbackStore';
 import { formatDayTitle } from '../../../utils/dateFormats';
+import { getMonth } from '../../../utils/dates';
 import { joinParts } from '../../../utils/text';
 import { useClientId } from '../../../utils/useClientId';
 import { useListItemsQuery } from '../../accounting/hooks';
+import { MonthLockNotice } from '../../cash/components/MonthLockNotice';
+import { useCashMonthQuery } from '../../cash/hooks';
 import { buildLineRows, buildLines, sumRows } from '../dayForm';
 import { useCreateRevenueDay, useDeleteRevenueDay, useUpdateRevenueDay } from '../hooks';
 import { PAYMENT_TYPE_LIST, REVENUE_TYPE_LIST } from '../typeLists';
@@ -35,6 +38,8 @@ export function RevenueDayForm({ locations, defaultValues }) {
   const revenueRows = buildLineRows('revenue', useListItemsQuery(REVENUE_TYPE_LIST).data, savedDay);
   const paymentRows = buildLineRows('payment', useListItemsQuery(PAYMENT_TYPE_LIST).data, savedDay);
   const difference = sumRows(revenueRows, amounts).minus(sumRows(paymentRows, amounts));
+  const month = getMonth(date);
+  const isLocked = Boolean(useCashMonthQuery(month).data?.close) && !savedDay?.is_imported;
 
   function confirmClosedDay() {
     return askConfirmation({
@@ -69,11 +74,13 @@ export function RevenueDayForm({ locations, defaultValues }) {
         locations.find((location) => location.id === locationId)?.name,
         formatDayTitle(date, 'long'),
       )}
-      deletion={savedDay && deletion}
-      footer={<DifferenceNotice difference={difference} />}
+      deletion={savedDay && !isLocked && deletion}
+      footer={
+        isLocked ? <MonthLockNotice month={month} /> : <DifferenceNotice difference={difference} />
+      }
       submitLabel={t('revenue.saveDay')}
       successMessage={t('revenue.saved')}
-      isSubmitDisabled={!difference.isZero()}
+      isSubmitDisabled={isLocked || !difference.isZero()}
       onSubmit={saveDay}
     >
       <DayFields locations={locations} />

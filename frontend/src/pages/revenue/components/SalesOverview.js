@@ -4,13 +4,14 @@ import { StyleSheet, View } from 'react-native';
 
 import { SalesChart } from './SalesChart';
 import { Card, Pill, Row, RowGroup, RowValue, Text } from '../../../components';
-import { usePalette } from '../../../theme';
+import { useIsSmallScreen, usePalette } from '../../../theme';
 import { formatAmount, formatFrancs } from '../../../utils/money';
 import { getSeriesColor } from '../chartGeometry';
 import { formatChange, formatPeriod } from '../reportTexts';
 
 function Total({ report, period }) {
   const { t } = useTranslation();
+  const isSmallScreen = useIsSmallScreen();
   const isDecline = report.change_pct?.startsWith('-');
   return (
     <View>
@@ -18,7 +19,7 @@ function Total({ report, period }) {
         {formatPeriod(period)}
       </Text>
       <View style={styles.totalLine}>
-        <Text variant="title" isNumeric>
+        <Text variant={isSmallScreen ? 'heading' : 'title'} isNumeric>
           {formatFrancs(report.total)}
         </Text>
         {report.change_pct && (
