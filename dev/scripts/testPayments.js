@@ -19,4 +19,12 @@ async function createPayableInvoice(admin, overrides) {
   return admin.api.post(`/creditors/${invoice.id}/approve`, {});
 }
 
-module.exports = { DEBTOR_IBAN, createPayableInvoice };
+function createPaymentFile(admin, invoices, executionDate) {
+  return admin.api.post('/exports/payments', {
+    invoice_ids: invoices.map((invoice) => invoice.id),
+    debtor_iban: DEBTOR_IBAN,
+    execution_date: executionDate,
+  });
+}
+
+module.exports = { DEBTOR_IBAN, createPayableInvoice, createPaymentFile };

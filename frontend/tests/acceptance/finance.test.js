@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { createRestaurantAdmin } from '../../../dev/scripts/testRevenue';
 import { buildInvoicePdf, buildReceiptPhoto } from '../../../dev/scripts/testScans';
 import { getToday } from '../../src/utils/dates';
-import { createAdmin, expectLabel, expectText, fill, press, renderApp } from '../support';
+import { createAdmin, expectLabel, expectText, fill, press, renderApp, select } from '../support';
 import {
   expectInputValue,
   fillEntryForm,
@@ -15,7 +15,6 @@ import {
   createInvoice,
   listInvoices,
   openCreditors,
-  uploadPickedInvoices,
 } from '../support/creditors';
 import { buildPdfFile, createFileAdapters } from '../support/files';
 
@@ -50,7 +49,7 @@ it('7. Failed extraction', async () => {
   const admin = await createAdmin();
   await openCreditors(admin, [buildPdfFile('stub-failure.pdf')]);
 
-  await uploadPickedInvoices();
+  await press('Scan the first invoice');
   await expectText(/Please enter the values by hand/);
   await fill('Supplier', 'Alpina AG');
   await fill('Amount CHF', "1'234.50");
@@ -78,7 +77,7 @@ it('11. Duplicate invoice', async () => {
   const data = buildInvoicePdf({ supplier: 'Supplier A', number: '1001' });
   await openCreditors(admin, [{ name: 'invoice.pdf', type: 'application/pdf', data }]);
 
-  await uploadPickedInvoices();
+  await select('Add invoices', 'Choose a file');
 
   await expectText('Possible duplicate: this invoice has already been entered.');
 });

@@ -1,4 +1,5 @@
-import { getPreviousMonth } from '../../src/pages/clients/openItems';
+import { createRestaurantAdmin, createRevenueDay } from '../../../dev/scripts/testRevenue';
+import { getPreviousMonth } from '../../src/utils/dates';
 import {
   createAdmin,
   createTestApi,
@@ -52,5 +53,29 @@ it('closes the month of a client from its checklist', async () => {
   await press('Close month');
   await pressInDialog('Close month');
 
-  await expectText(/^Closed by Anna Keller/);
+  await expectText(/^Month closed by Anna Keller/);
+});
+
+it('warns of missing revenue days before it closes the month', async () => {
+  const admin = await createRestaurantAdmin();
+  await createRevenueDay(admin, `${getPreviousMonth()}-10`);
+  await renderApp(admin);
+  await openModule('Month end');
+
+  await press('Close month');
+
+  await expectText(/revenue days are missing, and can’t be entered afterwards/);
+});
+
+it('reopens a month from its checklist', async () => {
+  const admin = await createAdmin();
+  await admin.api.post(`/cash/months/${getPreviousMonth()}/close`);
+  await renderApp(admin);
+  await openModule('Month end');
+
+  await press('Reopen month');
+  await fill('Comment', 'Receipt found');
+  await press('Reopen month');
+
+  await expectText('Close month');
 });

@@ -1,13 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
+import { createPayableInvoice, createPaymentFile } from '../../../dev/scripts/testPayments';
 import { buildInvoicePdf } from '../../../dev/scripts/testScans';
+import { getToday } from '../../src/utils/dates';
 import { createAdmin, expectText, fill, press, pressInDialog, select } from '../support';
-import {
-  createInvoice,
-  listInvoices,
-  openCreditors,
-  uploadPickedInvoices,
-} from '../support/creditors';
+import { createInvoice, listInvoices, openCreditors } from '../support/creditors';
 import { buildPdfFile } from '../support/files';
 
 let admin;
@@ -20,7 +17,7 @@ it('confirms the values that were read from a QR-bill', async () => {
   await openCreditors(admin, [
     { name: 'invoice.pdf', type: 'application/pdf', data: buildInvoicePdf() },
   ]);
-  await uploadPickedInvoices();
+  await press('Choose a file');
   await screen.findByDisplayValue('729.20');
 
   await press('Confirm invoice');
@@ -39,7 +36,7 @@ it('confirms the values that were read from a QR-bill', async () => {
 
 it('lists several uploads as proposals that can be deleted', async () => {
   await openCreditors(admin, [buildPdfFile('stub-failure.pdf'), buildPdfFile('stub-fixed.pdf')]);
-  await uploadPickedInvoices();
+  await press('Choose a file');
 
   await press('To confirm');
   await fill('Supplier', 'Not an invoice');
@@ -52,12 +49,13 @@ it('lists several uploads as proposals that can be deleted', async () => {
 it('flags a duplicate that is saved anyway', async () => {
   await createInvoice(admin);
   await openCreditors(admin, [buildPdfFile('stub-failure.pdf')]);
-  await uploadPickedInvoices();
+  await select('Add invoices', 'Choose a file');
   await fill('Supplier', 'Alpina AG');
   await fill('Amount CHF', '10');
 
   await press('Confirm invoice');
   await pressInDialog('Save anyway');
+  await press('Back');
 
   await expectText('Duplicate');
 });
@@ -84,6 +82,23 @@ it('approves an invoice and records its payment', async () => {
   await press('Save payment');
 
   await expectText('Marked as paid');
+});
+
+it('marks only the invoices of a payment file as paid', async () => {
+  const invoices = await Promise.all(
+    ['1', '2', '3'].map((number) => createPayableInvoice(admin, { invoice_no: number })),
+  );
+  await createPaymentFile(admin, invoices.slice(0, 2), getToday());
+  await openCreditors(admin);
+
+  await select('Approved 3', 'Mark 2 invoices as paid');
+  await press('Save payment');
+
+  await expectText('Payment saved');
+  expect(await admin.api.get('/creditors/summary')).toMatchObject({
+    paid_count: 2,
+    approved_count: 1,
+  });
 });
 
 it('voids an invoice with a comment', async () => {

@@ -1,4 +1,4 @@
-import { openModule, press } from './actions';
+import { openModule } from './actions';
 import { createDocument, createFileAdapters } from './files';
 import { renderApp } from './renderApp';
 
@@ -21,9 +21,4 @@ export async function listInvoices(member) {
 export async function openCreditors(member, files) {
   await renderApp(member, { adapters: createFileAdapters(files) });
   await openModule('Creditors');
-}
-
-export async function uploadPickedInvoices() {
-  await press('Add invoices');
-  await press('Choose a file');
 }

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 
 import { ClientCard } from './components/ClientCard';
 import { useClientsQuery } from './hooks';
-import { getPreviousMonth } from './openItems';
 import {
   Card,
   ListScreen,
@@ -14,6 +13,7 @@ import {
   Text,
 } from '../../components';
 import { ModuleHeader } from '../../navigation/ModuleHeader';
+import { getPreviousMonth } from '../../utils/dates';
 import { searchItems } from '../../utils/search';
 
 function CloseProgress({ clients }) {

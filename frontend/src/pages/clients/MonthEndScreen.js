@@ -1,24 +1,21 @@
 import { useTranslation } from 'react-i18next';
 
+import { MonthStatus } from './components/MonthStatus';
 import { useMonthChecklistQuery } from './hooks';
-import { getPreviousMonth, OPEN_ITEM_KINDS, openItemList } from './openItems';
+import { OPEN_ITEM_KINDS, openItemList } from './openItems';
 import { useMembership } from '../../api/memberships';
 import {
   Card,
   MonthSwitcher,
-  Notice,
-  OnlineButton,
-  ProgressBar,
   QueryView,
   Row,
   RowGroup,
   Screen,
   SectionHeader,
-  Text,
 } from '../../components';
 import { ModuleHeader } from '../../navigation/ModuleHeader';
-import { useCloseMonthAction } from '../accounting/useCloseMonthAction';
-import { MonthExports } from '../exports/components/MonthExports';
+import { getPreviousMonth } from '../../utils/dates';
+import { MonthExportRows } from '../exports/components/MonthExportRows';
 
 function ChecklistRow({ item: { kind, count }, month }) {
   const { t } = useTranslation();
@@ -33,37 +30,6 @@ function ChecklistRow({ item: { kind, count }, month }) {
       title={t(`clients.items.${kind}`, { count })}
       onPress={() => openItemList(entityId, kind, month)}
     />
-  );
-}
-
-function MonthStatus({ checklist: { items, close, can_close: canClose }, month }) {
-  const { t } = useTranslation();
-  const missingReceipts = items.find((item) => item.kind === 'receipts_missing');
-  const closeAction = useCloseMonthAction(month, missingReceipts.count);
-  const doneCount = items.filter((item) => item.count === 0).length;
-  return (
-    <>
-      <ProgressBar fraction={doneCount / items.length} />
-      <Text variant="caption" tone="neutral" align="center">
-        {t('clients.checklistProgress', { doneCount, itemCount: items.length })}
-      </Text>
-      {close && (
-        <Notice
-          tone="success"
-          icon="lock-outline"
-          message={t('clients.closedBy', { name: close.closed_by.name, time: close.closed_at })}
-        />
-      )}
-      {canClose && (
-        <OnlineButton
-          variant={doneCount === items.length ? 'primary' : 'tonal'}
-          icon="lock-outline"
-          label={t('cash.month.close')}
-          isLoading={closeAction.isRunning}
-          onPress={closeAction.run}
-        />
-      )}
-    </>
   );
 }
 
@@ -94,7 +60,8 @@ export function MonthEndScreen({ navigation, route }) {
           </RowGroup>
         )}
       </QueryView>
-      <MonthExports month={month} />
+      <SectionHeader title={t('settings.exports')} />
+      <MonthExportRows month={month} />
     </Screen>
   );
 }

@@ -1,5 +1,4 @@
 import { openRouteInEntity } from '../../navigation/links';
-import { getMonth, getToday, shiftMonth } from '../../utils/dates';
 
 /** The look of each kind of open item, and the filtered list that it opens. */
 export const OPEN_ITEM_KINDS = {
@@ -47,8 +46,4 @@ export const OPEN_ITEM_KINDS = {
 export function openItemList(entityId, kind, month) {
   const { route, filter } = OPEN_ITEM_KINDS[kind];
   openRouteInEntity(entityId, route, { filter, month });
-}
-
-export function getPreviousMonth() {
-  return shiftMonth(getMonth(getToday()), -1);
 }

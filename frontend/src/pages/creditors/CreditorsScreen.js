@@ -2,17 +2,10 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useMembership } from '../../api/memberships';
-import {
-  Button,
-  EmptyState,
-  FilterPills,
-  ListScreen,
-  NoMatchState,
-  Notice,
-  SearchBar,
-} from '../../components';
+import { Button, ListScreen, NoMatchState, Row, RowGroup, SearchBar } from '../../components';
+import { FirstInvoiceScreen } from './components/FirstInvoiceScreen';
 import { InvoiceRow, ProposalRow } from './components/InvoiceRows';
-import { SummaryCard } from './components/SummaryCard';
+import { StatusFilters } from './components/StatusFilters';
 import { useInvoicesQuery, useInvoiceSummaryQuery, useProposalsQuery } from './hooks';
 import { enqueueInvoiceUploads } from './invoiceUploads';
 import { ModuleHeader } from '../../navigation/ModuleHeader';
@@ -20,35 +13,12 @@ import { useIsOnline } from '../../stores/connectionStore';
 import { useDebouncedValue } from '../../utils/useDebouncedValue';
 import { FileSourceSheet } from '../documents/components/FileSourceSheet';
 import { UploadRows } from '../documents/components/UploadRows';
-import { PaymentFileLink } from '../exports/components/PaymentFileLink';
+import { useQueuedUploads } from '../documents/uploadQueue';
 
-const FILTERS = ['extracted', 'to_check', 'approved', 'paid', 'voided'];
-
-function StatusFilters({ filter, onChange }) {
-  const { t } = useTranslation();
-  const summary = useInvoiceSummaryQuery().data;
-  const filters = filter === 'overdue' ? ['overdue', ...FILTERS] : FILTERS;
-  const options = filters.map((value) => ({
-    value,
-    label: t(`creditors.statuses.${value}`),
-    count: value !== 'paid' && summary?.[`${value}_count`],
-  }));
-  return (
-    <>
-      {summary?.to_check_count + summary?.approved_count > 0 && <SummaryCard summary={summary} />}
-      <FilterPills options={options} value={filter} onChange={onChange} />
-      {filter === 'approved' && summary?.approved_count > 0 && <PaymentFileLink />}
-      {filter === 'paid' && summary?.paid_count > 0 && (
-        <Notice
-          tone="success"
-          message={t('creditors.recentlyPaid', {
-            count: summary.paid_count,
-            total: summary.paid_total,
-          })}
-        />
-      )}
-    </>
-  );
+function useIsFirstUse(summary) {
+  const invoices = useInvoicesQuery({ limit: 1 }).data;
+  const uploads = useQueuedUploads('invoice');
+  return invoices?.length === 0 && summary?.extracted_count === 0 && uploads.length === 0;
 }
 
 export function CreditorsScreen({ navigation, route }) {
@@ -68,11 +38,13 @@ export function CreditorsScreen({ navigation, route }) {
     enabled: !showsProposals,
   });
   const query = showsProposals ? proposalsQuery : invoicesQuery;
+  const summary = useInvoiceSummaryQuery().data;
+  const isFirstUse = useIsFirstUse(summary);
 
   async function uploadFiles(files) {
     const documentIds = await enqueueInvoiceUploads(membership, files);
     if (isOnline && documentIds.length === 1) {
-      navigation.navigate('InvoiceProposal', { document_id: documentIds[0] });
+      navigation.navigate('InvoiceProposal', { document_id: documentIds[0], isSingleUpload: true });
     } else {
       setFilter('extracted');
     }
@@ -86,24 +58,26 @@ export function CreditorsScreen({ navigation, route }) {
     );
   }
 
+  const frameProps = {
+    header: <ModuleHeader title={t('menu.Creditors')} />,
+    offlineMessage: t('documents.offlineBanner'),
+  };
+  if (isFirstUse) return <FirstInvoiceScreen {...frameProps} onPick={uploadFiles} />;
+
   const uploadButton = (
     <Button icon="plus" label={t('creditors.upload')} onPress={() => setIsPicking(true)} />
   );
   const emptyState = (
-    <EmptyState
-      icon="file-document-outline"
-      title={t(`creditors.empty.${filter}`)}
-      message={t('creditors.emptyMessage')}
-    >
-      {uploadButton}
-    </EmptyState>
+    <RowGroup>
+      <Row icon="file-document-outline" tone="neutral" title={t(`creditors.empty.${filter}`)} />
+    </RowGroup>
   );
 
   return (
     <>
       <ListScreen
         hasOverlap
-        header={<ModuleHeader title={t('menu.Creditors')} />}
+        {...frameProps}
         query={query}
         buildSections={(items) => [{ key: 'items', items, renderItem }]}
         listHeader={
@@ -113,13 +87,14 @@ export function CreditorsScreen({ navigation, route }) {
               value={searchText}
               onChange={setSearchText}
             />
-            {!isSearching && <StatusFilters filter={filter} onChange={setFilter} />}
+            {!isSearching && (
+              <StatusFilters summary={summary} filter={filter} onChange={setFilter} />
+            )}
             <UploadRows purpose="invoice" />
           </>
         }
         emptyState={isSearching ? <NoMatchState /> : emptyState}
-        floatingAction={query.data?.length !== 0 && uploadButton}
-        offlineMessage={t('documents.offlineBanner')}
+        floatingAction={!isSearching && uploadButton}
       />
       {isPicking && (
         <FileSourceSheet

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -25,7 +26,7 @@ const ERROR_FIELDS = {
 
 export function InvoicePaymentScreen({ route }) {
   const { t } = useTranslation();
-  const { invoice } = route.params;
+  const [unpaidInvoices, setUnpaidInvoices] = useState(route.params.invoices);
   const transitionInvoice = useTransitionInvoice();
   const cashBooks = useCashBooksQuery().data ?? [];
   const form = useForm({ defaultValues: { payment_date: getToday(), cash_book_id: null } });
@@ -38,6 +39,15 @@ export function InvoicePaymentScreen({ route }) {
       icon: 'cash-register',
     })),
   ];
+
+  async function payInvoices(values) {
+    for (const [index, invoice] of unpaidInvoices.entries()) {
+      // After an error, a retry continues with the invoice that failed.
+      setUnpaidInvoices(unpaidInvoices.slice(index));
+      await transitionInvoice(invoice, 'pay', values);
+    }
+  }
+
   return (
     <FormScreen
       form={form}
@@ -45,15 +55,18 @@ export function InvoicePaymentScreen({ route }) {
       submitLabel={t('creditors.savePayment')}
       successMessage={t('creditors.paymentSaved')}
       errorFields={ERROR_FIELDS}
-      onSubmit={(values) => transitionInvoice(invoice, 'pay', values)}
+      onSubmit={payInvoices}
     >
       <RowGroup>
-        <Row
-          leading={<Avatar name={invoice.supplier} />}
-          title={invoice.supplier}
-          subtitle={formatNumberAndDate(invoice.invoice_no, invoice.invoice_date)}
-          trailing={<RowValue value={formatAmount(invoice.amount)} />}
-        />
+        {unpaidInvoices.map((invoice) => (
+          <Row
+            key={invoice.id}
+            leading={<Avatar name={invoice.supplier} />}
+            title={invoice.supplier}
+            subtitle={formatNumberAndDate(invoice.invoice_no, invoice.invoice_date)}
+            trailing={<RowValue value={formatAmount(invoice.amount)} />}
+          />
+        ))}
       </RowGroup>
       <Card>
         <DateField name="payment_date" label={t('creditors.paymentDate')} icon="calendar-outline" />

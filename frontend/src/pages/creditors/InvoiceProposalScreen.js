@@ -28,15 +28,16 @@ function ProposalNotice({ extractionQuery: { data: extraction, error, refetch } 
   const { ai_status, failure_reason, amount, currency } = extraction;
   if (hasForeignAmount(extraction))
     return <Notice message={t('creditors.foreignAmount', { amount, currency })} />;
-  return (
-    ai_status !== 'done' && <ExtractionNotice status={ai_status} failureReason={failure_reason} />
-  );
+  return <ExtractionNotice status={ai_status} failureReason={failure_reason} />;
 }
 
-/** Confirms an upload as an invoice. It opens while the file is still in the upload queue. */
-export function InvoiceProposalScreen({ route }) {
+/**
+ * Confirms an upload as an invoice. It opens while the file is still in the upload queue. With
+ * `isSingleUpload` it goes on to the invoice, and otherwise back to the other uploads.
+ */
+export function InvoiceProposalScreen({ navigation, route }) {
   const { t } = useTranslation();
-  const { document_id: documentId } = route.params;
+  const { document_id: documentId, isSingleUpload } = route.params;
   const id = useClientId();
   const createInvoice = useCreateInvoice();
   const discardProposal = useDiscardProposal();
@@ -73,6 +74,7 @@ export function InvoiceProposalScreen({ route }) {
       getWarning={getWarning}
       notices={isUploaded && <ProposalNotice extractionQuery={extractionQuery} />}
       saveInvoice={(input) => createInvoice({ ...input, id, document_id: documentId })}
+      onSaved={isSingleUpload ? () => navigation.replace('Invoice', { id }) : undefined}
     />
   );
 }

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { usePermission } from '../../api/memberships';
 import {
   DetailHeader,
   Notice,
@@ -42,6 +43,7 @@ function LockNotice({ status, events = [] }) {
 function InvoiceDetails({ invoice, onRefresh }) {
   const { t } = useTranslation();
   const eventsQuery = useAuditEventsQuery({ object_id: invoice.id }, { resources: ['creditors'] });
+  const canApprove = usePermission('manage_entity');
   const isOpen = isOpenInvoice(invoice);
   useMarkRecordRead(invoice.id);
   return (
@@ -60,6 +62,9 @@ function InvoiceDetails({ invoice, onRefresh }) {
         duplicateOfId={invoice.duplicate_of_id}
         previousIban={isOpen && invoice.previous_iban}
       />
+      {invoice.status === 'to_check' && !canApprove && (
+        <Notice tone="primary" message={t('creditors.awaitsApproval')} />
+      )}
       <LockNotice status={invoice.status} events={eventsQuery.data} />
       <PreviewLayout documentId={invoice.document_id}>
         <InvoiceFacts invoice={invoice} />

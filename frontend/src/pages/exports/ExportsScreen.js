@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { usePermission } from '../../api/memberships';
+import { useMembership, usePermission } from '../../api/memberships';
 import {
   Card,
   DetailHeader,
@@ -12,25 +12,31 @@ import {
   SectionHeader,
 } from '../../components';
 import { ExportRow } from './components/ExportRow';
-import { MonthExportRows } from './components/MonthExports';
-import { PaymentFileLink } from './components/PaymentFileLink';
+import { MonthExportRows } from './components/MonthExportRows';
+import { NewPaymentFileRow } from './components/NewPaymentFileRow';
 import { RecentExports } from './components/RecentExports';
 import { useRecentExportsQuery } from './hooks';
-import { getPreviousMonth } from '../clients/openItems';
+import { getPreviousMonth } from '../../utils/dates';
 
 export function ExportsScreen() {
   const { t } = useTranslation();
+  const { entity } = useMembership();
   const [month, setMonth] = useState(getPreviousMonth);
   const canManageEntity = usePermission('manage_entity');
   const recentQuery = useRecentExportsQuery();
   return (
-    <Screen header={<DetailHeader title={t('settings.exports')} />} onRefresh={recentQuery.refetch}>
+    <Screen
+      header={<DetailHeader title={t('settings.exports')} subtitle={entity.name} />}
+      onRefresh={recentQuery.refetch}
+    >
       <Card>
         <MonthSwitcher month={month} onChange={setMonth} />
       </Card>
       <MonthExportRows month={month} />
       <SectionHeader title={t('menu.Creditors')} />
-      <PaymentFileLink />
+      <RowGroup>
+        <NewPaymentFileRow />
+      </RowGroup>
       <SectionHeader title={t('exports.dataCopies')} />
       <RowGroup>
         {canManageEntity && <ExportRow kind="entity_data" />}

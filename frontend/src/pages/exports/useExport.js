@@ -8,15 +8,24 @@ import { useCreateExport } from './hooks';
 /** `startExport(kind, values)` requests an export, calls `onStarted` and opens `exportSheet`. */
 export function useExport(onStarted) {
   const createExport = useCreateExport();
-  const [exportId, setExportId] = useState(null);
-  const action = useAction(async (kind, values) => {
-    const { id } = await createExport(kind, values);
+  const [request, setRequest] = useState(null);
+
+  async function sendRequest({ id, kind, values }) {
+    await createExport(kind, { id, ...values });
     onStarted?.();
-    setExportId(id);
-  });
+    setRequest({ id, kind, values });
+  }
+
+  const action = useAction(sendRequest);
   return {
-    startExport: (kind, values) => action.run(kind, { id: randomUUID(), ...values }),
+    startExport: (kind, values) => action.run({ id: randomUUID(), kind, values }),
     isStarting: action.isRunning,
-    exportSheet: exportId && <ExportSheet id={exportId} onDismiss={() => setExportId(null)} />,
+    exportSheet: request && (
+      <ExportSheet
+        id={request.id}
+        onRetry={() => sendRequest({ ...request, id: randomUUID() })}
+        onDismiss={() => setRequest(null)}
+      />
+    ),
   };
 }

@@ -52,7 +52,7 @@ export function InvoiceButtons({ invoice }) {
     return (
       <OnlineButton
         label={t('creditors.markPaid')}
-        onPress={() => openRoute('InvoicePayment', { invoice })}
+        onPress={() => openRoute('InvoicePayment', { invoices: [invoice] })}
       />
     );
   }

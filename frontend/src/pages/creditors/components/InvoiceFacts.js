@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { InvoiceStatusPill } from './InvoicePills';
-import { Card, DueDatePill, Pill, PillRow, SectionHeader, Text } from '../../../components';
+import { InvoiceDuePill, InvoiceStatusPill } from './InvoicePills';
+import { Card, LabeledValue, Pill, PillRow, SectionHeader, Text } from '../../../components';
 import { GAP } from '../../../theme';
 import { formatDay } from '../../../utils/dateFormats';
 import { formatIban } from '../../../utils/iban';
@@ -13,12 +13,14 @@ import { calculateIncludedVat, formatVatRate } from '../../accounting/vat';
 import { CASH_BOOK_LIST } from '../../cash/cashBookList';
 import { formatAddress, formatReference, isCreditNote, isOpenInvoice } from '../formatting';
 
+const NO_VALUE = '–';
+
 function Fact({ label, value }) {
   return (
     <View style={styles.fact}>
       <Text tone="neutral">{label}</Text>
-      <Text selectable style={styles.value}>
-        {value || '–'}
+      <Text selectable align="right" style={styles.value}>
+        {value || NO_VALUE}
       </Text>
     </View>
   );
@@ -28,7 +30,7 @@ function VatFacts({ invoice }) {
   const { t } = useTranslation();
   const taxedLines = invoice.vat_lines.filter((line) => line.rate !== '0');
   if (taxedLines.length === 0)
-    return <Fact label={t('creditors.vat')} value={formatAmount(invoice.vat_amount)} />;
+    return <Fact label={t('accounting.vat.title')} value={formatAmount(invoice.vat_amount)} />;
   return taxedLines.map(({ rate, amount }, index) => (
     <Fact
       key={index}
@@ -53,7 +55,7 @@ export function InvoiceFacts({ invoice }) {
         <PillRow>
           <InvoiceStatusPill invoice={invoice} />
           {isCredit && <Pill tone="success" label={t('creditors.creditNote')} />}
-          {!isCredit && due_date && isOpenInvoice(invoice) && <DueDatePill day={due_date} />}
+          {!isCredit && due_date && isOpenInvoice(invoice) && <InvoiceDuePill day={due_date} />}
         </PillRow>
         <Fact label={t('creditors.invoiceDate')} value={formatDay(invoice.invoice_date)} />
         {invoice.booking_date !== invoice.invoice_date && (
@@ -66,19 +68,19 @@ export function InvoiceFacts({ invoice }) {
       <SectionHeader title={t('creditors.payment')} />
       <Card>
         {invoice.payment_date && (
-          <Fact
+          <LabeledValue
             label={t('creditors.paidFrom')}
             value={invoice.cash_book_id ? cashBook?.name : t('creditors.bank')}
           />
         )}
-        <Fact label="IBAN" value={iban && formatIban(iban)} />
-        <Fact
+        <LabeledValue label="IBAN" value={iban ? formatIban(iban) : NO_VALUE} />
+        <LabeledValue
           label={t('creditors.reference')}
-          value={qr_reference && formatReference(qr_reference)}
+          value={qr_reference ? formatReference(qr_reference) : NO_VALUE}
         />
-        <Fact
+        <LabeledValue
           label={t('creditors.address')}
-          value={supplier_address && formatAddress(supplier_address)}
+          value={supplier_address ? formatAddress(supplier_address) : NO_VALUE}
         />
       </Card>
     </>
@@ -86,6 +88,6 @@ export function InvoiceFacts({ invoice }) {
 }
 
 const styles = StyleSheet.create({
-  fact: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: GAP },
-  value: { flexShrink: 1 },
+  fact: { flexDirection: 'row', flexWrap: 'wrap', columnGap: GAP },
+  value: { flexGrow: 1, flexShrink: 1 },
 });

@@ -1,6 +1,8 @@
+import { Fragment } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { CodeField } from './CodeField';
 import {
   AmountField,
   Card,
@@ -10,11 +12,10 @@ import {
   SegmentedField,
   TextField,
 } from '../../../components';
+import { useIsSmallScreen } from '../../../theme';
 import { parseAmount } from '../../../utils/money';
 import { CategoryField } from '../../accounting/components/CategoryField';
 import { VatField } from '../../accounting/components/VatField';
-
-const CODE_INPUT_PROPS = { autoCapitalize: 'characters', autoCorrect: false, autoComplete: 'off' };
 
 function AddressField({ part, ...props }) {
   const { t } = useTranslation();
@@ -30,6 +31,9 @@ function AddressField({ part, ...props }) {
 
 export function InvoiceFields({ getWarning = () => undefined }) {
   const { t } = useTranslation();
+  const isSmallScreen = useIsSmallScreen();
+  // At half of a small screen's width, the clear button would cover the due date.
+  const DateRow = isSmallScreen ? Fragment : FieldRow;
   const [invoiceDate, amountText] = useWatch({ name: ['invoice_date', 'amount'] });
   const buildProps = (name, label) => ({ name, label, warning: getWarning(name) });
   const kindOptions = [
@@ -47,15 +51,12 @@ export function InvoiceFields({ getWarning = () => undefined }) {
         />
         <FieldRow>
           <AmountField {...buildProps('amount', t('creditors.amount'))} isRequired />
-          <TextField
-            {...buildProps('invoice_no', t('creditors.invoiceNumber'))}
-            {...CODE_INPUT_PROPS}
-          />
+          <CodeField {...buildProps('invoice_no', t('creditors.invoiceNumber'))} />
         </FieldRow>
-        <FieldRow>
+        <DateRow>
           <DateField {...buildProps('invoice_date', t('creditors.invoiceDate'))} />
           <DateField {...buildProps('due_date', t('creditors.dueDate'))} isClearable />
-        </FieldRow>
+        </DateRow>
         <CategoryField warning={getWarning('category_id')} />
       </Card>
       <VatField
@@ -65,11 +66,8 @@ export function InvoiceFields({ getWarning = () => undefined }) {
       />
       <SectionHeader title={t('creditors.payment')} />
       <Card>
-        <TextField {...buildProps('iban', 'IBAN')} {...CODE_INPUT_PROPS} />
-        <TextField
-          {...buildProps('qr_reference', t('creditors.reference'))}
-          {...CODE_INPUT_PROPS}
-        />
+        <CodeField {...buildProps('iban', 'IBAN')} isWrapping={isSmallScreen} />
+        <CodeField {...buildProps('qr_reference', t('creditors.reference'))} isWrapping />
       </Card>
       <SectionHeader title={t('creditors.supplierAddress')} />
       <Card>
@@ -78,10 +76,8 @@ export function InvoiceFields({ getWarning = () => undefined }) {
           <AddressField part="building_number" />
           <AddressField part="postal_code" />
         </FieldRow>
-        <FieldRow>
-          <AddressField part="town" />
-          <AddressField part="country" {...CODE_INPUT_PROPS} />
-        </FieldRow>
+        <AddressField part="town" />
+        <AddressField part="country" autoCapitalize="characters" autoCorrect={false} />
       </Card>
     </>
   );

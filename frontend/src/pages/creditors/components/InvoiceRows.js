@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { DuplicatePill, InvoiceStatusPill } from './InvoicePills';
-import { DueDatePill, Pill, PillRow, Row, RowValue } from '../../../components';
+import { DuplicatePill, InvoiceDuePill, InvoiceStatusPill, NewIbanPill } from './InvoicePills';
+import { Pill, PillRow, Row, RowValue } from '../../../components';
 import { openRoute } from '../../../navigation/navigationRef';
 import { getLocalDay } from '../../../utils/dates';
 import { formatAmount } from '../../../utils/money';
@@ -19,7 +19,7 @@ export function InvoiceRow({ invoice, hasStatus }) {
   const isOpen = isOpenInvoice(invoice);
   const isCredit = isCreditNote(invoice);
   const duePill = invoice.due_date ? (
-    <DueDatePill day={invoice.due_date} />
+    <InvoiceDuePill day={invoice.due_date} />
   ) : (
     <Pill label={t('creditors.noDueDate')} />
   );
@@ -36,9 +36,7 @@ export function InvoiceRow({ invoice, hasStatus }) {
         {(hasStatus || !isOpen) && <InvoiceStatusPill invoice={invoice} />}
         {isCredit ? <Pill tone="success" label={t('creditors.creditNote')} /> : isOpen && duePill}
         {invoice.duplicate_of_id && <DuplicatePill />}
-        {isOpen && invoice.previous_iban && (
-          <Pill tone="error" icon="alert-outline" label={t('creditors.newIban')} />
-        )}
+        {isOpen && invoice.previous_iban && <NewIbanPill />}
       </PillRow>
     </Row>
   );

@@ -4,18 +4,14 @@ import { GAP, MAX_CONTENT_WIDTH } from '../../../theme';
 import { DocumentPreview } from '../../documents/components/DocumentPreview';
 import { UploadRows } from '../../documents/components/UploadRows';
 
-const PHONE_PREVIEW_HEIGHT = 190;
-const TABLET_PREVIEW_HEIGHT = 470;
-
 /** Puts the invoice's first page above `children` on a phone, and beside them on a tablet. */
 export function PreviewLayout({ documentId, isUploaded = true, children }) {
   const isWide = useWindowDimensions().width >= MAX_CONTENT_WIDTH;
-  const height = isWide ? TABLET_PREVIEW_HEIGHT : PHONE_PREVIEW_HEIGHT;
   return (
     <View style={[styles.stack, isWide && styles.row]}>
       <View style={isWide && styles.column}>
         {isUploaded ? (
-          <DocumentPreview documentId={documentId} height={height} />
+          <DocumentPreview documentId={documentId} />
         ) : (
           <UploadRows purpose="invoice" />
         )}

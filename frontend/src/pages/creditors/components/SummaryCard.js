@@ -8,10 +8,10 @@ export function SummaryCard({ summary }) {
   const { t } = useTranslation();
   const openTotal = sumAmounts([summary.to_check_total, summary.approved_total]);
   const stats = [
-    { label: t('creditors.statuses.to_check'), value: formatAmount(summary.to_check_total) },
-    { label: t('creditors.statuses.approved'), value: formatAmount(summary.approved_total) },
+    { label: t('creditors.filters.to_check'), value: formatAmount(summary.to_check_total) },
+    { label: t('creditors.filters.approved'), value: formatAmount(summary.approved_total) },
     {
-      label: t('creditors.overdue'),
+      label: t('creditors.filters.overdue'),
       value: formatAmount(summary.overdue_total),
       tone: summary.overdue_count > 0 ? 'error' : undefined,
     },

@@ -42,7 +42,7 @@ function ExportProgress({ exportRecord }) {
   );
 }
 
-function ExportFailure({ exportRecord }) {
+function ExportFailure({ exportRecord, onRetry }) {
   const { t } = useTranslation();
   return (
     <>
@@ -53,6 +53,7 @@ function ExportFailure({ exportRecord }) {
         title={formatExportTitle(exportRecord)}
       />
       <Notice tone="error" message={t('exports.failureMessage')} />
+      {onRetry && <ActionButton icon="refresh" label={t('common.retry')} onPress={onRetry} />}
     </>
   );
 }
@@ -110,21 +111,23 @@ function ExportDelivery({ exportRecord }) {
   );
 }
 
-function ExportState({ exportRecord }) {
+function ExportState({ exportRecord, onRetry }) {
   if (isInProgress(exportRecord)) return <ExportProgress exportRecord={exportRecord} />;
-  if (exportRecord.status === 'failed') return <ExportFailure exportRecord={exportRecord} />;
+  if (exportRecord.status === 'failed') {
+    return <ExportFailure exportRecord={exportRecord} onRetry={onRetry} />;
+  }
   return <ExportDelivery exportRecord={exportRecord} />;
 }
 
 /** Shows the progress of the export with `id`, and then offers to share or mail it. */
-export function ExportSheet({ id, onDismiss }) {
+export function ExportSheet({ id, onRetry, onDismiss }) {
   const { t } = useTranslation();
   const query = useExportQuery(id);
   const title = query.data ? t(`exports.statuses.${query.data.status}`) : t('exports.sheetTitle');
   return (
     <BottomSheet title={title} onDismiss={onDismiss}>
       <QueryView query={query}>
-        {(exportRecord) => <ExportState exportRecord={exportRecord} />}
+        {(exportRecord) => <ExportState exportRecord={exportRecord} onRetry={onRetry} />}
       </QueryView>
     </BottomSheet>
   );

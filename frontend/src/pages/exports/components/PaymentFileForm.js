@@ -13,13 +13,14 @@ import {
   RowValue,
   SectionHeader,
   Text,
-  TextField,
   TextLink,
 } from '../../../components';
 import { askConfirmation } from '../../../stores/feedbackStore';
+import { useIsSmallScreen } from '../../../theme';
 import { formatIban } from '../../../utils/iban';
 import { formatFrancs, sumAmounts } from '../../../utils/money';
 import { useClientId } from '../../../utils/useClientId';
+import { CodeField } from '../../creditors/components/CodeField';
 import { getNextWeekday } from '../executionDate';
 import { useCreateExport } from '../hooks';
 
@@ -36,6 +37,7 @@ function useSelection(items) {
 
 export function PaymentFileForm({ proposal, onSaved }) {
   const { t } = useTranslation();
+  const isSmallScreen = useIsSmallScreen();
   const id = useClientId();
   const createExport = useCreateExport();
   const form = useForm({
@@ -86,12 +88,11 @@ export function PaymentFileForm({ proposal, onSaved }) {
       }
     >
       <Card>
-        <TextField
+        <CodeField
           isRequired
           name="debtor_iban"
           label={t('exports.payments.debtorIban')}
-          autoCapitalize="characters"
-          autoCorrect={false}
+          isWrapping={isSmallScreen}
         />
         <DateField
           name="execution_date"

@@ -1,11 +1,15 @@
 import { useTranslation } from 'react-i18next';
 
-import { DueDatePill, Icon, Pill, PillRow, Row, RowValue } from '../../../components';
+import { Icon, Pill, PillRow, Row, RowValue } from '../../../components';
 import { openRoute } from '../../../navigation/navigationRef';
 import { formatDay } from '../../../utils/dateFormats';
 import { getLocalDay } from '../../../utils/dates';
 import { formatAmount } from '../../../utils/money';
-import { DuplicatePill } from '../../creditors/components/InvoicePills';
+import {
+  DuplicatePill,
+  InvoiceDuePill,
+  NewIbanPill,
+} from '../../creditors/components/InvoicePills';
 import { formatNumberAndDate } from '../../creditors/formatting';
 
 function PaymentRow({ invoice, ...rowProps }) {
@@ -36,11 +40,9 @@ export function PayableRow({ item: { invoice, exported_at: exportedAt }, isSelec
       onPress={onPress}
     >
       <PillRow>
-        {invoice.due_date && <DueDatePill day={invoice.due_date} />}
+        {invoice.due_date && <InvoiceDuePill day={invoice.due_date} />}
         {invoice.duplicate_of_id && <DuplicatePill />}
-        {invoice.previous_iban && (
-          <Pill tone="error" icon="alert-outline" label={t('creditors.newIban')} />
-        )}
+        {invoice.previous_iban && <NewIbanPill />}
         {exportedAt && (
           <Pill
             tone="warning"

@@ -1,10 +1,9 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { AccountingSheet } from './AccountingSheet';
 import { ExportKindRow } from './ExportKindRow';
 import { ExportRow } from './ExportRow';
-import { RowGroup, SectionHeader } from '../../../components';
+import { RowGroup } from '../../../components';
 import { useExport } from '../useExport';
 
 function AccountingRow({ month }) {
@@ -32,15 +31,5 @@ export function MonthExportRows({ month }) {
       <AccountingRow month={month} />
       <ExportRow kind="payroll" values={{ month }} />
     </RowGroup>
-  );
-}
-
-export function MonthExports({ month }) {
-  const { t } = useTranslation();
-  return (
-    <>
-      <SectionHeader title={t('settings.exports')} />
-      <MonthExportRows month={month} />
-    </>
   );
 }
