@@ -1,5 +1,6 @@
 const { createAdmin } = require('../../dev/scripts/testCompany');
 const { test } = require('../support/fixtures');
+const { captureQueryStates } = require('../support/queryStates');
 
 test('a pending request', async ({ app, t }) => {
   await app.openDemo('admin');
@@ -11,18 +12,32 @@ test('a pending request', async ({ app, t }) => {
   await app.press(t('approvals.approve'));
   await app.capture('approvals-approve-sheet');
   await app.press(t('common.close'));
+  await app.press(t('approvals.reject'));
+  await app.press(t('approvals.sheets.rejected.submit'));
+  await app.capture('approvals-reject-sheet');
+  await app.press(t('common.close'));
   await app.capturePdf('approvals-pdf', () => app.press(t('common.exportPdf')));
   await app.getText(t('approvals.intact')).click();
   await app.capture('approvals-history');
+  await app.press(t('common.back'));
+  await app.setOffline(true);
+  await app.expectText(t('states.offlineBanner'));
+  await app.capture('approvals-request-offline');
+  await app.press(t('common.back'));
+  await app.capture('approvals-offline');
 });
 
-test('a rejected request', async ({ app, t }) => {
+test('completed requests', async ({ app, t }) => {
   await app.openDemo('admin');
   await app.openModule('Approvals');
   await app.press(t('approvals.filters.rejected'));
   await app.press(/combi steamer/);
   await app.expectText(t('approvals.intact'));
   await app.capture('approvals-rejected');
+  await app.press(t('common.back'));
+  await app.select(t('approvals.filters.approved'), /Tax return/);
+  await app.expectText(t('approvals.intact'));
+  await app.capture('approvals-approved');
 });
 
 test('editing a request', async ({ app, t }) => {
@@ -31,7 +46,10 @@ test('editing a request', async ({ app, t }) => {
   await app.press(/Expense rules/);
   await app.press(t('common.more'));
   await app.capture('approvals-menu');
-  await app.press(t('approvals.edit'));
+  await app.press(t('approvals.sheets.withdrawn.submit'));
+  await app.capture('approvals-withdraw-sheet');
+  await app.press(t('common.close'));
+  await app.select(t('common.more'), t('approvals.edit'));
   await app.press(t('approvals.addApprover'));
   await app.capture('approvals-approver-sheet');
   await app.press('Luca Bernasconi');
@@ -45,4 +63,26 @@ test('the first request', async ({ app, t }) => {
   await app.press(t('approvals.create'));
   await app.press(t('approvals.send'));
   await app.capture('approvals-form-errors');
+});
+
+test('a later approver, and a changed file', async ({ app, t }) => {
+  await app.page.route(/\/approvals\/.+\/history$/, async (route) => {
+    const response = await route.fetch();
+    const history = await response.json();
+    history.documents[0].is_intact = false;
+    await route.fulfill({ response, json: { ...history, is_intact: false } });
+  });
+  await app.openDemo('manager');
+  await app.openModule('Approvals');
+  await app.capture('approvals-manager');
+  await app.press(/Annual accounts/);
+  await app.expectText(t('approvals.notIntact'));
+  await app.capture('approvals-request-manager');
+  await app.getText(t('approvals.notIntact')).click();
+  await app.capture('approvals-history-changed');
+});
+
+test('loading, error and offline states', async ({ app }) => {
+  await app.openDemo('admin');
+  await captureQueryStates(app, 'approvals', '/approvals', () => app.openModule('Approvals'));
 });

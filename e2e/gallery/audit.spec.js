@@ -1,4 +1,5 @@
 const { test } = require('../support/fixtures');
+const { captureQueryStates } = require('../support/queryStates');
 
 test('the audit log', async ({ app, t }) => {
   await app.openDemo('admin');
@@ -16,4 +17,9 @@ test('the audit log', async ({ app, t }) => {
   await app.press(t('auditLog.applyFilter'));
   await app.expectText(t('states.noMatchTitle'));
   await app.capture('audit-no-match');
+});
+
+test('loading, error and offline states', async ({ app }) => {
+  await app.openDemo('trustee');
+  await captureQueryStates(app, 'audit', '/audit-events', () => app.openModule('AuditLog'));
 });

@@ -1,19 +1,14 @@
 const { createCashEntry, setOpeningBalance } = require('../../dev/scripts/testCash');
-const { createAdmin } = require('../../dev/scripts/testCompany');
+const { createAdmin, createMember } = require('../../dev/scripts/testCompany');
 const { buildReceiptPhoto } = require('../../dev/scripts/testScans');
 const { expect, test } = require('../support/fixtures');
+const { captureQueryStates } = require('../support/queryStates');
 
 async function openEmptyCashBook(app) {
   const admin = await createAdmin();
   await app.open(admin);
   await app.openModule('CashBook');
   return admin;
-}
-
-async function pickReceipt(app, label, name, buffer) {
-  const fileChooser = app.page.waitForEvent('filechooser');
-  await app.press(label);
-  await (await fileChooser).setFiles({ name, buffer, mimeType: 'image/jpeg' });
 }
 
 test('month, search and PDF', async ({ app, t }) => {
@@ -54,6 +49,9 @@ test('empty book', async ({ app, t }) => {
   await app.press(t('categories.new'));
   await app.capture('cash-category-sheet-new');
   await app.press(t('common.close'));
+  await app.press(t('accounting.vatRate'));
+  await app.capture('cash-vat-rates');
+  await app.press(t('common.close'));
   await app.press(t('accounting.vat.split'));
   await app.fill(t('accounting.vatAtRate', { rate: '2.6' }), '51.30');
   await app.fill(t('accounting.vatAtRate', { rate: '8.1' }), '32.43');
@@ -71,11 +69,15 @@ test('receipt', async ({ app, t }) => {
   const admin = await openEmptyCashBook(app);
   await admin.api.post('/categories/suggestions');
   await app.press(t('cash.add.title'));
-  await pickReceipt(app, t('cash.add.camera'), 'stub-failure.jpg', photo);
+  await app.pickFiles(t('cash.add.camera'), { 'stub-failure.jpg': photo }, 'image/jpeg');
   await app.expectText(t('extraction.failed', { reason: t('extraction.failureReasons.error') }));
   await app.capture('cash-receipt-failed');
   await app.press(t('cash.receipt.replace'));
-  await pickReceipt(app, t('documents.sources.files'), 'stub-low-confidence.jpg', photo);
+  await app.pickFiles(
+    t('documents.sources.files'),
+    { 'stub-low-confidence.jpg': photo },
+    'image/jpeg',
+  );
   await app.expectText(t('extraction.warnings.uncertain'));
   await app.capture('cash-receipt');
   await app.press(t('categories.field'));
@@ -96,7 +98,9 @@ test('count, void and closed month', async ({ app, t }) => {
   await app.press(t('common.discard'));
   await app.press(/Stamps/);
   await app.capture('cash-entry-missing-receipt');
-  await app.select(t('common.more'), t('cash.void.title'));
+  await app.press(t('common.more'));
+  await app.capture('cash-entry-menu');
+  await app.press(t('cash.void.title'));
   await app.fill(t('cash.void.reason'), 'Paid by card');
   await app.capture('cash-void');
   await app.press(t('cash.void.title'));
@@ -109,6 +113,13 @@ test('count, void and closed month', async ({ app, t }) => {
   await app.setOffline(true);
   await app.expectText(t('states.offlineBanner'));
   await app.capture('cash-offline');
+  await app.setOffline(false);
+  await app.select(t('cash.add.title'), t('cash.add.manual'));
+  await app.fill(t('cash.amount'), '12');
+  await app.fill(t('cash.description'), 'Parking');
+  await app.press(t('cash.form.save'));
+  await app.expectText(t('cash.form.month_closed'));
+  await app.capture('cash-form-month-closed');
 });
 
 test('categories and tills', async ({ app, t }) => {
@@ -129,4 +140,39 @@ test('categories and tills', async ({ app, t }) => {
   await app.capture('cash-books');
   await app.press(t('cashBooks.new'));
   await app.capture('cash-book-form');
+});
+
+test('a manager’s till', async ({ app, t }) => {
+  await app.openDemo('manager');
+  await app.openModule('CashBook');
+  await app.capture('cash-manager');
+  await app.page.getByText(t('cash.sources.revenue')).first().click();
+  await app.capture('cash-entry-posted');
+});
+
+test('a manager without a till', async ({ app, t }) => {
+  const admin = await createAdmin();
+  await admin.api.post('/locations', { name: 'Lakeside' });
+  const { id } = await admin.api.post('/locations', { name: 'Old Town' });
+  await app.open(await createMember(admin, { role: 'manager', location_ids: [id] }));
+  await app.openModule('CashBook');
+  await app.expectText(t('cashBooks.emptyTitle'));
+  await app.capture('cash-no-till');
+});
+
+test('the trustee asks for a receipt', async ({ app, t }) => {
+  await app.openDemo('trustee');
+  await app.openModule('CashBook');
+  await app.press(t('common.search'));
+  await app.fill(t('cash.search'), 'Briefmarken');
+  await expect(app.getText('Frischmarkt')).toBeHidden();
+  await app.press(/Briefmarken/);
+  await app.expectText(t('comments.title'));
+  await app.select(t('common.more'), t('cash.task.create'));
+  await app.capture('cash-entry-task');
+});
+
+test('loading, error and offline states', async ({ app }) => {
+  await app.openDemo('admin');
+  await captureQueryStates(app, 'cash', '/cash/entries', () => app.openModule('CashBook'));
 });

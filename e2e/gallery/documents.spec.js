@@ -1,17 +1,11 @@
 const { createAdmin } = require('../../dev/scripts/testCompany');
 const { buildPdf, createDocument } = require('../../dev/scripts/testDocuments');
 const { expect, test } = require('../support/fixtures');
+const { captureQueryStates } = require('../support/queryStates');
 
 async function uploadFiles(app, dataByName) {
   await app.press(app.t('documents.upload'));
-  const fileChooser = app.page.waitForEvent('filechooser');
-  await app.press(app.t('documents.sources.files'));
-  const files = Object.entries(dataByName).map(([name, buffer]) => ({
-    name,
-    buffer,
-    mimeType: 'application/pdf',
-  }));
-  await (await fileChooser).setFiles(files);
+  await app.pickFiles(app.t('documents.sources.files'), dataByName);
 }
 
 test('folders and search', async ({ app, t }) => {
@@ -89,14 +83,20 @@ test('first uploads', async ({ app, t }) => {
   await app.capture('documents-upload-running');
 });
 
-test('damaged file', async ({ app, t }) => {
+test('damaged and deleted file', async ({ app, t }) => {
   const admin = await createAdmin();
-  await createDocument(admin, { name: 'Statement.pdf', data: Buffer.from('%PDF-1.7\ntruncated') });
+  const { id } = await createDocument(admin, {
+    name: 'Statement.pdf',
+    data: Buffer.from('%PDF-1.7\ntruncated'),
+  });
   await app.open(admin);
   await app.openModule('Documents');
   await app.press(/^Statement/);
   await app.expectText(t('documents.previewStatus.damaged.title'));
   await app.capture('documents-viewer-damaged');
+  await admin.api.delete(`/documents/${id}`);
+  await app.expectText(t('states.notFoundTitle'));
+  await app.capture('documents-not-found');
 });
 
 test('documents in a form', async ({ app, t }) => {
@@ -107,4 +107,18 @@ test('documents in a form', async ({ app, t }) => {
   await app.capture('documents-field-picker');
   await app.press(t('common.done'));
   await app.capture('documents-field');
+});
+
+test('an employee’s documents', async ({ app, t }) => {
+  await app.openDemo('employee');
+  await app.openModule('Documents');
+  await app.capture('documents-employee');
+  await app.press(/^Hygiene checklist/);
+  await expect(app.page.getByAltText(t('documents.page', { number: 1 }))).toBeVisible();
+  await app.capture('documents-viewer-employee');
+});
+
+test('loading, error and offline states', async ({ app }) => {
+  await app.openDemo('admin');
+  await captureQueryStates(app, 'documents', '/documents', () => app.openModule('Documents'));
 });

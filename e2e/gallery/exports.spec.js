@@ -1,9 +1,14 @@
+const { addDays } = require('date-fns/addDays');
 const { format } = require('date-fns/format');
 const { subMonths } = require('date-fns/subMonths');
 
 const { createAdmin } = require('../../dev/scripts/testCompany');
 const { waitForMailLink } = require('../../dev/scripts/testMail');
-const { createPayableInvoice, DEBTOR_IBAN } = require('../../dev/scripts/testPayments');
+const {
+  createPayableInvoice,
+  createPaymentFile,
+  DEBTOR_IBAN,
+} = require('../../dev/scripts/testPayments');
 const { expect, test } = require('../support/fixtures');
 
 async function openExports(app, admin) {
@@ -77,7 +82,7 @@ test('a missing account number', async ({ app, t }) => {
 test('the invoices to pay', async ({ app, t }) => {
   await app.openDemo('admin');
   await app.openModule('Creditors');
-  await app.page.getByRole('radio', { name: t('creditors.statuses.approved') }).click();
+  await app.page.getByRole('radio', { name: t('creditors.filters.approved') }).click();
   await app.capture('payment-file-link');
   await app.press(t('exports.kinds.payments.title'));
   await app.expectText(t('exports.payments.invoices'));
@@ -103,6 +108,22 @@ test('a first and a second payment file', async ({ app, t }) => {
   await app.press(t('exports.payments.create'));
   await app.expectText(t('exports.payments.repeatTitle'));
   await app.capture('payment-file-repeat');
+});
+
+test('the invoices of a payment file', async ({ app, t }) => {
+  const admin = await createAdmin();
+  const invoices = [
+    await createPayableInvoice(admin),
+    await createPayableInvoice(admin, { supplier: 'Wäscherei Limmat', amount: '684.30' }),
+  ];
+  await createPaymentFile(admin, invoices, format(addDays(new Date(), 1), 'yyyy-MM-dd'));
+  await app.open(admin);
+  await app.openModule('Creditors');
+  await app.page.getByRole('radio', { name: t('creditors.filters.approved') }).click();
+  await app.expectText(t('creditors.markExportedPaid', { count: 2 }));
+  await app.capture('payment-file-unpaid');
+  await app.getText(t('creditors.markExportedPaid', { count: 2 })).click();
+  await app.capture('payment-file-mark-paid');
 });
 
 test('nothing to pay', async ({ app, t }) => {

@@ -1,5 +1,6 @@
 const { createAdmin } = require('../../dev/scripts/testCompany');
 const { test } = require('../support/fixtures');
+const { captureQueryStates } = require('../support/queryStates');
 const { startCardDrag } = require('../support/taskBoard');
 
 test('task list and board', async ({ app, t }) => {
@@ -9,6 +10,9 @@ test('task list and board', async ({ app, t }) => {
   await app.press(t('tasks.changeStatusOf', { title: 'Renew the work permit' }));
   await app.capture('tasks-status-sheet');
   await app.press(t('common.close'));
+  await app.press(t('tasks.filters.overdue'));
+  await app.capture('tasks-overdue');
+  await app.press(t('tasks.filters.all'));
   await app.press(t('tasks.showBoard'));
   await app.capture('tasks-board');
 
@@ -33,6 +37,9 @@ test('task details and form', async ({ app, t }) => {
   await app.press(t('tasks.share'));
   await app.capture('tasks-detail-share');
   await app.press(t('common.cancel'));
+  await app.press(t('tasks.delete'));
+  await app.capture('tasks-delete');
+  await app.press(t('common.cancel'));
   await app.press(t('tasks.edit'));
   await app.capture('tasks-form');
   await app.press(t('tasks.assignee'));
@@ -56,4 +63,23 @@ test('no tasks', async ({ app, t }) => {
   await app.press(t('tasks.new'));
   await app.press(t('tasks.create'));
   await app.capture('tasks-form-error');
+});
+
+test('an employee’s tasks', async ({ app, t }) => {
+  await app.openDemo('employee');
+  await app.openModule('Tasks');
+  await app.capture('tasks-employee');
+  await app.press(/^Update the allergen list/);
+  await app.capture('tasks-detail-employee');
+  await app.press(t('tasks.edit'));
+  await app.capture('tasks-form-employee');
+  await app.press(t('common.close'));
+  await app.press(t('common.back'));
+  await app.press(t('tasks.filters.overdue'));
+  await app.capture('tasks-overdue-empty');
+});
+
+test('loading, error and offline states', async ({ app }) => {
+  await app.openDemo('admin');
+  await captureQueryStates(app, 'tasks', '/tasks', () => app.openModule('Tasks'));
 });

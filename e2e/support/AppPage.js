@@ -73,6 +73,14 @@ class AppPage {
     await this.press(this.t('common.done'));
   }
 
+  /** Presses `label`, and answers the file picker with the buffers of `dataByName`. */
+  async pickFiles(label, dataByName, mimeType = 'application/pdf') {
+    const fileChooser = this.page.waitForEvent('filechooser');
+    await this.press(label);
+    const files = Object.entries(dataByName).map(([name, buffer]) => ({ name, buffer, mimeType }));
+    await (await fileChooser).setFiles(files);
+  }
+
   async expectText(text) {
     await expect(this.getText(text)).toBeVisible();
   }
