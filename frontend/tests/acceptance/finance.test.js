@@ -11,11 +11,7 @@ import {
   openCashBook,
   photographReceipt,
 } from '../support/cash';
-import {
-  createInvoice,
-  listInvoices,
-  openCreditors,
-} from '../support/creditors';
+import { createInvoice, listInvoices, openCreditors } from '../support/creditors';
 import { buildPdfFile, createFileAdapters } from '../support/files';
 
 it('6. Receipt scan', async () => {

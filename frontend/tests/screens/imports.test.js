@@ -1,3 +1,4 @@
+import { createRestaurantAdmin, listRevenueDays } from '../../../dev/scripts/testRevenue';
 import {
   createAdmin,
   createNetworkError,
@@ -13,7 +14,6 @@ import {
   waitForScreen,
 } from '../support';
 import { createFileAdapters, createLocalFile, readLocalFile } from '../support/files';
-import { createRestaurantAdmin, listRevenueDays } from '../support/revenue';
 
 function buildCsvFile(lines) {
   return { name: 'List.csv', type: 'text/csv', data: Buffer.from(lines.join('\r\n'), 'latin1') };
