@@ -1,4 +1,4 @@
-"""The day from which a schedule has changed, and the earlier cantons of an employee."""
+"""The day from which a schedule has changed, and the earlier locations of an employee."""
 
 import sqlalchemy as sa
 from alembic import op
@@ -10,7 +10,7 @@ down_revision = "0015"
 
 def upgrade() -> None:
     op.add_column(
-        "employee", sa.Column("earlier_cantons", JSONB(), server_default="[]", nullable=False)
+        "employee", sa.Column("earlier_locations", JSONB(), server_default="[]", nullable=False)
     )
     op.add_column("employee", sa.Column("schedule_change_date", sa.Date()))
     op.execute("""

@@ -8,8 +8,8 @@ from rappo.audit.services import record_audit_event
 from rappo.core.dates import get_today
 from rappo.core.errors import ConflictError, FieldError
 from rappo.core.records import apply_changes, check_version
-from rappo.employees.canton_history import record_location_change
 from rappo.employees.employment import check_date_not_before, end_employment
+from rappo.employees.location_history import record_location_change
 from rappo.employees.models import Employee
 from rappo.employees.queries import select_visible_employees
 from rappo.employees.schedule_changes import mark_schedule_changed
@@ -44,17 +44,13 @@ def update_membership(
     check_locations_visible(actor, location_ids)
     if role is not Role.ADMIN:
         check_other_admin_remains(membership)
+    record_location_change(employee, location_ids)
     values = {"role": role, "location_ids": list(dict.fromkeys(location_ids))}
     if changes := apply_changes(membership, values):
         employee.version += 1
         record_audit_event(
             actor, employee, "membership_updated", name=employee.name, changes=changes
         )
-        # Before the invite is accepted, another location is a correction and not a move.
-        if employee.status is MembershipStatus.INVITED and len(employee.contracts) == 1:
-            mark_schedule_changed(employee)
-        elif "location_ids" in changes:
-            record_location_change(employee, changes["location_ids"]["old"], get_today())
         publish_membership_change(membership)
     return employee
 

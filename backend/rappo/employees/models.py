@@ -2,6 +2,7 @@ from datetime import date, datetime
 from decimal import Decimal
 from enum import StrEnum, auto
 from itertools import pairwise
+from typing import Any
 from uuid import UUID
 
 from sqlalchemy import CheckConstraint, ForeignKey, Index, Integer, Numeric, UniqueConstraint, text
@@ -144,8 +145,8 @@ class Employee(Versioned, EntityRecord):
     birth_date: Mapped[date | None]
     ahv_number: Mapped[str] = mapped_column(server_default="")
     child_count: Mapped[int] = mapped_column(server_default="0")
-    # The `canton` and ISO `last_day` of each period before a move, oldest first.
-    earlier_cantons: Mapped[list[dict[str, str]]] = mapped_column(JSONB, server_default="[]")
+    # The `location_ids` that applied before each `move_date`, a Monday. The first match counts.
+    earlier_locations: Mapped[list[dict[str, Any]]] = mapped_column(JSONB, server_default="[]")
     # The first day whose cached target or credits are invalid. See `mark_schedule_changed`.
     schedule_change_date: Mapped[date | None]
 

@@ -11,6 +11,7 @@ from uuid import UUID
 from sqlalchemy import ScalarSelect, Text, bindparam, cast, func, select
 
 from rappo.core.database import session
+from rappo.core.dates import get_week_start, list_dates
 from rappo.core.records import EntityRecord
 from rappo.core.translations import Language
 from rappo.employees.holiday_calendar import Override, list_holidays
@@ -55,10 +56,10 @@ class WorkCalendar:
         return self.get_holiday_name(employee, day, Language.EN) is not None
 
     def find_holiday_dates(self, employee: Employee, first_day: date, last_day: date) -> set[date]:
-        cantons = {period["canton"] for period in employee.earlier_cantons}
+        mondays = list_dates(get_week_start(first_day), last_day)[::7]
         return {
             day
-            for canton in cantons | {self.get_location_canton(employee.membership.location_ids)}
+            for canton in {self.get_canton(employee, monday) for monday in mondays}
             for year in range(first_day.year, last_day.year + 1)
             for day in self._get_holiday_names(canton, year, Language.EN)
             if first_day <= day <= last_day and self.is_holiday(employee, day)
@@ -73,12 +74,12 @@ class WorkCalendar:
         return name if holiday_rule is HolidayRule.CANTONAL else None
 
     def get_canton(self, employee: Employee, day: date) -> str:
-        for period in employee.earlier_cantons:
-            if day <= date.fromisoformat(period["last_day"]):
-                return period["canton"]
-        return self.get_location_canton(employee.membership.location_ids)
+        for period in employee.earlier_locations:
+            if day < date.fromisoformat(period["move_date"]):
+                return self._get_location_canton(list(map(UUID, period["location_ids"])))
+        return self._get_location_canton(employee.membership.location_ids)
 
-    def get_location_canton(self, location_ids: Sequence[UUID]) -> str:
+    def _get_location_canton(self, location_ids: Sequence[UUID]) -> str:
         """Return the canton of the first location, or else the entity's."""
         if location_ids:
             return self.cantons_by_location_id.get(location_ids[0], self.entity_canton)

@@ -18,8 +18,8 @@ from rappo.core.errors import ConflictError
 from rappo.core.mail.services import enqueue_mail
 from rappo.core.records import find_record, get_record, insert_record
 from rappo.core.translations import Language, translate_section
-from rappo.employees.canton_history import record_location_change
 from rappo.employees.employment import cancel_employment, end_employment, start_employment
+from rappo.employees.location_history import record_location_change
 from rappo.employees.queries import find_employee_by_membership
 from rappo.entities.actor import Actor
 from rappo.entities.live import publish_change
@@ -55,18 +55,20 @@ def create_invite(
     elif membership.effective_status is not MembershipStatus.REMOVED:
         raise ConflictError("already_member", f"membership {membership.id} has this email")
     check_locations_visible(actor, location_ids)
-    previous_location_ids = membership.location_ids
+    location_ids = [] if role is Role.TRUSTEE else list(dict.fromkeys(location_ids))
+    leaver = find_employee_by_membership(membership) if membership in session else None
+    if leaver:
+        record_location_change(leaver, location_ids)
     membership.role = role
     membership.status = MembershipStatus.INVITED
-    membership.location_ids = [] if role is Role.TRUSTEE else list(dict.fromkeys(location_ids))
+    membership.location_ids = location_ids
     membership.access_end_date = None
     membership.invite_language = language or actor.user.language
     insert_record(membership)
     if role is not Role.TRUSTEE:
-        employee = start_employment(membership, **employment_terms)
-        if len(employee.contracts) > 1:
-            end_previous_open_reports(actor, employee)
-            record_location_change(employee, previous_location_ids, employee.start_date)
+        start_employment(membership, **employment_terms)
+        if leaver:
+            end_previous_open_reports(actor, leaver)
     _send_invite_mail(actor, membership)
     _record_change(actor, membership, "invited", invite_id=id)
     return membership

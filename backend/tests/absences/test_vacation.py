@@ -49,7 +49,7 @@ def calculate_balances(*contracts, year=2027, absences=(), adjustments=()):
     """Calculate the balances of an employee whose entity was created in 2027."""
     entity = Entity(created_at=datetime(2027, 2, 1, tzinfo=UTC))
     employee = Employee(
-        earlier_cantons=[],
+        earlier_locations=[],
         contracts=list(contracts) or [build_contract()],
         membership=Membership(entity=entity, location_ids=[]),
     )
