@@ -22,7 +22,7 @@ from rappo.entities.actor import Actor
 from rappo.entities.actor_statements import get_visible_record
 from rappo.entities.audiences import Audience
 from rappo.entities.live import publish_change
-from rappo.entities.queries import load_visible_users
+from rappo.entities.queries import check_members_visible, load_visible_users
 
 
 def create_approval(
@@ -64,7 +64,9 @@ def update_approval(
         raise ConflictError("approval_has_decision", f"request {request_id} has a decided step")
     check_version(request.version, version)
     previous_approver_id = request.open_approver_id
-    if (approver_ids, document_ids) != (request.approver_ids, request.document_ids):
+    if (approver_ids, document_ids) == (request.approver_ids, request.document_ids):
+        check_members_visible(actor, approver_ids)
+    else:
         _replace_steps_and_links(actor, request, approver_ids, document_ids)
     # Increment the version even if only steps or documents, which are rows of their own, change.
     flag_modified(request, "title")

@@ -39,7 +39,7 @@ def post_cash_entry(
     if entry:
         check_month_open(actor.entity_id, entry.date)
     if entry and (entry.cash_book_id != book.id or not signed_amount):
-        previous_book = ledger.lock_cash_book(actor, entry.cash_book_id)
+        previous_book, entry = ledger.lock_open_entry(actor, entry.id)
         ledger.void_entry(actor, previous_book, entry)
         ledger.finish_write(actor, previous_book)
         entry = None

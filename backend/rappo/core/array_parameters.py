@@ -23,7 +23,10 @@ from sqlalchemy.types import TypeEngine
 
 
 class ArrayLiteral(TypeDecorator[Iterable[UUID | date]]):
-    """One text, because PostgreSQL parses and plans each item of a list or `ARRAY[…]` by itself."""
+    """One text, because PostgreSQL parses and plans each item of a list or `ARRAY[…]` by itself.
+
+    Items are not quoted, so they must be UUIDs or dates.
+    """
 
     impl = Text
     cache_ok = True

@@ -3,8 +3,9 @@
 from collections.abc import Callable
 from typing import Any
 
+from celery.exceptions import OperationalError as BrokerError
 from flask import Flask, current_app, g
-from redis import Redis
+from redis import Redis, RedisError
 
 from rappo.core.database import run_after_commit
 
@@ -22,7 +23,7 @@ def get_redis() -> Redis:
 
 
 def publish_after_commit(publish_message: Callable[[], object]) -> None:
-    """Like `run_after_commit`, but a failure skips the later messages of the request or job.
+    """Like `run_after_commit`, but a Redis failure skips the later messages of the request or job.
 
     Each of them would otherwise wait for its own socket timeout.
     """
@@ -32,7 +33,7 @@ def publish_after_commit(publish_message: Callable[[], object]) -> None:
             return
         try:
             publish_message()
-        except Exception:
+        except (RedisError, BrokerError, OSError):
             g.has_publish_failed = True
             raise
 

@@ -9,7 +9,7 @@ from typing import Any
 import marshmallow
 from marshmallow import fields
 
-# Fields whose values orjson encodes as marshmallow would format them.
+# orjson encodes the values of these fields as their `_serialize` would format them.
 NATIVE_FIELD_TYPES = (
     fields.Boolean,
     fields.Date,
@@ -19,6 +19,7 @@ NATIVE_FIELD_TYPES = (
     fields.String,
     fields.UUID,
 )
+NATIVE_SERIALIZERS = {field_type._serialize for field_type in NATIVE_FIELD_TYPES}
 
 
 class Schema(marshmallow.Schema):
@@ -37,7 +38,7 @@ class Schema(marshmallow.Schema):
         return [
             (field.data_key or name, field)
             for name, field in self.dump_fields.items()
-            if not isinstance(field, NATIVE_FIELD_TYPES)
+            if type(field)._serialize not in NATIVE_SERIALIZERS
         ]
 
     def _serialize(self, obj: Any, *, many: bool = False) -> Any:

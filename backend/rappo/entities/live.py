@@ -68,12 +68,11 @@ def publish_user_change(user_ids: Collection[UUID], resource: str) -> None:
 
 
 def _emit_change(
-    session_ids: Select[UUID],
+    statement: Select[UUID],
     parameters: dict[str, Any],
     resource: str,
     entity_id: str | None = None,
 ) -> None:
-    rooms = [str(session_id) for session_id in session.scalars(session_ids, parameters)]
-    # Return the connection to the pool, because an unresponsive Redis blocks until its timeout.
-    session.commit()
+    with session.get_bind().engine.connect() as connection:
+        rooms = [str(session_id) for session_id in connection.scalars(statement, parameters)]
     emit_event("changed", {"entity_id": entity_id, "resource": resource}, rooms)

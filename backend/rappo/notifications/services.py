@@ -3,7 +3,7 @@ from functools import cache
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Executable, bindparam, func, update
+from sqlalchemy import ColumnElement, Executable, bindparam, func, select, update
 from sqlalchemy.dialects.postgresql import insert
 
 from rappo.accounts.models import User
@@ -18,13 +18,19 @@ from rappo.entities.models import Membership
 from rappo.notifications.models import Notification, NotificationSettings
 from rappo.notifications.queries import build_unread_filter, select_visible_notifications
 
-DISMISS_STATEMENT = (
-    update(Notification)
+# A bulk approval that waited for a locked row could deadlock with `_mark_read` or the digest job.
+DISMISSED_IDS = (
+    select(Notification.id)
     .where(
         Notification.link == bindparam("dismissed_link"),
         Notification.kind == bindparam("dismissed_kind"),
         Notification.read_at.is_(None),
     )
+    .with_for_update(skip_locked=True)
+)
+DISMISS_STATEMENT = (
+    update(Notification)
+    .where(Notification.id.in_(DISMISSED_IDS))
     .values(read_at=bindparam("now", callable_=get_now), is_digest_pending=False)
     .returning(Notification.user_id)
     .execution_options(dml_strategy="core_only")

@@ -63,7 +63,11 @@ def _list_stored_weeks(
     key_statement: Select[Any] = statement.with_only_columns(Bundle("key", *key_columns))
     rows = fetch_page(key_statement, key_columns, cursor, limit, descending=True)
     employees = load_employees(actor, {row.employee_id for row in rows.items})
-    keys = [(employees[row.employee_id], row.start_date) for row in rows.items]
+    keys = [
+        (employees[row.employee_id], row.start_date)
+        for row in rows.items
+        if row.employee_id in employees
+    ]
     return Page(summarize_weeks(actor, keys), rows.next_cursor)
 
 

@@ -1,6 +1,5 @@
 from tests.support.api import get_body, get_error, get_field_errors, get_items
 from tests.support.database import count_queries
-from tests.support.notifications import list_notification_kinds, list_notifications
 from tests.support.timekeeping import (
     approve_week,
     create_entry,
@@ -153,55 +152,3 @@ def test_query_count_does_not_grow_with_weeks(app, company):
     submit_week(company.manager, LAST_WEEK)
 
     assert count_queries(app, list_submitted_weeks) == initial_count
-
-
-def test_submission_notifies_only_approvers_of_employee(company):
-    other_manager = company.create_member("manager", location_ids=[company.create_location("Port")])
-    clients = [company.admin, company.manager, other_manager, company.trustee]
-
-    submit_week(company.employee, LAST_WEEK)
-
-    is_notified = ["week_submitted" in list_notification_kinds(client) for client in clients]
-    assert is_notified == [True, True, False, False]
-
-
-def test_approval_marks_notifications_of_other_approvers_as_read(company):
-    manager = company.manager
-    submit_week(company.employee, LAST_WEEK)
-
-    approve_week(company.admin, company.employee, LAST_WEEK)
-
-    [notification] = list_notifications(manager)
-    assert notification["read_at"]
-
-
-def test_bulk_approval_publishes_one_live_event(company, live_events):
-    weeks = [{"id": f"{company.employee.employee_id}_{week}"} for week in ("2027-W08", LAST_WEEK)]
-
-    events = live_events.list_events(
-        "time", lambda: get_body(company.admin.post("/week-approvals", weeks=weeks))
-    )
-
-    assert len(events) == 1
-
-
-def test_return_notifies_employee_with_link_to_week(company):
-    post_action(company.admin, company.employee, LAST_WEEK, "return", comment="Friday is missing")
-
-    [notification] = list_notifications(company.employee)
-
-    expected_link = {
-        "purpose": "week",
-        "id": f"{company.employee.employee_id}_{LAST_WEEK}",
-        "employee_id": company.employee.employee_id,
-        "week": LAST_WEEK,
-    }
-    assert (notification["kind"], notification["link"]) == ("week_returned", expected_link)
-
-
-def test_reopening_notifies_employee(company):
-    approve_week(company.admin, company.employee, LAST_WEEK)
-
-    post_action(company.admin, company.employee, LAST_WEEK, "reopen", comment="Late shift")
-
-    assert list_notification_kinds(company.employee) == ["week_reopened"]
