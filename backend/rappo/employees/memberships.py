@@ -8,7 +8,7 @@ from rappo.audit.services import record_audit_event
 from rappo.core.dates import get_today
 from rappo.core.errors import ConflictError, FieldError
 from rappo.core.records import apply_changes, check_version
-from rappo.employees.employment import check_date_not_before, end_employment
+from rappo.employees.employment import cancel_employment, check_date_not_before, end_employment
 from rappo.employees.location_history import record_location_change
 from rappo.employees.models import Employee
 from rappo.employees.queries import select_visible_employees
@@ -63,11 +63,15 @@ def remove_employee(actor: Actor, employee_id: UUID, *, end_date: date) -> Emplo
 
 def set_end_date(actor: Actor, employee: Employee, end_date: date) -> None:
     """End the employment and access after `lock_member`. Ended access stays ended."""
-    # Someone who has not started yet can be removed today, before their start date.
+    # Only an employment that has not started can be cancelled, by an `end_date` before its start.
     check_date_not_before("end_date", end_date, min(employee.start_date, get_today()))
+    is_cancelled = end_date < employee.start_date
     if employee.status is not MembershipStatus.REMOVED:
-        end_access(employee.membership, end_date)
-    end_employment(employee, end_date)
+        end_access(employee.membership, get_today() if is_cancelled else end_date)
+    if is_cancelled:
+        cancel_employment(employee)
+    else:
+        end_employment(employee, end_date)
     record_audit_event(actor, employee, "removed", name=employee.name, end_date=end_date)
     publish_membership_change(employee.membership)
 

@@ -4,7 +4,14 @@ import pytest
 
 from tests.support.accounts import PASSWORD
 from tests.support.api import get_body, get_error, get_field_errors, get_items
-from tests.support.employees import get_employee, get_employee_path, post_contract, post_removal
+from tests.support.employees import (
+    IBAN,
+    get_employee,
+    get_employee_path,
+    patch_profile,
+    post_contract,
+    post_removal,
+)
 from tests.support.timekeeping import create_entry
 
 
@@ -42,12 +49,40 @@ def test_removal_rejects_end_before_start(company):
     assert get_field_errors(response) == {"end_date": "date_too_early"}
 
 
-def test_member_who_has_not_started_can_be_removed_today(company):
+@pytest.mark.parametrize("end_date", ["2027-03-11", "2027-05-02"])
+def test_removal_before_start_date_ends_access_at_once(company, end_date):
     employee = company.create_member(start_date="2027-05-03")
 
-    post_removal(company.admin, employee)
+    get_body(post_removal(company.admin, employee, end_date))
 
     assert not has_access(employee)
+
+
+def test_removal_before_start_date_deletes_employee_without_records(company):
+    employee = company.create_member(start_date="2027-05-03")
+    get_body(patch_profile(employee, iban=IBAN))
+
+    get_body(post_removal(company.admin, employee))
+
+    assert company.admin.get(get_employee_path(employee)).status_code == 404
+
+
+def test_removal_before_start_date_keeps_records(company):
+    employee = company.create_member(start_date="2027-03-12")
+    entry = create_entry(employee, "2027-03-10")
+
+    get_body(post_removal(company.admin, employee))
+
+    assert [item["id"] for item in get_items(company.admin.get("/time-entries"))] == [entry["id"]]
+
+
+def test_removal_before_return_restores_earlier_end_date(company):
+    post_removal(company.admin, company.employee, "2027-01-31")
+    company.create_member(email=company.employee.email, start_date="2027-05-03")
+
+    employee = get_body(post_removal(company.admin, company.employee))
+
+    assert (employee["start_date"], employee["end_date"]) == ("2027-01-04", "2027-01-31")
 
 
 def test_removal_keeps_time_entries(company):

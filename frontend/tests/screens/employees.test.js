@@ -96,6 +96,18 @@ it('removes an employee and invites them again', async () => {
   ]);
 });
 
+it('closes the record of an employee who is removed before their start date', async () => {
+  const admin = await createAdmin();
+  const member = await createMember(admin, { start_date: shiftDay(getToday(), 30) });
+  await openContractTab(admin, member);
+
+  await press('Remove employee');
+  await press('Remove');
+
+  await expectText('Last day saved');
+  await expectNoText('Employee record');
+});
+
 it('explains why the last admin cannot be demoted', async () => {
   const admin = await createAdmin();
   await openContractTab(admin, admin);

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { EndDateField } from './EndDateField';
 import { FormSheet } from '../../../components';
+import { navigationRef } from '../../../navigation/navigationRef';
 import { getToday } from '../../../utils/dates';
 import { useRemoveEmployee } from '../hooks';
 
@@ -18,12 +19,19 @@ export function RemovalSheet({ employee, onDismiss }) {
         submitLabel: t('leavers.remove'),
         submitVariant: 'danger',
       };
+
+  async function submitRemoval(removal) {
+    const { end_date: endDate } = await removeEmployee(employee.id, removal);
+    // The server deletes an employee who never started, so their screen has nothing to show.
+    if (!endDate && navigationRef.canGoBack()) navigationRef.goBack();
+  }
+
   return (
     <FormSheet
       form={form}
       message={t('leavers.message')}
       successMessage={t('leavers.saved')}
-      onSubmit={(removal) => removeEmployee(employee.id, removal)}
+      onSubmit={submitRemoval}
       onDismiss={onDismiss}
       {...labelProps}
     >
