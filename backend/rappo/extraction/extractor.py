@@ -1,6 +1,5 @@
 """The extractor. It trusts a QR code first, then a PDF's text layer, then OCR."""
 
-import math
 import re
 import time
 from collections.abc import Iterable, Iterator
@@ -12,7 +11,12 @@ import pypdfium2
 from cv2.typing import MatLike
 
 from rappo.core.dates import get_today
-from rappo.documents.decoding import UnreadableDocumentError, open_image, open_pdf
+from rappo.documents.decoding import (
+    MAX_DECODED_PIXEL_COUNT,
+    UnreadableDocumentError,
+    open_image,
+    open_pdf,
+)
 from rappo.extraction.parsing.document import parse_document
 from rappo.extraction.parsing.text import Transcript, join_normalized_lines
 from rappo.extraction.parsing.vat import has_vat_rate
@@ -28,7 +32,6 @@ from rappo.extraction.reading.pdf_text import read_text_layer
 from rappo.extraction.reading.qr_codes import read_qr_bill, read_qr_bill_from_photo
 
 MAX_PAGE_COUNT = 50
-MAX_IMAGE_PIXEL_COUNT = 16_000_000
 # No OCR pass starts later, so that a dense page yields a result while the request still waits.
 OCR_TIME_BUDGET_SECONDS = 6
 RENDER_SCALE = 200 / 72
@@ -48,15 +51,8 @@ def extract_proposal(file: SourceFile) -> Proposal:
 
 
 def _extract_image(file: SourceFile) -> Proposal:
-    photo = _decode_photo(file.data)
+    photo = np.asarray(open_image(file.data))
     return _parse_until_trusted(file, read_transcripts(photo), read_qr_bill_from_photo(photo))
-
-
-def _decode_photo(data: bytes) -> MatLike:
-    image = open_image(data)
-    divisor = math.ceil(math.sqrt(image.width * image.height / MAX_IMAGE_PIXEL_COUNT))
-    image = image.reduce(divisor)
-    return np.asarray(image)
 
 
 def _extract_pdf(file: SourceFile) -> Proposal:
@@ -117,7 +113,7 @@ def _find_qr_bill(pdf: pypdfium2.PdfDocument) -> Proposal:
 def _render_page(pdf: pypdfium2.PdfDocument, index: int) -> MatLike:
     with closing(pdf[index]) as page:
         width, height = page.get_size()
-        scale = min(RENDER_SCALE, (MAX_IMAGE_PIXEL_COUNT / (width * height)) ** 0.5)
+        scale = min(RENDER_SCALE, (MAX_DECODED_PIXEL_COUNT / (width * height)) ** 0.5)
         return np.array(page.render(scale=scale, rev_byteorder=True).to_numpy())
 
 
