@@ -1,3 +1,4 @@
+import gc
 import os
 from datetime import UTC, datetime
 from functools import partial
@@ -25,8 +26,17 @@ from tests.support.translations import list_untranslated_keys
 # Thursday of 2027-W10, 14:00 in Zurich.
 START_TIME = datetime(2027, 3, 11, 13, tzinfo=UTC)
 
+# Each full collection scans the objects of all imported libraries.
+gc.set_threshold(50_000)
 hypothesis.settings.register_profile("seeded", derandomize=True, deadline=None, database=None)
 hypothesis.settings.load_profile("seeded")
+
+
+@pytest.fixture(scope="module", autouse=True)
+def module_clock():
+    """Module fixtures run before `clock`, and would otherwise sign in at the real time."""
+    with time_machine.travel(START_TIME, tick=False):
+        yield
 
 
 @pytest.fixture(autouse=True)
@@ -41,6 +51,12 @@ def cheap_password_hashing():
     """Nearly every test creates accounts, and the real parameters are slow by design."""
     with patch("rappo.accounts.passwords._hasher", PasswordHasher.from_parameters(CHEAPEST)):
         yield
+
+
+@pytest.fixture(autouse=True)
+def preview_size(monkeypatch):
+    """Every upload renders a preview, which is slow at its real size."""
+    monkeypatch.setattr("rappo.documents.previews.PAGE_EDGE_PIXELS", 20)
 
 
 @pytest.fixture(scope="session")

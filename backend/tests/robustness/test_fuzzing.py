@@ -14,6 +14,10 @@ def admin(create_company):
     return create_company().admin
 
 
+def test_admin_is_signed_in(admin):
+    assert admin.get("/home").status_code == 200
+
+
 @pytest.mark.parametrize("operation_id", sorted({*ANONYMOUS_OPERATIONS, *ENTITY_OPERATIONS}))
 def test_operation_conforms_to_schema(admin, operation_id):
     fuzz_operation(admin, operation_id, REQUEST_COUNT)
