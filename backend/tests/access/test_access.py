@@ -7,7 +7,6 @@ import pytest
 
 from tests.access.all_rules import ANONYMOUS_OPERATIONS, ENTITY_OPERATIONS, USER_OPERATIONS
 from tests.access.table import ALL_ROLES
-from tests.support.accounts import sign_up
 from tests.support.api import ApiClient, get_error
 from tests.support.fuzzing import load_api_schema
 from tests.support.openapi import get_openapi_document
@@ -24,6 +23,12 @@ def operations(app):
         for method, operation in path_item.items()
         if method != "parameters"
     }
+
+
+@pytest.fixture(scope="module")
+def other_admin(create_company):
+    """The admin of an unrelated entity. Tests can share it, because its requests are rejected."""
+    return create_company().admin
 
 
 def send_request(client, method, request):
@@ -48,16 +53,17 @@ def test_user_operation_rejects_anonymous_caller(anonymous_client, operations, o
 
 
 @pytest.mark.parametrize("operation_id", sorted(ENTITY_OPERATIONS))
-def test_entity_operation_rejects_other_callers(app, create_company, operations, operation_id):
+def test_entity_operation_rejects_other_callers(
+    app, company, other_admin, operations, operation_id
+):
     rule = ENTITY_OPERATIONS[operation_id]
-    company = create_company()
     request = rule.build_request(company)
-    non_member = sign_up(app)
+    non_member = ApiClient(app, other_admin.token)
     non_member.entity_id = company.entity_id
     callers = {"anonymous": ApiClient(app), "non_member": non_member}
     callers |= {role: getattr(company, role) for role in ALL_ROLES if role not in rule.roles}
     if RECORD_ID_PATTERN.search(f"{request.path} {request.json}"):
-        callers["admin_in_other_entity"] = create_company().admin
+        callers["admin_in_other_entity"] = other_admin
 
     method, _ = operations[operation_id]
     status_codes = {

@@ -25,6 +25,8 @@ def test_log_filters_by_area(company):
 
 
 def test_log_filters_by_actor(company):
+    upload_document(company.trustee)
+
     events = list_audit_events(company.admin, actor_id=company.trustee.user_id)
 
     assert [event["actor"]["name"] for event in events] == ["Reto Meier"]

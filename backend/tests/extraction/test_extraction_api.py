@@ -6,8 +6,9 @@ from celery.exceptions import SoftTimeLimitExceeded
 
 from rappo.extraction import jobs, services
 from tests.support.api import get_body, get_error, run_concurrently
+from tests.support.creditors import QR_IBAN
 from tests.support.documents import build_pdf, upload_document
-from tests.support.scans import QR_IBAN, build_invoice_pdf, build_qr_reference
+from tests.support.scans import build_invoice_pdf, build_qr_reference
 
 
 @pytest.fixture

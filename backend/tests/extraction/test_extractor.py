@@ -11,6 +11,7 @@ from rappo.extraction.extractor import extract_proposal
 from rappo.extraction.proposal import ExtractionError, SourceFile, serialize_proposal
 from tests.support import scans
 from tests.support.documents import build_pdf
+from tests.support.images import encode_image
 
 DAY = date(2027, 1, 9)
 ITEMS = [("Schrauben 4x40", "37.70"), ("Werkzeugkoffer", "49.50")]
@@ -90,22 +91,20 @@ def test_qr_code_on_a_middle_page(invoice_pdf):
 def test_qr_code_in_a_tilted_photo(invoice_pdf):
     photo = DEGRADATIONS["tilted"](scans.render_first_page(invoice_pdf))
 
-    result = extract_file(scans.encode_image(photo))
+    result = extract_file(encode_image(photo))
 
     assert (result["supplier"], result["confidence"]["supplier"]) == ("Alpina Getränke AG", 1)
 
 
 @pytest.mark.parametrize("size", [(1200, 1600), (1, 1), (4000, 2)])
 def test_blank_image_fails(size):
-    assert (
-        get_failure_reason(scans.encode_image(Image.new("RGB", size, "white"))) == "nothing_found"
-    )
+    assert get_failure_reason(encode_image(Image.new("RGB", size, "white"))) == "nothing_found"
 
 
 def test_picture_without_text_fails():
     picture = Image.effect_mandelbrot((1200, 900), (-0.8, 0.05, -0.7, 0.15), 200)
 
-    assert get_failure_reason(scans.encode_image(picture)) == "nothing_found"
+    assert get_failure_reason(encode_image(picture)) == "nothing_found"
 
 
 def test_pdf_of_500_pages_fails():
@@ -114,7 +113,7 @@ def test_pdf_of_500_pages_fails():
 
 @pytest.mark.filterwarnings("ignore::PIL.Image.DecompressionBombWarning")
 def test_image_of_over_100_megapixels_fails():
-    data = scans.encode_image(Image.new("1", (11_000, 10_000)), "PNG")
+    data = encode_image(Image.new("1", (11_000, 10_000)), "PNG")
 
     assert get_failure_reason(data, "image/png") == "too_large"
 

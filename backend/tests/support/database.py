@@ -22,6 +22,7 @@ def create_temporary_database():
     engine = create_database_engine(build_database_url("postgres"))
     with engine.connect().execution_options(isolation_level="AUTOCOMMIT") as connection:
         connection.execute(text(f"CREATE DATABASE {database_name}"))
+        connection.execute(text(f"ALTER DATABASE {database_name} SET synchronous_commit = off"))
         try:
             yield build_database_url(database_name)
         finally:

@@ -5,7 +5,7 @@ from PIL import ExifTags, Image
 ROTATE_CLOCKWISE = 6
 
 
-def encode_image(image, image_format, **options):
+def encode_image(image, image_format="JPEG", **options):
     buffer = BytesIO()
     image.save(buffer, image_format, **options)
     return buffer.getvalue()

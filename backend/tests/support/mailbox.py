@@ -2,6 +2,7 @@
 
 import re
 import socket
+from collections import defaultdict
 from email import message_from_bytes, policy
 
 from aiosmtpd.controller import Controller
@@ -9,7 +10,7 @@ from aiosmtpd.controller import Controller
 
 class Mailbox:
     def __init__(self):
-        self.messages = []
+        self.contents_by_recipient = defaultdict(list)
         self.rejected_recipients = set()
         with socket.create_server(("127.0.0.1", 0)) as probe:
             port = probe.getsockname()[1]
@@ -19,11 +20,13 @@ class Mailbox:
     async def handle_DATA(self, _server, _session, envelope):  # noqa: N802 (aiosmtpd hook)
         if self.rejected_recipients.intersection(envelope.rcpt_tos):
             return "450 mailbox unavailable"
-        self.messages.append(message_from_bytes(envelope.content, policy=policy.default))
+        for recipient in envelope.rcpt_tos:
+            self.contents_by_recipient[recipient].append(envelope.content)
         return "250 OK"
 
     def list_messages(self, recipient):
-        return [message for message in self.messages if message["To"] == recipient]
+        contents = self.contents_by_recipient[recipient]
+        return [message_from_bytes(content, policy=policy.default) for content in contents]
 
     def get_link_token(self, recipient):
         text = self.list_messages(recipient)[-1].get_body("plain").get_content()

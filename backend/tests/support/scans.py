@@ -12,8 +12,9 @@ from stdnum import iban
 from stdnum.ch import esr
 
 from rappo.core.money import calculate_included_vat
+from tests.support.creditors import QR_IBAN, QR_REFERENCE
+from tests.support.images import encode_image
 
-QR_IBAN = "CH2231999000000012345"
 STANDARD_VAT_RATE = Decimal("8.1")
 
 
@@ -67,12 +68,6 @@ def render_first_page(data, scale=3):
         return pdf[0].render(scale=scale).to_pil().convert("RGB")
 
 
-def encode_image(image, image_format="JPEG"):
-    buffer = BytesIO()
-    image.save(buffer, image_format)
-    return buffer.getvalue()
-
-
 def format_amount(amount):
     return f"{amount:,.2f}".replace(",", "'")
 
@@ -119,7 +114,7 @@ def build_qr_payload(
     creditor=("S", "Alpina Getränke AG", "Industriestrasse", "8", "6005", "Luzern", "CH"),
     account=QR_IBAN,
     amount="729.20",
-    reference="000000000000000000000010014",
+    reference=QR_REFERENCE,
     billing_information="",
 ):
     reference_type = "SCOR" if reference.startswith("RF") else "QRR" if reference else "NON"
