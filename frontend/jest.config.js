@@ -25,6 +25,6 @@ module.exports = {
   testTimeout: 180_000,
   projects: [
     buildProject('ios', ['acceptance', 'adapters', 'screens', 'unit']),
-    buildProject('android', ['acceptance', 'adapters']),
+    buildProject('android', ['acceptance', 'adapters', 'android']),
   ],
 };

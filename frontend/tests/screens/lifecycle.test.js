@@ -4,6 +4,7 @@ import { Appearance, Keyboard } from 'react-native';
 import { queryClient } from '../../src/api/queryClient';
 import {
   createAdmin,
+  expectDrawerStatus,
   expectNoText,
   expectText,
   fill,
@@ -97,6 +98,15 @@ it('closes a dialog when a link opens another screen', async () => {
   await openApprovalLink();
 
   await expectNoText('Keep editing');
+});
+
+it('closes the drawer when a link opens another screen', async () => {
+  await press('Menu');
+  await expectDrawerStatus('open');
+
+  await openApprovalLink();
+
+  await expectDrawerStatus('closed');
 });
 
 it('hides a sheet while the screen of a link is above its own', async () => {

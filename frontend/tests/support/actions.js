@@ -1,7 +1,10 @@
 /** User actions, by visible labels. Each waits for its control. */
+import { getDrawerStatusFromState } from '@react-navigation/drawer';
 import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { parseISO } from 'date-fns/parseISO';
 import { Platform } from 'react-native';
+
+import { navigationRef } from '../../src/navigation/navigationRef';
 
 const PRESSABLE_ROLES = /^(button|radio|checkbox|tab)$/;
 
@@ -81,4 +84,12 @@ export function expectLabel(label) {
 
 export function expectNoText(text) {
   return waitForScreen(() => expect(screen.queryAllByText(text).length).toBe(0));
+}
+
+/** Reads the navigation state, because the drawer moves on the UI thread. */
+export function expectDrawerStatus(expectedStatus) {
+  return waitForScreen(() => {
+    const [mainRoute] = navigationRef.getRootState().routes;
+    expect(getDrawerStatusFromState(mainRoute.state)).toBe(expectedStatus);
+  });
 }
