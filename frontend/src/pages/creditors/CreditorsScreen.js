@@ -88,7 +88,11 @@ export function CreditorsScreen({ navigation, route }) {
               onChange={setSearchText}
             />
             {!isSearching && (
-              <StatusFilters summary={summary} filter={filter} onChange={setFilter} />
+              <StatusFilters
+                summary={query.isLoadingError ? undefined : summary}
+                filter={filter}
+                onChange={setFilter}
+              />
             )}
             <UploadRows purpose="invoice" />
           </>

@@ -6,7 +6,7 @@ import { FilterPills, Notice } from '../../../components';
 
 const FILTERS = ['extracted', 'to_check', 'approved', 'overdue', 'paid', 'voided'];
 
-/** `summary` is undefined until it has loaded. */
+/** Without a `summary`, only the pills appear, which leaves room for the list's error state. */
 export function StatusFilters({ summary, filter, onChange }) {
   const { t } = useTranslation();
   const options = FILTERS.map((value) => ({

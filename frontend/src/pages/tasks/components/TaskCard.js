@@ -10,7 +10,7 @@ export function TaskCard({ task, onChooseStatus, ...pressProps }) {
   return (
     <View>
       <Card style={styles.card} {...pressProps}>
-        <Text variant="strong" numberOfLines={3} style={styles.title}>
+        <Text variant="strong" numberOfLines={5} style={styles.title}>
           {task.title}
         </Text>
         <TaskBadges task={task}>
