@@ -10,6 +10,13 @@ test('clients and month end', async ({ app, t }) => {
   await app.expectText(t('creditors.openTotal'));
   await app.capture('creditors-overdue');
   await app.press(t('tabs.Clients'));
+  await app.page
+    .getByText(new RegExp(t('clients.items.weeks_not_approved_other', { count: '\\d+' })))
+    .first()
+    .click();
+  await app.expectText(t('menu.Timesheets'));
+  await app.capture('clients-overdue-weeks');
+  await app.press(t('tabs.Clients'));
   await app.press(/^Restaurant Seeblick/);
   await app.capture('clients-month-end');
 });

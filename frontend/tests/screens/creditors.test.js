@@ -3,7 +3,16 @@ import { screen } from '@testing-library/react-native';
 import { createPayableInvoice, createPaymentFile } from '../../../dev/scripts/testPayments';
 import { buildInvoicePdf } from '../../../dev/scripts/testScans';
 import { getToday } from '../../src/utils/dates';
-import { createAdmin, expectText, fill, press, pressInDialog, select } from '../support';
+import {
+  createAdmin,
+  createNetworkError,
+  expectText,
+  fill,
+  press,
+  pressInDialog,
+  select,
+  setRequestInterceptor,
+} from '../support';
 import { createInvoice, listInvoices, openCreditors } from '../support/creditors';
 import { buildPdfFile } from '../support/files';
 
@@ -84,14 +93,34 @@ it('approves an invoice and records its payment', async () => {
   await expectText('Marked as paid');
 });
 
-it('marks only the invoices of a payment file as paid', async () => {
+/** Opens the payment of a file that holds two of three approved invoices. */
+async function openFilePayment() {
   const invoices = await Promise.all(
     ['1', '2', '3'].map((number) => createPayableInvoice(admin, { invoice_no: number })),
   );
   await createPaymentFile(admin, invoices.slice(0, 2), getToday());
   await openCreditors(admin);
-
   await select('Approved 3', 'Mark 2 invoices as paid');
+}
+
+it('continues with the unpaid invoice after a lost connection', async () => {
+  await openFilePayment();
+  let paymentCount = 0;
+  setRequestInterceptor((config, sendRequest) => {
+    if (!config.url.endsWith('/pay')) return sendRequest();
+    paymentCount += 1;
+    return paymentCount === 2 ? Promise.reject(createNetworkError(config)) : sendRequest();
+  });
+
+  await press('Save payment');
+  await press('Retry');
+
+  await expectText('Payment saved');
+});
+
+it('marks only the invoices of a payment file as paid', async () => {
+  await openFilePayment();
+
   await press('Save payment');
 
   await expectText('Payment saved');

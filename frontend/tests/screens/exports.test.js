@@ -15,6 +15,7 @@ import {
   press,
   pressInDialog,
   renderApp,
+  setRequestInterceptor,
 } from '../support';
 import { createFileAdapters, readLocalFile } from '../support/files';
 
@@ -64,6 +65,21 @@ it('names a missing account number before the export runs', async () => {
 
   await expectText('Flowers');
   expect(screen.getByRole('button', { name: 'Create export' })).toBeDisabled();
+});
+
+it('starts a failed export again', async () => {
+  setRequestInterceptor(async (config, sendRequest) => {
+    const response = await sendRequest();
+    return { ...response, data: response.data.replace(/"status": ?"done"/, '"status":"failed"') };
+  });
+  await openExport('Payroll');
+  await expectText(/^The file couldn’t be created/);
+
+  await press('Retry');
+  setRequestInterceptor(null);
+
+  await expectText('Export ready');
+  expect((await admin.api.get('/exports')).items).toHaveLength(2);
 });
 
 it('mails a link to a recent export', async () => {
