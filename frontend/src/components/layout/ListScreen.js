@@ -2,6 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import { View } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
 
+import { ListCell } from './ListCell';
 import { getContentPadding, ScreenFrame } from './ScreenFrame';
 import { useHeaderOverlap } from './useHeaderOverlap';
 import { useRefreshControl } from './useRefreshControl';
@@ -66,6 +67,7 @@ export function ListScreen({ query, buildSections, listHeader, emptyState, ...fr
         keyExtractor={(cell) => cell.key}
         getItemType={(cell) => cell.type}
         renderItem={({ item }) => <Cell cell={item} />}
+        CellRendererComponent={ListCell}
         ListHeaderComponent={
           listHeader ? <View style={styles.listHeader}>{listHeader}</View> : null
         }
