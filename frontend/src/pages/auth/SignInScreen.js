@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { FilterPills, HeaderBackground, Logo, Text, TextLink } from '../../components';
 import { LANGUAGE_OPTIONS, setLanguage } from '../../i18n/language';
-import { CONTENT_COLUMN, createStyles, SCREEN_PADDING } from '../../theme';
+import { CONTENT_COLUMN, createStyles, SCREEN_PADDING, useIsSmallScreen } from '../../theme';
 import { SignInForm } from './components/SignInForm';
 
 const LANGUAGE_CODE_OPTIONS = LANGUAGE_OPTIONS.map(({ value }) => ({
@@ -19,6 +19,7 @@ export function SignInScreen({ navigation }) {
   const { t, i18n } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const isSmallScreen = useIsSmallScreen();
   return (
     <KeyboardAwareScrollView
       bottomOffset={KEYBOARD_OFFSET}
@@ -27,11 +28,13 @@ export function SignInScreen({ navigation }) {
       contentContainerStyle={[styles.page, { paddingBottom: insets.bottom + 20 }]}
     >
       <HeaderBackground hasOverlap>
-        <View style={styles.brand}>
-          <Logo />
-          <Text variant="display" tone="onBrand" style={styles.name}>
-            Rappo
-          </Text>
+        <View style={[styles.brand, isSmallScreen && styles.smallBrand]}>
+          <View style={[styles.wordmark, isSmallScreen && styles.smallWordmark]}>
+            <Logo size={isSmallScreen ? 44 : 60} />
+            <Text variant="display" tone="onBrand">
+              Rappo
+            </Text>
+          </View>
           <Text variant="input" tone="onBrand">
             {t('auth.tagline')}
           </Text>
@@ -63,7 +66,10 @@ export function SignInScreen({ navigation }) {
 const useStyles = createStyles((palette) => ({
   page: { flexGrow: 1, backgroundColor: palette.page },
   brand: { maxWidth: 280, gap: 4, paddingTop: 36, paddingBottom: 16, paddingHorizontal: 8 },
-  name: { marginTop: 12 },
+  // Keeps the links for new users in view.
+  smallBrand: { gap: 8, paddingTop: 4, paddingBottom: 0 },
+  wordmark: { gap: 16 },
+  smallWordmark: { flexDirection: 'row', alignItems: 'center', gap: 12 },
   content: { ...CONTENT_COLUMN, flexGrow: 1, gap: 14, paddingHorizontal: SCREEN_PADDING },
   signUpLine: {
     flexDirection: 'row',

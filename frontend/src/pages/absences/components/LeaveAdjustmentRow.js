@@ -13,14 +13,12 @@ export function LeaveAdjustmentRow({ adjustment }) {
   const { t } = useTranslation();
   const deleteAdjustment = useDeleteLeaveAdjustment();
   const { id, account, kind, days, reason, created_at: createdAt } = adjustment;
-  const title = joinParts(
-    t(`leave.adjustments.kinds.${kind}`),
-    formatDayCount(days, { isSigned: kind === 'correction' }),
-  );
+  const title = formatDayCount(days, { isSigned: kind === 'correction' });
+  const kindLabel = t(`leave.adjustments.kinds.${kind}`);
   const action = useAction(() => deleteAdjustment(id), {
     confirmation: {
       title: t('leave.adjustments.deleteTitle'),
-      message: title,
+      message: joinParts(kindLabel, title),
       confirmLabel: t('common.delete'),
       isDestructive: true,
     },
@@ -38,7 +36,12 @@ export function LeaveAdjustmentRow({ adjustment }) {
     <Row
       {...KIND_STYLES[account]}
       title={title}
-      subtitle={joinParts(t(`absenceKinds.${account}`), reason, formatDay(getLocalDay(createdAt)))}
+      subtitle={joinParts(
+        kindLabel,
+        t(`absenceKinds.${account}`),
+        reason,
+        formatDay(getLocalDay(createdAt)),
+      )}
       trailing={deleteButton}
     />
   );

@@ -17,6 +17,14 @@ export function LeaveList({ header, filterPills, employee }) {
   const balanceEmployee = employee ?? ownEmployee;
   const { canRequestLeave } = useAbsenceRights(balanceEmployee.id);
   const hasNames = usePermission('read_employees') && !employee;
+  const isEmpty = query.data?.length === 0;
+  const newButton = canRequestLeave && (
+    <OnlineButton
+      icon="plus"
+      label={t('leave.new')}
+      onPress={() => openRoute('LeaveForm', { employee })}
+    />
+  );
   return (
     <ListScreen
       header={header}
@@ -29,20 +37,19 @@ export function LeaveList({ header, filterPills, employee }) {
       listHeader={
         <>
           {filterPills}
-          {balanceEmployee.id && <LeaveSummary employee={balanceEmployee} isCompact={hasNames} />}
+          {balanceEmployee.id && (
+            <LeaveSummary
+              employee={balanceEmployee}
+              isCompact={hasNames || (isEmpty && !employee)}
+            />
+          )}
         </>
       }
-      floatingAction={
-        canRequestLeave && (
-          <OnlineButton
-            icon="plus"
-            label={t('leave.new')}
-            onPress={() => openRoute('LeaveForm', { employee })}
-          />
-        )
-      }
+      floatingAction={!isEmpty && newButton}
       emptyState={
-        <EmptyState icon="beach" title={t('leave.emptyTitle')} message={t('leave.emptyMessage')} />
+        <EmptyState icon="beach" title={t('leave.emptyTitle')} message={t('leave.emptyMessage')}>
+          {newButton}
+        </EmptyState>
       }
     />
   );

@@ -8,8 +8,8 @@ import { useLeaveYearQuery } from '../hooks';
 import { KIND_STYLES } from '../kinds';
 
 /**
- * This year's vacation balance, which opens its details. `isCompact` is the user's own balance
- * above a list of the team. `fallback` is shown where no balance exists or is loaded.
+ * This year's vacation balance, which opens its details. `isCompact` draws the user's own balance
+ * as one row. `fallback` is shown where no balance exists or is loaded.
  */
 export function LeaveSummary({ employee, isCompact = false, fallback = null }) {
   const { t } = useTranslation();

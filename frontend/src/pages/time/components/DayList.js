@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { EntryRow } from './EntryRow';
 import { PendingShiftRow } from './PendingShifts';
-import { EmptyState, OnlineButton, RowGroup, SectionHeader, TextLink } from '../../../components';
+import { Row, RowGroup, SectionHeader, TextLink } from '../../../components';
 import { useIsOnline } from '../../../stores/connectionStore';
 import { formatDayTitle } from '../../../utils/dateFormats';
 import { getLocalDay, getToday } from '../../../utils/dates';
@@ -54,24 +54,29 @@ export function DayList({ week, pendingShifts = [] }) {
     .filter((day) => day.entries.length + day.pendingShifts.length > 0)
     .reverse();
   const defaultDay = week.days.find((day) => day.date === getToday()) ?? week.days[0];
-  const addProps = {
-    icon: 'plus',
-    label: t('entries.add'),
-    onPress: () => openEntryForm(week, { day: defaultDay.date, weekStatus: week.status }),
-  };
+  const addLink = week.can_edit && (
+    <TextLink
+      icon="plus"
+      label={t('entries.add')}
+      disabled={!isOnline}
+      onPress={() => openEntryForm(week, { day: defaultDay.date, weekStatus: week.status })}
+    />
+  );
 
   if (days.length === 0) {
     return (
-      <EmptyState
-        icon="clock-outline"
-        title={t('entries.emptyTitle')}
-        message={t('entries.emptyMessage')}
-      >
-        {week.can_edit && <OnlineButton variant="tonal" {...addProps} />}
-      </EmptyState>
+      <>
+        <SectionHeader title={t('entries.title')} trailing={addLink} />
+        <RowGroup>
+          <Row
+            icon="clock-outline"
+            title={t('entries.emptyTitle')}
+            subtitle={t('entries.emptyMessage')}
+          />
+        </RowGroup>
+      </>
     );
   }
-  const addLink = week.can_edit && <TextLink disabled={!isOnline} {...addProps} />;
   return days.map((day, index) => (
     <DaySection key={day.date} week={week} day={day} trailing={index === 0 && addLink} />
   ));
