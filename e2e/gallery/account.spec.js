@@ -55,6 +55,11 @@ test('former members as the admin sees them', async ({ app, t }) => {
   await app.open(admin);
   await app.expectText(t('clock.overlong.action'));
   await app.capture('account-leaver-clock');
+  await app.openModule('Employees');
+  await app.press(new RegExp(`^${t('employees.filters.removed')}`));
+  await app.press(/^Marta Silva/);
+  await app.expectText(t('months.title'));
+  await app.capture('account-leaver-record');
   await app.press(t('clock.overlong.action'));
   await app.expectText(t('entries.edit'));
   await app.capture('account-leaver-entry');

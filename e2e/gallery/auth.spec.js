@@ -27,6 +27,20 @@ test('sign in and sign up', async ({ app, t }) => {
   await app.capture('auth-discard-dialog');
 });
 
+test('sign in without a server', async ({ app, t }) => {
+  await app.open();
+  await app.fill(t('common.email'), 'anna@example.com');
+  await app.fill(t('common.password'), 'not my password');
+  await app.setOffline(true);
+  await app.press(t('auth.signIn'));
+  await app.expectText(t('errors.network_error'));
+  await app.capture('auth-sign-in-unreachable');
+  await app.setOffline(false);
+  await openPastedLink(app, 'example.com');
+  await app.expectText(t('auth.notRappoLink'));
+  await app.capture('auth-paste-link');
+});
+
 test('mail links', async ({ app, t }) => {
   const email = generateEmail();
   await (await createAdmin()).api.post('/invites', { email, role: 'employee', first_name: 'Nina' });
@@ -40,6 +54,10 @@ test('mail links', async ({ app, t }) => {
     await app.expectText(t(`auth.linkTitles.${purpose}`));
     await app.capture(`auth-link-${purpose}`);
   }
+  await app.fill(t('auth.newPassword'), 'another password');
+  await app.press(t('common.save'));
+  await app.expectText(t('errors.link_invalid'));
+  await app.capture('auth-link-reset-expired');
 });
 
 test('first company', async ({ app, t }) => {
@@ -50,4 +68,7 @@ test('first company', async ({ app, t }) => {
   await app.capture('entities-create');
   await app.press(t('entities.industry'));
   await app.capture('entities-industry-sheet');
+  await app.press(t('industries.hospitality'));
+  await app.press(t('entities.canton'));
+  await app.capture('entities-canton-sheet');
 });

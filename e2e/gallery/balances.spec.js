@@ -72,6 +72,7 @@ test('changed week and missing days', async ({ app, t }) => {
   await app.capture('balances-changed-week');
   await app.press(t('timesheets.reopen.action'));
   await app.fill(t('common.comment'), 'Late report');
+  await app.capture('timesheets-reopen-sheet');
   await app.press(t('timesheets.reopen.title'));
   await app.expectText(t('weeks.credited'));
   await app.capture('balances-week-credits');

@@ -8,7 +8,7 @@ test('employees and invites', async ({ app, t }) => {
   await app.press(t('leavers.remove'));
   await app.capture('employees-remove-trustee');
   await app.press(t('common.cancel'));
-  await app.press(/^nina@/);
+  await app.press(/^Nina Graf/);
   await app.capture('employees-invite-sheet');
   await app.press(t('common.close'));
   await app.fill(t('employees.search'), 'xyz');
@@ -17,8 +17,13 @@ test('employees and invites', async ({ app, t }) => {
   await app.press(t('invites.title'));
   await app.fill(t('employees.workload'), '80');
   await app.capture('employees-invite');
+  await app.press(t('employees.role'));
+  await app.capture('employees-invite-roles');
+  await app.press(t('roles.manager'));
   await app.press(t('locations.title'));
   await app.capture('employees-invite-locations');
+  await app.press(t('locations.new'));
+  await app.capture('employees-invite-new-location');
 });
 
 test('employees of a new entity', async ({ app, t }) => {
@@ -82,11 +87,23 @@ test('employee as a manager', async ({ app, t }) => {
   await app.capture('employee-as-manager');
 });
 
+test('employee as a trustee', async ({ app, t }) => {
+  await app.openDemo('trustee');
+  await app.openModule('Employees');
+  await app.capture('employees-as-trustee');
+  await app.press(/^Jonas Frei/);
+  await app.press(t('employees.tabs.employment'));
+  await app.capture('employee-as-trustee');
+});
+
 test('profile', async ({ app, t }) => {
   await app.openDemo('employee');
   await app.openModule('Settings');
   await app.press(t('profile.title'));
   await app.capture('profile');
+  await app.press(t('profile.balances'));
+  await app.capture('profile-balances');
+  await app.press(t('common.back'));
   await app.press(t('common.edit'));
   await app.capture('profile-form');
   await app.fill(t('profile.fields.ahv_number'), '756.1234.5678.90');

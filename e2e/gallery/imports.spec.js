@@ -10,11 +10,8 @@ const EMPLOYEE_LINES = [
   'Nina;Roth;nina.roth@example.com;;2024-02-01;0.6',
 ];
 
-async function chooseFile(app, labelKey, name, lines) {
-  const fileChooser = app.page.waitForEvent('filechooser');
-  await app.press(app.t(labelKey));
-  const buffer = Buffer.from(lines.join('\r\n'));
-  await (await fileChooser).setFiles({ name, buffer, mimeType: 'text/csv' });
+function chooseFile(app, labelKey, name, lines) {
+  return app.pickFiles(app.t(labelKey), { [name]: Buffer.from(lines.join('\r\n')) }, 'text/csv');
 }
 
 test('employee import', async ({ app, t }) => {
@@ -22,7 +19,6 @@ test('employee import', async ({ app, t }) => {
     chooseFile(app, 'imports.chooseAnotherFile', 'Personal.csv', lines);
   await app.open(await createAdmin());
   await app.openModule('Employees');
-  await app.capture('imports-employees-link');
   await app.press(t('imports.employees.link'));
   await app.capture('imports-employees');
   await chooseFile(app, 'imports.chooseFile', 'Personal.csv', ['Vorname;Name', 'Nina;Roth']);
@@ -41,6 +37,7 @@ test('employee import', async ({ app, t }) => {
   await app.capture('imports-employees-confirmation');
   await app.press(t('imports.confirm'));
   await app.expectText(t('imports.employees.success', { count: 3 }));
+  await app.capture('imports-employees-invited');
   await app.press(t('imports.employees.link'));
   await chooseFile(app, 'imports.chooseFile', 'Personal.csv', EMPLOYEE_LINES);
   await app.expectText(t('imports.nothingNew'));

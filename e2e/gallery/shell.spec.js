@@ -11,6 +11,17 @@ for (const role of ['admin', 'manager', 'employee', 'trustee']) {
   });
 }
 
+test('up next of an admin, offline', async ({ app, t }) => {
+  await app.openDemo('admin');
+  await app
+    .getText(t('home.upNext.profile_changes', { count: 2 }))
+    .evaluate((element) => element.scrollIntoView());
+  await app.capture('home-up-next');
+  await app.setOffline(true);
+  await app.getText(t('clock.idle')).scrollIntoViewIfNeeded();
+  await app.capture('home-offline');
+});
+
 test('new company', async ({ app, t }) => {
   await app.open(await createAdmin());
   await app.expectText(t('tabs.Menu'));
@@ -18,6 +29,16 @@ test('new company', async ({ app, t }) => {
   await app.openModule('Settings');
   await app.press(t('locations.title'));
   await app.capture('settings-locations-empty');
+  await app.press(t('locations.new'));
+  await app.fill(t('locations.name'), 'Lakeside');
+  await app.capture('settings-location-new');
+  await app.press(t('common.save'));
+  await app.press(t('common.back'));
+  await app.page.getByRole('tab', { name: t('tabs.Home') }).click();
+  await app.expectText(t('home.firstSteps.done'));
+  await app.capture('home-first-step-done');
+  await app.press(t('home.firstSteps.has_trustee'));
+  await app.capture('employees-invite-trustee');
 });
 
 test('entity switcher', async ({ app, t }) => {
@@ -42,6 +63,14 @@ test('settings', async ({ app, t }) => {
   await app.capture('settings-location-form');
 });
 
+test('settings of an employee', async ({ app, t }) => {
+  await app.openDemo('employee');
+  await app.openModule('Settings');
+  await app.capture('settings-employee');
+  await app.press(new RegExp(`^${t('settings.language')}`));
+  await app.capture('settings-language');
+});
+
 test('loading, error and offline states', async ({ app, t }) => {
   await app.openDemo('admin');
   await app.page.route('**/weeks?*', () => {});
@@ -54,4 +83,18 @@ test('loading, error and offline states', async ({ app, t }) => {
   await app.setOffline(true);
   await app.press(t('timesheets.filters.team'));
   await app.capture('state-offline');
+});
+
+test('crash and restart', async ({ app, t }) => {
+  // React logs the error that its boundary catches.
+  app.page.removeAllListeners('console');
+  await app.page.route('**/home', async (route) =>
+    route.fulfill({ response: await route.fetch(), json: {} }),
+  );
+  await app.open(await createAdmin());
+  await app.expectText(t('states.crashTitle'));
+  await app.capture('state-crash');
+  await app.page.unrouteAll();
+  await app.press(t('states.restart'));
+  await app.expectText(t('home.firstSteps.title'));
 });
