@@ -11,6 +11,7 @@ from rappo.accounting.queries import select_visible_categories
 from rappo.comments.models import Comment, CommentParentType
 from rappo.comments.services import create_comment
 from rappo.core.errors import ConflictError
+from rappo.core.payment_references import check_reference
 from rappo.core.records import (
     acquire_lock,
     apply_changes,
@@ -20,7 +21,6 @@ from rappo.creditors import events, matching
 from rappo.creditors.models import CreditorInvoice, InvoiceStatus
 from rappo.creditors.proposals import consume_proposal
 from rappo.creditors.queries import select_visible_invoices
-from rappo.creditors.references import check_reference
 from rappo.creditors.transitions import lock_invoice
 from rappo.creditors.vat import build_vat_values
 from rappo.documents.claims import claim_document

@@ -5,8 +5,8 @@ from marshmallow import fields
 from rappo.core.bank_fields import Iban
 from rappo.core.dates import get_today
 from rappo.core.fields import Amount, Choice, Date, List, Month, build_validation_error
+from rappo.core.payment_references import is_qr_iban
 from rappo.core.schemas import Schema
-from rappo.creditors.references import is_qr_iban
 from rappo.creditors.schemas import validate_lead_time
 from rappo.exports.models import ExportKind, ExportStatus
 from rappo.exports.payments.proposals import (

@@ -8,7 +8,7 @@ from datetime import date, datetime
 from decimal import Decimal
 from xml.etree.ElementTree import Element, SubElement, indent, tostring
 
-from rappo.creditors.references import is_qr_reference
+from rappo.core.payment_references import is_qr_reference
 
 NAMESPACE = "urn:iso:std:iso:20022:tech:xsd:pain.001.001.09"
 MAX_NAME_LENGTH = 70

@@ -3,20 +3,19 @@
 import re
 
 from stdnum import iban, iso11649
-from stdnum.ch import esr
 
+from rappo.core.payment_references import is_qr_iban, is_qr_reference
 from rappo.extraction.proposal import ProposedValue
 
 IBAN_PATTERN = re.compile(r"\b(?=([a-z]{2} ?[0-9]{2}(?:[ \t]?[0-9a-z]){11,30}))")
-QR_IBAN_PATTERN = re.compile(r"(CH|LI)[0-9]{2}3[01]")
 QR_REFERENCE_PATTERN = re.compile(r"(?<![0-9])[0-9]{2}(?: ?[0-9]{5}){5}(?![0-9])")
 CREDITOR_REFERENCE_PATTERN = re.compile(r"\brf[0-9]{2}(?: ?[0-9a-z]){1,21}")
 
 
 def is_valid_reference(reference: str, account: str) -> bool:
     """A QR-IBAN takes a QR reference of 27 digits, and any other IBAN an `RF` reference."""
-    if QR_IBAN_PATTERN.match(account):
-        return bool(QR_REFERENCE_PATTERN.fullmatch(reference)) and esr.is_valid(reference)
+    if is_qr_iban(account):
+        return is_qr_reference(reference)
     return iso11649.is_valid(reference)
 
 
@@ -28,7 +27,7 @@ def find_iban(text: str) -> ProposedValue[str] | None:
         for account in _list_prefixes(match)
         if iban.is_valid(account)
     ]
-    accounts = [account for account in accounts if QR_IBAN_PATTERN.match(account)] or accounts
+    accounts = [account for account in accounts if is_qr_iban(account)] or accounts
     if not accounts:
         return None
     return ProposedValue(accounts[0], 0.95 if len(set(accounts)) == 1 else 0.6)

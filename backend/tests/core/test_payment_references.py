@@ -1,7 +1,7 @@
 import pytest
 
 from rappo.core.errors import FieldError
-from rappo.creditors.references import check_reference, is_qr_iban
+from rappo.core.payment_references import check_reference, is_qr_iban
 from tests.support.creditors import IBAN, QR_IBAN, QR_REFERENCE
 
 RF_REFERENCE = "RF18539007547034"
