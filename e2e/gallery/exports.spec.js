@@ -122,6 +122,10 @@ test('the invoices of a payment file', async ({ app, t }) => {
   await app.page.getByRole('radio', { name: t('creditors.filters.approved') }).click();
   await app.expectText(t('creditors.markExportedPaid', { count: 2 }));
   await app.capture('payment-file-unpaid');
+  await app.getText('Wäscherei Limmat').click();
+  await app.expectText(t('creditors.markPaid'));
+  await app.capture('payment-file-invoice');
+  await app.press(t('common.back'));
   await app.getText(t('creditors.markExportedPaid', { count: 2 })).click();
   await app.capture('payment-file-mark-paid');
 });

@@ -130,6 +130,15 @@ it('marks only the invoices of a payment file as paid', async () => {
   });
 });
 
+it('warns that an approved invoice is in a payment file', async () => {
+  await createPaymentFile(admin, [await createPayableInvoice(admin)], getToday());
+  await openCreditors(admin);
+
+  await select('Approved 1', 'Alpina AG');
+
+  await expectText(/^In the payment file of/);
+});
+
 it('voids an invoice with a comment', async () => {
   await createInvoice(admin);
   await openCreditors(admin);

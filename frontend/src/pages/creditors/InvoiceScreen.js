@@ -12,6 +12,7 @@ import {
 import { InvoiceButtons, InvoiceMenu } from './components/InvoiceActions';
 import { InvoiceFacts } from './components/InvoiceFacts';
 import { InvoiceWarnings } from './components/InvoiceWarnings';
+import { PaymentFileNotice } from './components/PaymentFileNotice';
 import { PreviewLayout } from './components/PreviewLayout';
 import { formatNumberAndDate, isOpenInvoice } from './formatting';
 import { useInvoiceQuery } from './hooks';
@@ -65,6 +66,7 @@ function InvoiceDetails({ invoice, onRefresh }) {
       {invoice.status === 'to_check' && !canApprove && (
         <Notice tone="primary" message={t('creditors.awaitsApproval')} />
       )}
+      {invoice.status === 'approved' && <PaymentFileNotice invoiceId={invoice.id} />}
       <LockNotice status={invoice.status} events={eventsQuery.data} />
       <PreviewLayout documentId={invoice.document_id}>
         <InvoiceFacts invoice={invoice} />
