@@ -32,7 +32,7 @@ export const files = {
     return downloadUris.get(path);
   },
 
-  async clearDownloads() {
+  async clearCachedFiles() {
     downloadUris.forEach((uri) => URL.revokeObjectURL(uri));
     downloadUris.clear();
   },

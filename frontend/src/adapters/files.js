@@ -12,6 +12,8 @@ import { Directory, File, Paths } from 'expo-file-system';
 
 const QUEUE_DIRECTORY = 'queue';
 const DOWNLOAD_DIRECTORY = 'downloads';
+// Expo's modules write their copies of picked files to these directories of the cache.
+const PICKER_DIRECTORIES = ['DocumentPicker', 'ImageManipulator', 'ImagePicker'];
 
 /** iOS moves the document directory on an app update, so a stored `uri` can be outdated. */
 function resolveFile({ uri, storedName }) {
@@ -26,7 +28,7 @@ function deleteIfExists(entry) {
   if (entry.exists) entry.delete();
 }
 
-/** Returns a writable file at the relative `path`, which `clearDownloads` deletes. */
+/** Returns a writable file at the relative `path`, which `clearCachedFiles` deletes. */
 export function prepareDownloadFile(path) {
   const file = new File(Paths.cache, DOWNLOAD_DIRECTORY, path);
   createParentDirectory(file);
@@ -66,7 +68,9 @@ export const files = {
     return file.uri;
   },
 
-  async clearDownloads() {
-    deleteIfExists(new Directory(Paths.cache, DOWNLOAD_DIRECTORY));
+  async clearCachedFiles() {
+    for (const name of [DOWNLOAD_DIRECTORY, ...PICKER_DIRECTORIES]) {
+      deleteIfExists(new Directory(Paths.cache, name));
+    }
   },
 };

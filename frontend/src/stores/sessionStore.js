@@ -50,7 +50,7 @@ export async function endSession({ isExpired = false } = {}) {
     adapters.secureStorage.removeItem(TOKEN_KEY),
     AsyncStorage.removeItem(USER_KEY),
     clearReadCache(),
-    adapters.files.clearDownloads(),
+    adapters.files.clearCachedFiles(),
     adapters.reminders.cancelAllReminders(),
   ]);
 }

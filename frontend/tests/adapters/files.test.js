@@ -1,4 +1,4 @@
-import { File } from 'expo-file-system';
+import { File, Paths } from 'expo-file-system';
 
 import { files } from '../../src/adapters/files';
 import { buildPdf, buildPdfFile, createLocalFile, readLocalFile } from '../support/files';
@@ -11,7 +11,7 @@ async function readFormPart(file) {
   return readLocalFile((await files.createFormPart(file)).uri);
 }
 
-afterEach(() => files.clearDownloads());
+afterEach(() => files.clearCachedFiles());
 
 it('keeps a persisted file when the picked one is purged', async () => {
   const pickedFile = createLocalFile(buildPdfFile('Lease.pdf'));
@@ -28,10 +28,20 @@ it('finds a persisted file whose uri is outdated', async () => {
   expect(await readFormPart(file)).toEqual(buildPdf());
 });
 
-it('keeps a persisted file when downloads are cleared', async () => {
+it('deletes a picker’s copy when the cached files are cleared', async () => {
+  const photo = new File(Paths.cache, 'ImagePicker', 'certificate.jpg');
+  photo.parentDirectory.create({ intermediates: true });
+  photo.write('photo');
+
+  await files.clearCachedFiles();
+
+  expect(photo.exists).toBe(false);
+});
+
+it('keeps a persisted file when the cached files are cleared', async () => {
   const file = await persistExampleFile();
 
-  await files.clearDownloads();
+  await files.clearCachedFiles();
 
   expect(await readFormPart(file)).toEqual(buildPdf());
 });

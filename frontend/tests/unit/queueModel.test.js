@@ -34,7 +34,7 @@ async function startApp(server, secureValues) {
   require('../../src/adapters/registry').registerAdapters({
     reminders: { cancelAllReminders() {} },
     httpConfig: { adapter: (config) => server.receiveRequest(config) },
-    files: { clearDownloads: jest.fn() },
+    files: { clearCachedFiles: jest.fn() },
     secureStorage: {
       getItem: (key) => secureValues.get(key),
       setItem: (key, value) => secureValues.set(key, value),
