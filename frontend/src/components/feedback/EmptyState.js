@@ -21,12 +21,12 @@ function Illustration({ icon, tone }) {
   );
 }
 
-/** An illustration with a sentence. `children` are the actions below it. */
+/** A sentence, below an illustration of `icon` if given. `children` are the actions below it. */
 export function EmptyState({ icon, tone = 'primary', title, message, children }) {
   const styles = useStyles();
   return (
-    <View style={styles.container}>
-      <Illustration icon={icon} tone={tone} />
+    <View style={[styles.container, !icon && styles.compactContainer]}>
+      {icon && <Illustration icon={icon} tone={tone} />}
       <Text variant="heading" role="heading" align="center">
         {title}
       </Text>
@@ -59,6 +59,7 @@ const useStyles = createStyles((palette) => ({
     paddingBottom: 16,
     paddingHorizontal: 12,
   },
+  compactContainer: { paddingTop: 16 },
   circle: {
     alignSelf: 'center',
     alignItems: 'center',

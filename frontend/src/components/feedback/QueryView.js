@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { EmptyState } from './EmptyState';
 import { Skeleton } from './Skeleton';
 import { getErrorMessage } from '../../api/errorMessages';
+import { useIsSmallScreen } from '../../theme';
 import { Button } from '../controls/Button';
 
 /** Cached data stays visible through any error, except one saying that it is gone. */
@@ -23,6 +24,7 @@ function BackButton() {
 /** The state of a query without data: not found, offline, failed or loading. */
 export function QueryFallback({ query }) {
   const { t } = useTranslation();
+  const isSmallScreen = useIsSmallScreen();
   if (query.error?.status === 404) {
     return (
       <EmptyState
@@ -47,7 +49,8 @@ export function QueryFallback({ query }) {
   if (!query.error) return <Skeleton />;
   return (
     <EmptyState
-      icon="alert-circle-outline"
+      // On a small screen, the illustration would push Retry under a floating button.
+      icon={isSmallScreen ? undefined : 'alert-circle-outline'}
       tone="error"
       title={t('states.errorTitle')}
       message={getErrorMessage(query.error)}
