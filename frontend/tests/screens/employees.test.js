@@ -28,6 +28,12 @@ function waitForSocketEvent(socket, eventName, isMatch = () => true) {
   return new Promise((resolve) => socket.on(eventName, (event) => isMatch(event) && resolve()));
 }
 
+async function removeEmployee() {
+  await press('Remove employee');
+  await expectText(/^Remove .+\?$/);
+  await press('Remove employee');
+}
+
 it('searches the list without accents', async () => {
   const admin = await createAdmin();
   await createMember(admin, { name: 'Zoë Müller' });
@@ -83,8 +89,7 @@ it('removes an employee and invites them again', async () => {
   const member = await createMember(admin, { workload_pct: 60 });
   await openContractTab(admin, member);
 
-  await press('Remove employee');
-  await press('Remove');
+  await removeEmployee();
   await expectText('Last day saved');
   await press('Invite again');
   await press('Send invite');
@@ -101,8 +106,7 @@ it('closes the record of an employee who is removed before their start date', as
   const member = await createMember(admin, { start_date: shiftDay(getToday(), 30) });
   await openContractTab(admin, member);
 
-  await press('Remove employee');
-  await press('Remove');
+  await removeEmployee();
 
   await expectText('Last day saved');
   await expectNoText('Employee record');
@@ -125,8 +129,7 @@ it('closes the entity for an admin who removes themselves', async () => {
   await createMember(admin, { role: 'admin' });
   await openContractTab(admin, admin);
 
-  await press('Remove employee');
-  await press('Remove');
+  await removeEmployee();
 
   await expectText('Set up your company');
   await expectNoText('Muster AG');

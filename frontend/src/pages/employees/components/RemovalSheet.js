@@ -16,7 +16,7 @@ export function RemovalSheet({ employee, onDismiss }) {
     ? { title: employee.name }
     : {
         title: t('leavers.title', { name: employee.name }),
-        submitLabel: t('leavers.remove'),
+        submitLabel: t('leavers.removeEmployee'),
         submitVariant: 'danger',
       };
 
