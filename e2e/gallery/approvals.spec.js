@@ -40,6 +40,22 @@ test('completed requests', async ({ app, t }) => {
   await app.capture('approvals-approved');
 });
 
+test('a withdrawn request', async ({ app, t }) => {
+  const admin = await createAdmin();
+  const { id } = await admin.api.post('/approvals', {
+    title: 'Tax return 2025',
+    type: 'tax_return',
+    document_ids: [],
+    approver_ids: [admin.user.id],
+  });
+  await admin.api.post(`/approvals/${id}/withdraw`, { comment: 'A receipt is missing.' });
+  await app.open(admin);
+  await app.openModule('Approvals');
+  await app.press(/Tax return 2025/);
+  await app.expectText(t('approvals.intact'));
+  await app.capture('approvals-withdrawn');
+});
+
 test('editing a request', async ({ app, t }) => {
   await app.openDemo('admin');
   await app.openModule('Approvals');

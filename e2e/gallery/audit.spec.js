@@ -19,6 +19,15 @@ test('the audit log', async ({ app, t }) => {
   await app.capture('audit-no-match');
 });
 
+test('a broken chain', async ({ app, t }) => {
+  await app.overrideResponse('/audit-verification', { is_intact: false, valid_event_count: 41 });
+  await app.openDemo('admin');
+  await app.openModule('AuditLog');
+  await app.press(t('auditLog.verify'));
+  await app.expectText(t('auditLog.brokenTitle'));
+  await app.capture('audit-broken');
+});
+
 test('loading, error and offline states', async ({ app }) => {
   await app.openDemo('trustee');
   await captureQueryStates(app, 'audit', '/audit-events', () => app.openModule('AuditLog'));

@@ -84,6 +84,37 @@ test('receipt', async ({ app, t }) => {
   await app.capture('cash-category-sheet');
 });
 
+test('receipt that is being read', async ({ app, t }) => {
+  await app.page.route(/\/extract$/, () => {});
+  await openEmptyCashBook(app);
+  await app.press(t('cash.add.title'));
+  await app.pickFiles(t('cash.add.camera'), { 'receipt.jpg': buildReceiptPhoto() }, 'image/jpeg');
+  await app.expectText(t('extraction.pending'));
+  await app.capture('cash-receipt-pending', { isLoading: true });
+});
+
+test('receipt in another currency', async ({ app, t }) => {
+  await app.overrideResponse('/extract', { currency: 'EUR' });
+  await openEmptyCashBook(app);
+  await app.press(t('cash.add.title'));
+  const files = { 'stub-low-confidence.jpg': buildReceiptPhoto() };
+  await app.pickFiles(t('cash.add.camera'), files, 'image/jpeg');
+  await app.expectText(t('cash.form.foreignCurrency', { currency: 'EUR' }));
+  await app.capture('cash-receipt-foreign');
+});
+
+test('outdated count', async ({ app, t }) => {
+  const admin = await createAdmin();
+  const book = await setOpeningBalance(admin, '812.40');
+  const count = await admin.api.post(`/cash/books/${book.id}/counts`, { counted_amount: '788.40' });
+  await createCashEntry(admin, book.opening_date);
+  await app.open(admin);
+  await app.openModule('CashBook');
+  await app.getText(count.description).click();
+  await app.expectText(t('cash.count.outdated'));
+  await app.capture('cash-count-outdated');
+});
+
 test('count, void and closed month', async ({ app, t }) => {
   const admin = await createAdmin();
   const book = await setOpeningBalance(admin, '812.40');

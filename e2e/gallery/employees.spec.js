@@ -145,3 +145,14 @@ test('holidays', async ({ app, t }) => {
   await app.press(t('holidays.new'));
   await app.capture('holidays-new');
 });
+
+test('an expired invite', async ({ app, t }) => {
+  const admin = await createAdmin();
+  const invite = await admin.api.post('/invites', { email: 'nina@example.com', role: 'employee' });
+  const items = [{ ...invite, invited_at: '2026-01-05T08:00:00Z' }];
+  await app.overrideResponse('/invites', { items });
+  await app.open(admin);
+  await app.openModule('Employees');
+  await app.expectText(t('invites.expired'));
+  await app.capture('employees-invite-expired');
+});

@@ -81,6 +81,17 @@ class AppPage {
     await (await fileChooser).setFiles(files);
   }
 
+  /** Merges `values` into each of the server's responses for `pathname`. */
+  async overrideResponse(pathname, values) {
+    await this.page.route(
+      (url) => url.pathname === pathname,
+      async (route) => {
+        const response = await route.fetch();
+        await route.fulfill({ response, json: { ...(await response.json()), ...values } });
+      },
+    );
+  }
+
   async expectText(text) {
     await expect(this.getText(text)).toBeVisible();
   }
