@@ -1,6 +1,5 @@
 """The yearly balances of vacation and holiday leave."""
 
-from collections import Counter
 from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import date
@@ -119,20 +118,17 @@ class LeaveHistory:
     def _sum_usage(
         self, account: LeaveAccount, years: range, as_of: date
     ) -> dict[DayState, Fraction]:
-        usage = dict.fromkeys(DayState, Fraction(0))
+        half_day_counts = dict.fromkeys(DayState, 0)
         kind = AbsenceKind(account)
         incapacity_days = collect_incapacity_days(self.absences)
         for leave in (absence for absence in self.absences if absence.kind is kind):
             contracts_by_day = find_leave_days(self.employee, self.calendar, leave, incapacity_days)
-            day_counts = Counter(
-                state
-                for day, contract in contracts_by_day.items()
-                if contract.pay_type is PayType.MONTHLY
-                and (state := _get_day_state(leave, day, years, as_of))
-            )
-            for day_state, day_count in day_counts.items():
-                usage[day_state] += leave.fraction * day_count
-        return usage
+            half_day_count = 2 if leave.fraction == 1 else 1
+            for day, contract in contracts_by_day.items():
+                state = _get_day_state(leave, day, years, as_of)
+                if state and contract.pay_type is PayType.MONTHLY:
+                    half_day_counts[state] += half_day_count
+        return {state: Fraction(count, 2) for state, count in half_day_counts.items()}
 
 
 def calculate_leave_balances(

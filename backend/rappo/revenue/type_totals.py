@@ -7,9 +7,11 @@ from typing import Any
 from uuid import UUID
 
 from sqlalchemy import (
+    ColumnElement,
     Date,
     Executable,
     Row,
+    Select,
     any_,
     bindparam,
     cast,
@@ -73,13 +75,13 @@ def _build_refresh_statement() -> Executable:
         cast(func.date_trunc("month", RevenueDay.date), Date),
         *LINE_TYPE_COLUMNS,
     )
+    is_in_range = (RevenueDay.location_id == bindparam("location")) & RevenueDay.date.between(
+        MONTHS_START, MONTHS_END
+    )
     new_totals = (
         select(func.gen_random_uuid(), *keys, func.sum(RevenueLine.amount))
         .join_from(RevenueDay, RevenueLine)
-        .where(
-            RevenueDay.location_id == bindparam("location"),
-            RevenueDay.date.between(MONTHS_START, MONTHS_END),
-        )
+        .where(is_in_range, _build_line_filter(select(RevenueDay).where(is_in_range)))
         .group_by(*keys)
     )
     old_totals = delete(RevenueMonthTotal).where(
@@ -100,10 +102,8 @@ def _select_type_totals(actor: Actor) -> Executable:
         RevenueDay.date.between(FROM_DATE, func.least(TO_DATE, MONTHS_START - 1))
         | RevenueDay.date.between(func.greatest(FROM_DATE, MONTHS_END + 1), TO_DATE)
     )
-    # For a join, PostgreSQL would read the lines of all entities. An array goes through the index.
-    day_ids = func.array(other_days.with_only_columns(RevenueDay.id).scalar_subquery())
     line_amounts = select(*LINE_TYPE_COLUMNS, RevenueLine.amount).where(
-        RevenueLine.revenue_day_id == any_(day_ids)
+        _build_line_filter(other_days)
     )
     amounts = union_all(month_amounts, line_amounts).subquery()
     total = func.sum(amounts.c.amount).label("amount")
@@ -112,3 +112,9 @@ def _select_type_totals(actor: Actor) -> Executable:
         .group_by(*amounts.c[TYPE_COLUMN_NAMES])
         .order_by(total.desc(), amounts.c.type_name)
     )
+
+
+def _build_line_filter(days: Select[RevenueDay]) -> ColumnElement[bool]:
+    """For a join, PostgreSQL would read the lines of all entities. An array uses the index."""
+    day_ids = func.array(days.with_only_columns(RevenueDay.id).correlate(None).scalar_subquery())
+    return RevenueLine.revenue_day_id == any_(day_ids)
