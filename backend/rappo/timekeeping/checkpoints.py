@@ -63,7 +63,8 @@ def refresh_checkpoints(employee_id: UUID) -> None:
     _delete_checkpoints_after(employee.id, last_valid_date)
     if basis.checkpoint_date != latest_date:
         _insert_checkpoints(basis, calculator)
-    clear_schedule_change(employee)
+    if employee.schedule_change_date:
+        clear_schedule_change(employee)
     misflagged_dates = [
         week.start_date
         for week in approved_weeks

@@ -44,6 +44,10 @@ ENTRY_STATEMENT = ENTRIES_WITH_WEEK.where(TimeEntry.id == bindparam("entry_id"))
 RUNNING_ENTRY_STATEMENT = ENTRIES_WITH_WEEK.where(
     TimeEntry.employee_id == bindparam("employee_id"), TimeEntry.end.is_(None)
 )
+OWN_EMPLOYEE_ID = select(Employee.id).where(Employee.membership_id == bindparam("membership_id"))
+OWN_RUNNING_ENTRY_STATEMENT = ENTRIES_WITH_WEEK.where(
+    TimeEntry.employee_id == OWN_EMPLOYEE_ID.scalar_subquery(), TimeEntry.end.is_(None)
+)
 OVERLAPPING_ENTRY_STATEMENT = (
     select(TimeEntry)
     .where(
@@ -109,6 +113,11 @@ def find_entry(entry_id: UUID) -> TimeEntry | None:
 
 def find_running_entry(employee: Employee) -> TimeEntry | None:
     entries = session.scalars(RUNNING_ENTRY_STATEMENT, {"employee_id": employee.id})
+    return entries.unique().one_or_none()
+
+
+def find_own_running_entry(actor: Actor) -> TimeEntry | None:
+    entries = session.scalars(OWN_RUNNING_ENTRY_STATEMENT, {"membership_id": actor.membership.id})
     return entries.unique().one_or_none()
 
 

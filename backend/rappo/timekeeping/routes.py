@@ -29,7 +29,7 @@ blueprint = Blueprint("timekeeping", __name__)
 @require_permission(Permission.TRACK_TIME)
 @blueprint.response(200, schemas.ClockSchema)
 def get_clock() -> Payload:
-    return {"running_entry": queries.find_running_entry(get_employee(get_actor(), None))}
+    return {"running_entry": queries.find_own_running_entry(get_actor())}
 
 
 @blueprint.post("/clock/events")

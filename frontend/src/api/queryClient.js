@@ -2,6 +2,7 @@ import { QueryClient } from '@tanstack/react-query';
 
 /** As a query's `resources`: refetch after any change except that of a running clock. */
 export const ALL_RESOURCES = 'all';
+const RUNNING_CLOCK_RESOURCES = ['clock', 'own_shift'];
 
 export const queryClient = new QueryClient({
   defaultOptions: {
@@ -15,7 +16,8 @@ export const queryClient = new QueryClient({
 });
 
 function dependsOnResource({ resources }, name) {
-  return resources === ALL_RESOURCES ? name !== 'clock' : resources.includes(name);
+  if (resources === ALL_RESOURCES) return !RUNNING_CLOCK_RESOURCES.includes(name);
+  return resources.includes(name);
 }
 
 /** Refetches the queries that depend on `resources`: those of `entityId` and those of the user. */

@@ -5,7 +5,7 @@ from datetime import datetime
 from enum import StrEnum, auto
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import Executable, select
 
 from rappo.absences.kinds import AbsenceKind
 from rappo.absences.periods import load_absence_periods, mask_absence_kind
@@ -14,6 +14,7 @@ from rappo.core.dates import get_today
 from rappo.employees.models import Employee
 from rappo.employees.queries import select_visible_employee_ids
 from rappo.entities.actor import Actor
+from rappo.entities.actor_statements import execute_for_actor
 from rappo.entities.models import Membership
 from rappo.entities.permissions import Role
 from rappo.entities.queries import build_active_membership_filter
@@ -36,12 +37,7 @@ class Presence:
 
 def list_presence(actor: Actor) -> list[Presence]:
     """List the visible employees who are clocked in, or else absent today."""
-    rows = session.execute(
-        select_visible_employee_ids(actor)
-        .outerjoin(TimeEntry, (TimeEntry.employee_id == Employee.id) & TimeEntry.end.is_(None))
-        .add_columns(TimeEntry.start, TimeEntry.pauses.any(Pause.end.is_(None)))
-        .where(build_active_membership_filter(), Membership.role != Role.TRUSTEE)
-    )
+    rows = execute_for_actor(actor, _select_clock_states).all()
     presence_list = []
     clocked_out_ids = []
     for employee_id, clocked_in_at, is_paused in rows:
@@ -53,6 +49,15 @@ def list_presence(actor: Actor) -> list[Presence]:
     return presence_list + _list_absences(actor, clocked_out_ids)
 
 
+def _select_clock_states(actor: Actor) -> Executable:
+    return (
+        select_visible_employee_ids(actor)
+        .outerjoin(TimeEntry, (TimeEntry.employee_id == Employee.id) & TimeEntry.end.is_(None))
+        .add_columns(TimeEntry.start, TimeEntry.pauses.any(Pause.end.is_(None)))
+        .where(build_active_membership_filter(), Membership.role != Role.TRUSTEE)
+    )
+
+
 def _list_absences(actor: Actor, employee_ids: list[UUID]) -> list[Presence]:
     today = get_today()
     kinds_by_employee_id = {
@@ -60,6 +65,8 @@ def _list_absences(actor: Actor, employee_ids: list[UUID]) -> list[Presence]:
         for employee_id, periods in load_absence_periods(employee_ids, today, today).items()
         if periods
     }
+    if not kinds_by_employee_id:
+        return []
     employees = session.scalars(select(Employee).where(Employee.id.in_(kinds_by_employee_id)))
     return [
         Presence(

@@ -12,11 +12,15 @@ import { useQueueItems } from '../../offline/queueStore';
 
 /** @type {import('../../offline/queue').QueueHandler} */
 export const clockQueueHandler = {
-  resources: ['clock'],
+  // Not 'clock': the response holds its state, so only a rejection needs a refetch.
+  resources: ['own_shift'],
   async sendItem(api, { userId, entityId, payload }) {
-    const clock = await createClockEvent(api, payload.event);
-    // The cache takes over before the item leaves the queue, so the clock never jumps back.
     const filters = { queryKey: buildQueryKey(userId, entityId, CLOCK_QUERY_KEY) };
+    const clock = await createClockEvent(api, payload.event).catch((error) => {
+      if (!error.isTransient) queryClient.invalidateQueries(filters);
+      throw error;
+    });
+    // The cache takes over before the item leaves the queue, so the clock never jumps back.
     await queryClient.cancelQueries(filters);
     queryClient.setQueriesData(filters, clock);
   },

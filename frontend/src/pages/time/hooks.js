@@ -18,7 +18,7 @@ export function useClockQuery() {
 export function useWeekQuery(employeeId, isoWeek) {
   return useEntityQuery({
     key: ['week', employeeId, isoWeek],
-    resources: ['clock', ...WEEK_RESOURCES],
+    resources: ['clock', 'own_shift', ...WEEK_RESOURCES],
     fetchData: (api) => services.fetchWeek(api, employeeId, isoWeek),
   });
 }
