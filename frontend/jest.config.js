@@ -21,6 +21,8 @@ module.exports = {
   globalTeardown: './tests/support/globalTeardown.js',
   // The default leaves one core idle, which is half of a two-core machine.
   maxWorkers: '100%',
+  // A worker's heap grows with each file, until it cannot exit within Jest's 500 ms.
+  workerIdleMemoryLimit: '600MB',
   testSequencer: './tests/support/PresetSequencer.js',
   testTimeout: 180_000,
   projects: [
