@@ -106,11 +106,11 @@ test('receipt in another currency', async ({ app, t }) => {
 test('outdated count', async ({ app, t }) => {
   const admin = await createAdmin();
   const book = await setOpeningBalance(admin, '812.40');
-  const count = await admin.api.post(`/cash/books/${book.id}/counts`, { counted_amount: '788.40' });
+  await admin.api.post(`/cash/books/${book.id}/counts`, { counted_amount: '788.40' });
   await createCashEntry(admin, book.opening_date);
   await app.open(admin);
   await app.openModule('CashBook');
-  await app.getText(count.description).click();
+  await app.getText(t('cash.count.title')).click();
   await app.expectText(t('cash.count.outdated'));
   await app.capture('cash-count-outdated');
 });

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { Dialog, Portal, Snackbar } from 'react-native-paper';
 
+import { useHasOfflineBanner } from './OfflineBanner';
 import { useFeedbackStore } from '../../stores/feedbackStore';
 import { CONTENT_COLUMN, RADII } from '../../theme';
 import { Button } from '../controls/Button';
@@ -38,6 +39,7 @@ function OptionDialog({ title, message, options, dismissLabel, close }) {
 /** Each portal is mounted on demand, which places it above any open bottom sheet. */
 export function FeedbackHost() {
   const { dialog, snackbarMessage } = useFeedbackStore();
+  const hasOfflineBanner = useHasOfflineBanner();
   return (
     <>
       {dialog && (
@@ -53,7 +55,7 @@ export function FeedbackHost() {
             duration={SNACKBAR_DURATION_MS}
             onDismiss={hideSnackbar}
             style={styles.snackbar}
-            wrapperStyle={styles.snackbarWrapper}
+            wrapperStyle={[styles.snackbarWrapper, hasOfflineBanner && styles.aboveBanner]}
           >
             {snackbarMessage}
           </Snackbar>
@@ -77,4 +79,5 @@ const styles = StyleSheet.create({
   snackbar: { marginHorizontal: 16, borderRadius: RADII.button },
   // Clears the bottom bar with its floating button, and the footer of a form.
   snackbarWrapper: { ...CONTENT_COLUMN, bottom: 132, pointerEvents: 'none' },
+  aboveBanner: { bottom: 204 },
 });
