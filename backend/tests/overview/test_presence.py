@@ -60,6 +60,7 @@ def test_leaver_with_open_report_is_left_out(company):
 
 
 def test_query_count_does_not_grow_with_employees(app, company):
+    report_illness(company.admin)
     initial_count = count_queries(app, lambda: list_presence(company.admin))
     report_illness(company.employee)
     post_clock_event(company.manager, "start", "2027-03-11 10:00")
