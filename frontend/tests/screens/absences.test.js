@@ -94,6 +94,7 @@ it('sends an offline report and its certificate once, despite a lost response an
   await press('Reports');
 
   await expectText('Certificate');
+  await expectNoText('Not sent yet');
   expect(await listReports()).toMatchObject([{ certificates: [{ name: 'certificate.pdf' }] }]);
 });
 
