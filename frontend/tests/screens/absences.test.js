@@ -54,6 +54,7 @@ it('keeps a draft with its certificate over a restart, and sends it with the def
   await press('Send report');
 
   await expectText('Certificate');
+  await expectNoText('Not sent yet');
   await expectNoText(/^Draft/);
   expect(await listReports()).toMatchObject([
     { type: 'illness', from: getToday(), to: null, unfit_pct: 100, note: 'Fever' },
