@@ -79,5 +79,5 @@ const styles = StyleSheet.create({
   snackbar: { marginHorizontal: 16, borderRadius: RADII.button },
   // Clears the bottom bar with its floating button, and the footer of a form.
   snackbarWrapper: { ...CONTENT_COLUMN, bottom: 132, pointerEvents: 'none' },
-  aboveBanner: { bottom: 204 },
+  aboveBanner: { bottom: 214 },
 });
